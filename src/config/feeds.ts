@@ -1,0 +1,32 @@
+import { feeds as labels } from '@/lang/en/feeds'
+import type { Feed, FeedKind } from '@/types/feed'
+import { GENRE_IDS, type GenreId } from './genres'
+
+/** A feed before the listener's region is known. */
+export type FeedDefinition = Omit<Feed, 'storefront'>
+
+const define = (kind: FeedKind, name: string, label: string, query: string): FeedDefinition =>
+  ({ id: `${kind}-${name}`, kind, label, query, refreshHours: 24 })
+
+const FRESH_GENRES: GenreId[] = ['pop', 'electronic', 'indie', 'k-pop', 'bollywood', 'punjabi', 'hindi-pop', 'regional-indian']
+
+export const FIRST_FEED = define('fresh', 'all', labels.allNew, 'all')
+
+/** The feeds that the catalog serves. */
+export const CATALOG_FEEDS: readonly FeedDefinition[] = [
+  FIRST_FEED,
+  define('fresh', 'australia', labels.australia, 'tag:australian'),
+  ...FRESH_GENRES.map(genre => define('fresh', genre, labels.genres[genre], `genre:${genre}`)),
+  define('fresh', 'store-au', labels.australianStore, 'storefront:AU'),
+  define('fresh', 'store-in', labels.indianStore, 'storefront:IN'),
+  define('chart', 'global', labels.globalChart, 'global'),
+  define('chart', 'au', labels.australianChart, 'au'),
+  define('chart', 'in', labels.indianChart, 'in'),
+  ...GENRE_IDS.map(genre => define('genre', genre, labels.genres[genre], genre)),
+]
+
+/** Mixed on the device from the catalog's feeds, so it has no query of its own. */
+export const FOR_YOU = define('fresh', 'for-you', labels.forYou, '')
+
+/** Every feed that Discover offers, in the order of its chips. */
+export const FEEDS: readonly FeedDefinition[] = [FIRST_FEED, FOR_YOU, ...CATALOG_FEEDS.slice(1)]

@@ -1,0 +1,17 @@
+import { backup } from './en/backup'
+import { common } from './en/common'
+import { discover } from './en/discover'
+import { feeds } from './en/feeds'
+import { liked } from './en/liked'
+import { navigation } from './en/navigation'
+import { notices } from './en/notices'
+import { offline } from './en/offline'
+import { onboarding } from './en/onboarding'
+import { player } from './en/player'
+import { playlists } from './en/playlists'
+import { purchases } from './en/purchases'
+import { search } from './en/search'
+import { settings } from './en/settings'
+
+/** Every word that the app shows or speaks. */
+export const t = { backup, common, discover, feeds, liked, navigation, notices, offline, onboarding, player, playlists, purchases, search, settings }

@@ -1,0 +1,30 @@
+import { z } from 'zod'
+
+export type ProductId = 'offline_library' | 'remove_ads'
+
+export interface Product {
+  id: ProductId
+  /** As the store writes it, with the currency. */
+  price: string
+}
+
+export type PurchaseOutcome = 'purchased' | 'cancelled' | 'pending' | 'failed'
+
+export const entitlementsSchema = z.object({
+  offlineLibrary: z.boolean(),
+  removeAds: z.boolean(),
+  lastVerifiedAt: z.iso.datetime(),
+})
+
+export type Entitlements = z.infer<typeof entitlementsSchema>
+
+/** What the store's receipt says is owned. */
+export type Receipt = Omit<Entitlements, 'lastVerifiedAt'>
+
+/** The app stores' billing. A store that can't be reached rejects: a receipt is always a definite answer. */
+export interface Billing {
+  getProducts: () => Promise<Product[]>
+  purchase: (productId: ProductId) => Promise<PurchaseOutcome>
+  restore: () => Promise<Receipt>
+  readEntitlements: () => Promise<Receipt>
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod'
+import { songSchema } from './song'
+
+export const feedKindSchema = z.enum(['fresh', 'chart', 'genre'])
+
+export type FeedKind = z.infer<typeof feedKindSchema>
+
+export interface Feed {
+  id: string
+  kind: FeedKind
+  label: string
+  /** The listener's region, which decides what can be previewed. */
+  storefront: string
+  /** A chart id, a genre id, or for Fresh Finds one of `all`, `genre:<id>`, `tag:<tag>` and `storefront:<XX>`. */
+  query: string
+  refreshHours: number
+}
+
+export const feedCursorSchema = z.object({
+  feedId: z.string(),
+  offset: z.int().nonnegative(),
+  lastFetchedAt: z.iso.datetime(),
+  /** Whole songs rather than ids, so that a relaunch shows cards without a request. */
+  queue: z.array(songSchema),
+  /** Top-ups in a row that brought nothing new. */
+  emptyFetches: z.int().nonnegative(),
+  /** How far an unfinished timed refresh has read. */
+  refreshOffset: z.int().nonnegative().optional(),
+})
+
+export type FeedCursor = z.infer<typeof feedCursorSchema>
+
+/** Why For You chose a card. */
+export type PickReason =
+  | { kind: 'artist', artist: string }
+  | { kind: 'similar', artist: string }
+  | { kind: 'genre', genre: string }
+  | { kind: 'explore' }
+  | { kind: 'popular' }

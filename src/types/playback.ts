@@ -1,0 +1,39 @@
+import { z } from 'zod'
+import { songSchema } from './song'
+
+const playModeSchema = z.enum(['preview', 'full', 'offline'])
+
+export type PlayMode = z.infer<typeof playModeSchema>
+
+export const playEventSchema = z.object({
+  songId: z.string(),
+  at: z.iso.datetime(),
+  mode: playModeSchema,
+  snapshot: songSchema,
+})
+
+export type PlayEvent = z.infer<typeof playEventSchema>
+
+export const listOriginSchema = z.union([
+  z.object({ kind: z.enum(['liked', 'recent', 'library', 'offline', 'search']) }),
+  z.object({ kind: z.literal('playlist'), id: z.string(), name: z.string() }),
+])
+
+/** The list that a queue was taken from. */
+export type ListOrigin = z.infer<typeof listOriginSchema>
+
+export const repeatModeSchema = z.enum(['off', 'all', 'one'])
+
+export type RepeatMode = z.infer<typeof repeatModeSchema>
+
+export type PlaybackStatus =
+  | 'loading'
+  | 'playing'
+  | 'paused'
+  | 'ended'
+  /** The source failed twice. */
+  | 'failed'
+  /** The song has nothing to play in this region. */
+  | 'unavailable'
+  /** A catalog song that starts once the connection is back. */
+  | 'waiting'

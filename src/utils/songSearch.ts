@@ -1,0 +1,4 @@
+import type { Song } from '@/types/song'
+import { createSearch } from './search'
+
+export const songSearch = createSearch<Song>(song => `${song.title} ${song.artist}`)
