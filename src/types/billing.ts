@@ -1,6 +1,8 @@
 import { z } from 'zod'
 
-export type ProductId = 'offline_library' | 'remove_ads'
+export const productIdSchema = z.enum(['offline_library', 'remove_ads'])
+
+export type ProductId = z.infer<typeof productIdSchema>
 
 export interface Product {
   id: ProductId

@@ -11,7 +11,7 @@ export interface PickedFile {
 export interface FileDialogs {
   pickAudio: () => Promise<PickedFile[]>
   pickDocument: () => Promise<PickedFile | undefined>
-  /** Deletes the copy that the system made of a picked file, if it is still there. */
+  /** Deletes the copy that the system made of a picked file, if it is still there. Never rejects. */
   release: (file: PickedFile) => Promise<void>
   /** Offers a file of the `FileStore` for saving under its own name. Resolves to whether it was saved. */
   save: (path: string, mimeType: string) => Promise<boolean>
@@ -19,7 +19,7 @@ export interface FileDialogs {
 
 /** The app's private documents folder. Paths are relative to it, and folders are made as needed. */
 export interface FileStore {
-  /** Copies a picked file in, and resolves to its size. A failed copy leaves nothing behind. */
+  /** Copies a picked file to a new path, and resolves to its size. A failed copy leaves nothing behind. */
   copyIn: (file: PickedFile, path: string) => Promise<number>
   /** Rejects if the file is missing. */
   open: (path: string) => Promise<ByteSource>
@@ -33,4 +33,10 @@ export interface FileStore {
   remove: (path: string) => Promise<void>
 }
 
-export class DiskFullError extends Error {}
+/** What a `FileStore` rejects a write with when there is no room for it. */
+export class DiskFullError extends Error {
+  constructor (options?: ErrorOptions) {
+    super('The disk is full', options)
+    this.name = 'DiskFullError'
+  }
+}

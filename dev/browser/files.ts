@@ -1,0 +1,87 @@
+import { DiskFullError, type FileStore } from '@/types/files'
+
+const isNamed = (error: unknown, name: string): boolean => error instanceof DOMException && error.name === name
+
+async function unlessMissing<Result> (work: Promise<Result>): Promise<Result | undefined> {
+  try {
+    return await work
+  } catch (error) {
+    if (isNamed(error, 'NotFoundError')) return undefined
+    throw error
+  }
+}
+
+async function folderAt (path: string, options?: FileSystemGetDirectoryOptions): Promise<FileSystemDirectoryHandle> {
+  let folder = await navigator.storage.getDirectory()
+  for (const name of path.split('/').filter(Boolean)) folder = await folder.getDirectoryHandle(name, options)
+  return folder
+}
+
+const parentOf = (path: string): string => path.slice(0, path.lastIndexOf('/') + 1)
+const nameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1)
+
+async function handleAt (path: string, options?: FileSystemGetFileOptions): Promise<FileSystemFileHandle> {
+  return (await folderAt(parentOf(path), options)).getFileHandle(nameOf(path), options)
+}
+
+/** A `File` only refers to the bytes on disk. */
+export const fileAt = async (path: string): Promise<File> => (await handleAt(path)).getFile()
+
+const addresses = new Map<string, string>()
+
+function forgetAddress (path: string): void {
+  URL.revokeObjectURL(addresses.get(path) ?? '')
+  addresses.delete(path)
+}
+
+async function appendTo (path: string, data: BlobPart): Promise<void> {
+  forgetAddress(path)
+  try {
+    const handle = await handleAt(path, { create: true })
+    const { size } = await handle.getFile()
+    const stream = await handle.createWritable({ keepExistingData: true })
+    await stream.write({ type: 'write', position: size, data })
+    await stream.close()
+  } catch (error) {
+    throw isNamed(error, 'QuotaExceededError') ? new DiskFullError({ cause: error }) : error
+  }
+}
+
+/** The documents folder, on the origin private file system. */
+export const files: FileStore = {
+  async copyIn (file, path) {
+    try {
+      const picked = await (await fetch(file.uri)).blob()
+      await appendTo(path, picked)
+      return picked.size
+    } catch (error) {
+      await files.remove(path)
+      throw error
+    }
+  },
+
+  async open (path) {
+    const file = await fileAt(path)
+    return { size: file.size, read: async (position, length) => new Uint8Array(await file.slice(position, position + length).arrayBuffer()) }
+  },
+
+  append: (path, data) => appendTo(path, typeof data === 'string' ? data : data.slice()),
+
+  async locate (path) {
+    const file = await unlessMissing(fileAt(path))
+    if (file && !addresses.has(path)) addresses.set(path, URL.createObjectURL(file))
+    return file && addresses.get(path)
+  },
+
+  async list (path) {
+    const folder = await unlessMissing(folderAt(path))
+    const names: string[] = []
+    for await (const name of folder?.keys() ?? []) names.push(name)
+    return names
+  },
+
+  async remove (path) {
+    forgetAddress(path)
+    await unlessMissing(folderAt(parentOf(path)).then(folder => folder.removeEntry(nameOf(path))))
+  },
+}
