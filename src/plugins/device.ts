@@ -1,0 +1,47 @@
+import NetInfo from '@react-native-community/netinfo'
+import { Image } from 'expo-image'
+import { Linking } from 'react-native'
+import DeviceInfo from 'react-native-device-info'
+import type { Device } from '@/types/device'
+import { isForeground, onForegroundChange } from './foreground'
+
+/** Hermes has no `Intl.Locale`. A region chosen apart from the language comes as `rg`, as in `en-US-u-rg-auzzzz`. */
+function readRegion () {
+  const { locale } = new Intl.DateTimeFormat().resolvedOptions()
+  const match = /\brg[-=]([a-z]{2})/i.exec(locale) ?? /^[a-z]+(?:-[a-z]{4})?-([a-z]{2})\b/i.exec(locale)
+  return match?.[1]?.toUpperCase()
+}
+
+const randomHex = (from: number, count: number) => (from + Math.floor(Math.random() * count)).toString(16)
+
+/** Hermes has no `crypto`. These ids name files, so they need to be unique but not secret. */
+const createUuid = () =>
+  'xxxxxxxx-xxxx-4xxx-vxxx-xxxxxxxxxxxx'.replace(/x/g, () => randomHex(0, 16)).replace('v', randomHex(8, 4))
+
+async function openSystemSettings () {
+  try {
+    await Linking.openSettings()
+  } catch {
+    // A browser or a managed device has no settings page to open.
+  }
+}
+
+export function createDevice (): Device {
+  // Left alone, netinfo calls a Google address to test the connection.
+  NetInfo.configure({ reachabilityShouldRun: () => false })
+
+  return {
+    region: readRegion(),
+    isTablet: DeviceInfo.isTablet(),
+    isForeground,
+    onForegroundChange,
+    onConnectionChange: listener => NetInfo.addEventListener(({ type, isConnected }) => {
+      if (isConnected) listener(true)
+      // Phones call a connection of unknown type "not connected". A desktop browser knows no types, but has `onLine`.
+      else if (type === 'none' || globalThis.navigator?.onLine === false) listener(false)
+    }),
+    openSystemSettings,
+    prefetchImage: async url => { await Image.prefetch(url, 'memory-disk').catch(() => false) },
+    createUuid,
+  }
+}

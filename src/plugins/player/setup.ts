@@ -1,0 +1,43 @@
+import { Platform } from 'react-native'
+import TrackPlayer, { AppKilledPlaybackBehavior, Capability, type PlayerOptions } from 'react-native-track-player'
+import { untilForeground } from '../foreground'
+
+const PROGRESS_INTERVAL_SECONDS = 0.5
+const SETUP_RETRY_MS = 100
+
+// On iOS these would resume after a call that found the song paused, and turn a slow network into a pause.
+const androidOptions: PlayerOptions = {
+  autoHandleInterruptions: true,
+  // Sound starts on half a second of audio instead of 2.5. The other two are the defaults, which must then be named.
+  playBuffer: 0.5,
+  minBuffer: 50,
+  maxBuffer: 50,
+}
+
+const codeOf = (error: unknown) => typeof error === 'object' && error && 'code' in error ? error.code : undefined
+
+async function startNativePlayer (): Promise<void> {
+  await untilForeground()
+  try {
+    await TrackPlayer.setupPlayer(Platform.OS === 'android' ? androidOptions : {})
+  } catch (error) {
+    if (codeOf(error) === 'player_already_initialized') return
+    if (codeOf(error) !== 'android_cannot_setup_player_in_background') throw error
+    // The library learns of the foreground a moment after React Native does.
+    await new Promise(resolve => setTimeout(resolve, SETUP_RETRY_MS))
+    await startNativePlayer()
+  }
+}
+
+/** Waits for the foreground, the only place where Android lets a playback service start. */
+export async function setUpPlayer () {
+  await startNativePlayer()
+  const buttons = [Capability.Play, Capability.Pause, Capability.SkipToPrevious, Capability.SkipToNext]
+  await TrackPlayer.updateOptions({
+    capabilities: [...buttons, Capability.SeekTo],
+    compactCapabilities: buttons,
+    progressUpdateEventInterval: PROGRESS_INTERVAL_SECONDS,
+    // Stopping with the task would end the process, and with it any write that is still under way.
+    android: { appKilledPlaybackBehavior: AppKilledPlaybackBehavior.PausePlayback },
+  })
+}
