@@ -1,1 +1,21 @@
-export const common = {}
+import { formatCount } from '@/utils/format'
+
+export const common = {
+  retry: 'Retry',
+  cancel: 'Cancel',
+  close: 'Close',
+  undo: 'Undo',
+  loading: 'Loading',
+  clearSearch: 'Clear search',
+  playAll: 'Play all',
+  shuffle: 'Shuffle',
+  like: 'Like',
+  unlike: 'Unlike',
+  addToPlaylist: 'Add to Playlist',
+  hideArtist: 'Hide artist',
+  offline: "You're offline",
+  offlineLibrary: 'Offline Library',
+  songCount: (count: number) => formatCount(count, 'song'),
+  songBy: (title: string, artist: string) => `${title} by ${artist}`,
+  moreFor: (name: string) => `More options for ${name}`,
+}
