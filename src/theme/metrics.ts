@@ -12,6 +12,10 @@ export const sizes = {
   miniPlayer: 58,
   miniArtwork: 42,
   emblem: 76,
+  /** The deck's Like and Skip buttons. */
+  verdict: 60,
+  /** `words` is the height below the artwork, and `peek` how far each card behind shows. The rest bound the artwork. */
+  card: { words: 96, peek: 9, minUpright: 220, max: 380, maxOnTablet: 520 },
   icon: { xs: 14, sm: 18, md: 22, lg: 28, xl: 36 },
   /** The widest that a dialog or a message gets. */
   dialog: 400,

@@ -1,1 +1,26 @@
-export const player = {}
+import { formatCount, formatNumber } from '@/utils/format'
+
+export const player = {
+  nowPlaying: 'Now Playing',
+  open: (song: string) => `Now Playing: ${song}`,
+  play: 'Play',
+  pause: 'Pause',
+  next: 'Next',
+  previous: 'Previous',
+  seek: 'Seek',
+  position: (elapsed: string, length: string) => `${elapsed} of ${length}`,
+  remaining: (time: string) => `−${time}`,
+  modes: { preview: 'Preview', full: 'Full', offline: 'Offline' },
+  afterMode: (artist: string) => ` · ${artist}`,
+  problems: { failed: "Couldn't play", unavailable: 'Not available in your region', waiting: 'Waiting for a connection' },
+  playingFrom: 'Playing from ',
+  origins: { liked: 'Liked', recent: 'Recent', library: 'Songs', offline: 'Offline Library', search: 'Search' },
+  repeat: { off: 'Repeat', all: 'Repeat all', one: 'Repeat one' },
+  queue: 'Queue',
+  queuePlace: (place: number, count: number) => `${formatNumber(place)} of ${formatNumber(count)}`,
+  sleepTimer: 'Sleep timer',
+  sleepHint: 'Pauses the music after a while',
+  sleepLeft: (time: string) => `Pauses in ${time}`,
+  sleepAfter: (minutes: number) => formatCount(minutes, 'minute'),
+  sleepOff: 'Turn off',
+}
