@@ -1,0 +1,56 @@
+import { GENRE_IDS, type GenreId } from '@/config/genres'
+import { range } from '@/utils/lists'
+import { type Entry, identify } from './entry'
+import { cycle, type Random } from './random'
+import { SCENES } from './scenes'
+
+const SONGS_PER_GENRE = 100
+/** Each genre's newest songs are singles, with covers of their own. The older ones share their album's. */
+const SINGLES_PER_GENRE = 58
+
+/** The first cards that anyone sees, in an order that shows the catalog's range. */
+const OPENING_GENRES: GenreId[] = [
+  'indie', 'pop', 'bollywood', 'electronic', 'k-pop', 'punjabi', 'country', 'rnb', 'latin', 'hindi-pop', 'rock', 'jazz', 'hip-hop', 'regional-indian',
+]
+
+/** Returns a function that writes the genre's `nth` song, counting from its newest. */
+function createLabel (genre: GenreId, random: Random): (nth: number, serial: number) => Entry {
+  const { artists, australians, neighbour, titles, openings, endings } = SCENES[genre]
+  const names = [...titles, ...random.shuffle(openings.flatMap(opening => endings.map(ending => `${opening} ${ending}`)))]
+  const roster = artists.map((name, place) => ({
+    name,
+    fame: random.next(),
+    album: cycle(names, -1 - place),
+    albumCover: random.int(10_000, 999_999),
+    tags: place < australians ? ['australian'] : [],
+    similarArtists: [...[1, -1, 2].map(step => cycle(artists, place + step)), cycle(SCENES[neighbour].artists, place)],
+  }))
+
+  return (nth, serial) => {
+    // A stride through the roster keeps an artist, and those like them, from following one another.
+    const { name, fame, album, albumCover, tags, similarArtists } = cycle(roster, nth * 5)
+    const title = cycle(names, nth)
+    const isSingle = nth < SINGLES_PER_GENRE
+    const hasGuest = nth > 0 && random.chance(0.1)
+    return {
+      title,
+      artist: hasGuest ? `${name} ${random.pick(['&', 'feat.'])} ${random.pick(similarArtists)}` : name,
+      album: isSingle ? `${title} - Single` : album,
+      genre,
+      similarArtists,
+      tags,
+      popularity: 0.35 * fame + 0.65 * random.next(),
+      cover: isSingle ? serial : albumCover,
+      seconds: random.int(135, 250),
+      previewSeconds: nth === 0 ? random.int(26, 40) : random.int(12, 40),
+      ...identify(serial),
+    }
+  }
+}
+
+/** Distinct recordings, newest first, with the genres taking turns. */
+export function writeOriginals (random: Random): Entry[] {
+  const labels = [...new Set([...OPENING_GENRES, ...GENRE_IDS])].map(genre => createLabel(genre, random))
+  return range(0, SONGS_PER_GENRE).flatMap(nth =>
+    (nth === 0 ? labels : random.shuffle(labels)).map((release, turn) => release(nth, nth * labels.length + turn)))
+}
