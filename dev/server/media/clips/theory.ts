@@ -1,0 +1,35 @@
+import { cycle } from '../../../catalog/random'
+
+export const STEPS_PER_BAR = 16
+
+/** A scale in semitones, and four-bar progressions of its degrees, where 0 is the tonic. */
+export interface Mode {
+  scale: number[]
+  progressions: number[][]
+}
+
+const MAJOR = [0, 2, 4, 5, 7, 9, 11]
+
+export const MODES = {
+  major: { scale: MAJOR, progressions: [[0, 4, 5, 3], [5, 3, 0, 4], [0, 5, 3, 4], [3, 0, 4, 5], [0, 2, 3, 4], [3, 4, 2, 5]] },
+  threeChords: { scale: MAJOR, progressions: [[0, 3, 0, 4], [0, 0, 3, 4], [3, 0, 4, 0], [0, 4, 3, 0]] },
+  turnaround: { scale: MAJOR, progressions: [[1, 4, 0, 5], [2, 5, 1, 4], [0, 5, 1, 4], [3, 2, 1, 0]] },
+  minor: { scale: [0, 2, 3, 5, 7, 8, 10], progressions: [[0, 5, 2, 6], [0, 6, 5, 6], [0, 3, 5, 4], [5, 6, 0, 0], [0, 2, 6, 3]] },
+  dorian: { scale: [0, 2, 3, 5, 7, 9, 10], progressions: [[0, 3, 0, 3], [0, 6, 3, 0], [0, 2, 3, 0], [0, 0, 6, 0]] },
+  mixolydian: { scale: [0, 2, 4, 5, 7, 9, 10], progressions: [[0, 6, 3, 0], [0, 0, 6, 0], [0, 3, 6, 3]] },
+  harmonicMinor: { scale: [0, 2, 3, 5, 7, 8, 11], progressions: [[0, 3, 4, 0], [0, 5, 3, 4], [3, 0, 4, 0]] },
+  bhairavi: { scale: [0, 1, 3, 5, 7, 8, 10], progressions: [[0, 1, 0, 6], [0, 0, 1, 0], [3, 2, 1, 0]] },
+} satisfies Record<string, Mode>
+
+/** Degrees carry on into the octaves above and below. */
+export const toSemitones = (scale: number[], degree: number): number => cycle(scale, degree) + 12 * Math.floor(degree / scale.length)
+
+/** The note of the triad on `root` that is nearest to `degree`. */
+export function nearestChordTone (degree: number, root: number): number {
+  const isInChord = (candidate: number): boolean => [0, 2, 4].some(interval => (candidate - root - interval) % 7 === 0)
+  return [degree, degree - 1].find(isInChord) ?? degree + 1
+}
+
+/** Reads a bar of sixteenths such as `x--.x-..`: a symbol starts a note, `-` holds it and `.` is a rest. */
+export const readBar = (pattern: string): Array<{ symbol: string, step: number, length: number }> =>
+  [...pattern.matchAll(/[^.-]-*/g)].map(({ 0: held, index }) => ({ symbol: held.charAt(0), step: index, length: held.length }))
