@@ -1,0 +1,104 @@
+import type { KeyValueStore } from '@/types/device'
+import { MusicError, type MusicService, type PlaylistRef } from '@/types/music'
+import type { Song } from '@/types/song'
+import { isPresent } from '@/utils/lists'
+import { createSearch } from '@/utils/search'
+import { type Entry, fullSongPath, type Locate, mediaOf, toSong } from '../../catalog/entry'
+import { selectFeed } from '../../catalog/feeds'
+import type { Switches } from '../../switches'
+import { ACCOUNT_STOREFRONT, createAccount } from './account'
+import { buildCollection, type Playlist, type Sizes } from './collection'
+import { createPlaylists } from './playlists'
+import { createRequest } from './request'
+
+const FEED_PAGE = 25
+const LIBRARY_PAGE = 250
+const SEARCH_RESULTS = 50
+const PLAYLIST_COVERS = 4
+
+interface Options {
+  switches: () => Switches
+  store: KeyValueStore
+  /** The dev server's address. */
+  origin: string
+  sizes?: Sizes
+}
+
+const catalogSearch = createSearch<Entry>(entry => `${entry.title} ${entry.artist}`)
+
+/** A streaming service over the sample catalog. */
+export function createSampleMusic ({ switches, store, origin, sizes = {} }: Options): MusicService {
+  const { catalog, library, byId, playlists: starters } = buildCollection(sizes)
+  const account = createAccount(store, switches)
+  const playlists = createPlaylists(store, starters)
+  const latency = (): number => switches().latency
+  const request = createRequest(origin, latency)
+
+  const locate: Locate = path => `${origin}/${path}${latency() > 0 ? `?latency=${latency()}` : ''}`
+  const lookUp = (ids: string[]): Entry[] => ids.map(id => byId.get(id)).filter(isPresent)
+  const toSongs = (entries: Entry[], storefront = ACCOUNT_STOREFRONT): Song[] => entries.map(entry => toSong(entry, storefront, locate))
+
+  function requireEntry (id: string): Entry {
+    const entry = byId.get(id)
+    if (!entry) throw new MusicError('failed')
+    return entry
+  }
+
+  function toRef ({ songIds, ...playlist }: Playlist): PlaylistRef {
+    const covers = new Set(lookUp(songIds).map(entry => mediaOf(entry, locate).artworkUrl).filter(isPresent))
+    return { ...playlist, trackCount: songIds.length, artworkUrls: [...covers].slice(0, PLAYLIST_COVERS) }
+  }
+
+  return {
+    authorize: account.authorize,
+    readAuth: account.read,
+    async fetchFeed (feed, offset) {
+      await request('fetchFeed', { feed: feed.id, offset })
+      return toSongs(selectFeed(catalog, feed).slice(offset, offset + FEED_PAGE), feed.storefront)
+    },
+    async search (term, storefront) {
+      await request('search', { term })
+      return term.trim() ? toSongs(catalogSearch.filter(catalog, term).slice(0, SEARCH_RESULTS), storefront) : []
+    },
+    async fetchSongs (ids, storefront) {
+      await request('fetchSongs', { ids: ids.join() })
+      return toSongs(lookUp(ids), storefront)
+    },
+    async play (song) {
+      await request('play', { song: song.id })
+      await account.requireSubscription()
+      return { url: locate(fullSongPath(requireEntry(song.id))) }
+    },
+    async listPlaylists () {
+      await request('listPlaylists')
+      await account.requireSubscription()
+      return (await playlists.list()).map(toRef)
+    },
+    async fetchPlaylistTracks (playlist, offset) {
+      await request('fetchPlaylistTracks', { playlist, offset })
+      await account.requireSubscription()
+      const { songIds } = await playlists.find(playlist)
+      return toSongs(lookUp(songIds.slice(offset, offset + LIBRARY_PAGE)))
+    },
+    async fetchLibrarySongs (offset) {
+      await request('fetchLibrarySongs', { offset })
+      await account.requireSubscription()
+      return toSongs(library.slice(offset, offset + LIBRARY_PAGE))
+    },
+    async createPlaylist (name) {
+      await request('createPlaylist')
+      await account.requireSync()
+      return toRef(await playlists.create(name))
+    },
+    async renamePlaylist (playlist, name) {
+      await request('renamePlaylist', { playlist })
+      await account.requireSync()
+      await playlists.edit({ id: playlist, name })
+    },
+    async addToPlaylist (playlist, song) {
+      await request('addToPlaylist', { playlist, song })
+      await account.requireSync()
+      await playlists.edit({ id: playlist, songId: requireEntry(song).id })
+    },
+  }
+}
