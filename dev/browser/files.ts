@@ -1,4 +1,5 @@
 import { DiskFullError, type FileStore } from '@/types/files'
+import { addressOf, forgetAddress } from './fileAddresses'
 
 const isNamed = (error: unknown, name: string): boolean => error instanceof DOMException && error.name === name
 
@@ -26,13 +27,6 @@ async function handleAt (path: string, options?: FileSystemGetFileOptions): Prom
 
 /** A `File` only refers to the bytes on disk. */
 export const fileAt = async (path: string): Promise<File> => (await handleAt(path)).getFile()
-
-const addresses = new Map<string, string>()
-
-function forgetAddress (path: string): void {
-  URL.revokeObjectURL(addresses.get(path) ?? '')
-  addresses.delete(path)
-}
 
 async function appendTo (path: string, data: BlobPart): Promise<void> {
   forgetAddress(path)
@@ -69,8 +63,7 @@ export const files: FileStore = {
 
   async locate (path) {
     const file = await unlessMissing(fileAt(path))
-    if (file && !addresses.has(path)) addresses.set(path, URL.createObjectURL(file))
-    return file && addresses.get(path)
+    return file && addressOf(path, file)
   },
 
   async list (path) {

@@ -27,7 +27,7 @@ export const pictureFrame = (image, pictureType = 3) => ['APIC', bytes([0], 'ima
 const KBPS = [0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320]
 
 /** Silence at 48 kHz, 24 ms a frame, with no length header. */
-export function mpegFrames (seconds, kbps = 32) {
+export function mpegFrames (seconds, kbps = 64) {
   const frame = bytes([0xff, 0xfb, KBPS.indexOf(kbps) << 4 | 0x04, 0xc0], zeros(kbps * 3 - 4))
   return Buffer.alloc(frame.length * Math.round(seconds / 0.024), frame)
 }
