@@ -1,0 +1,27 @@
+import type { FastifyBaseLogger } from 'fastify'
+import { DatabaseDownError } from './database/connect'
+import { openReader } from './database/reader'
+import { buildApp } from './http/app'
+import type { Settings } from './settings'
+
+export interface RunningServer {
+  url: string
+  log: FastifyBaseLogger
+  /** Lets the requests under way finish. */
+  close: () => Promise<void>
+}
+
+/** Migrates, then listens. If PostgreSQL is down it listens all the same, and migrates once PostgreSQL is back. */
+export async function startServer (settings: Settings): Promise<RunningServer> {
+  const reader = openReader(settings.databaseUrl)
+  const app = await buildApp(reader, settings)
+  app.addHook('onClose', reader.close)
+  try {
+    await reader.prepare()
+  } catch (err) {
+    if (!(err instanceof DatabaseDownError)) throw err
+    app.log.warn(err.message)
+  }
+  const url = await app.listen({ host: settings.host, port: settings.port })
+  return { url, log: app.log, close: () => app.close() }
+}
