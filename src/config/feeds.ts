@@ -28,5 +28,8 @@ export const CATALOG_FEEDS: readonly FeedDefinition[] = [
 /** Mixed on the device from the catalog's feeds, so it has no query of its own. */
 export const FOR_YOU = define('fresh', 'for-you', labels.forYou, '')
 
+/** The same for every listener, so that the requests for them say nothing about taste. */
+export const FOR_YOU_SOURCES = CATALOG_FEEDS.filter(feed => feed === FIRST_FEED || feed.kind === 'genre' || feed.query === 'global')
+
 /** Every feed that Discover offers, in the order of its chips. */
 export const FEEDS: readonly FeedDefinition[] = [FIRST_FEED, FOR_YOU, ...CATALOG_FEEDS.slice(1)]

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { songSchema } from './song'
+import { type Song, songSchema } from './song'
 
 export const feedKindSchema = z.enum(['fresh', 'chart', 'genre'])
 
@@ -24,8 +24,8 @@ export const feedCursorSchema = z.object({
   queue: z.array(songSchema),
   /** Top-ups in a row that brought nothing new. */
   emptyFetches: z.int().nonnegative(),
-  /** How far an unfinished timed refresh has read. */
-  refreshOffset: z.int().nonnegative().optional(),
+  /** An unfinished timed refresh: how far it has read, and whether it must go on to `offset`. */
+  refresh: z.object({ offset: z.int().nonnegative(), isThorough: z.boolean() }).optional(),
 })
 
 export type FeedCursor = z.infer<typeof feedCursorSchema>
@@ -37,3 +37,8 @@ export type PickReason =
   | { kind: 'genre', genre: string }
   | { kind: 'explore' }
   | { kind: 'popular' }
+
+export interface Card {
+  song: Song
+  reason?: PickReason
+}

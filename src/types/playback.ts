@@ -14,6 +14,11 @@ export const playEventSchema = z.object({
 
 export type PlayEvent = z.infer<typeof playEventSchema>
 
+/** A row of Recent. `order` counts plays, and so names the row. */
+export const historyEntrySchema = playEventSchema.extend({ order: z.int().nonnegative() })
+
+export type HistoryEntry = z.infer<typeof historyEntrySchema>
+
 export const listOriginSchema = z.union([
   z.object({ kind: z.enum(['liked', 'recent', 'library', 'offline', 'search']) }),
   z.object({ kind: z.literal('playlist'), id: z.string(), name: z.string() }),
@@ -37,3 +42,12 @@ export type PlaybackStatus =
   | 'unavailable'
   /** A catalog song that starts once the connection is back. */
   | 'waiting'
+
+export interface Progress {
+  positionMs: number
+  /** 0 until the player knows it. */
+  durationMs: number
+}
+
+/** The time at which the music stops, or the end of the song. */
+export type SleepTimer = { endsAt: number } | 'endOfSong'

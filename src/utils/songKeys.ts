@@ -20,7 +20,8 @@ const REMASTER_NOTE = new RegExp(String.raw`[([]\s*${REMASTER}\s*[)\]]|\s(?:[-â€
 const BETWEEN_ARTISTS = /\s*[,;]\s+|\s+(?:&|feat\.?|ft\.|featuring)\s+/i
 
 const squash = (text: string): string => foldWords(text.replaceAll('&', ' and ')).join('')
-const withoutGuests = (text: string): string => text.replace(BRACKETED_GUESTS, '').replace(TRAILING_GUESTS, '')
+
+export const withoutGuests = (text: string): string => text.replace(BRACKETED_GUESTS, '').replace(TRAILING_GUESTS, '').trim() || text
 
 export const artistKey = (name: string): string => `a:${squash(name)}`
 
@@ -52,3 +53,5 @@ export function songKeys (song: Song): SongKeys {
   }
   return keys
 }
+
+export const isSameRecording = (a: Song, b: Song): boolean => songKeys(a).recording.some(key => songKeys(b).recording.includes(key))

@@ -1,0 +1,33 @@
+import { AppProviders } from '@/components/AppProviders'
+import { createCore } from '@/core'
+import { launch, showScreen } from '@/core/boot'
+import { createDevice } from '@/plugins/device'
+import { createPlayer } from '@/plugins/player'
+import { createKeyValueStore } from '@/plugins/storage'
+import type { Services } from '@/types/host'
+import type { Platform } from '@/types/platform'
+import type { TagReader } from '@/types/tags'
+
+/** The tag reader is large and only imports need it, so it stays off the launch path. */
+const readTags: TagReader = async source => (await import('@/plugins/tags')).readTags(source)
+
+/** Runs Riffdeck on what an entry hands in. It is synchronous, because the launch event doesn't wait. */
+export function start (services: Services, { shell, Gradient, ...platform }: Platform): void {
+  const device = createDevice()
+  const store = createCore({
+    ...services,
+    ...platform,
+    device,
+    readTags,
+    navigator: shell,
+    player: createPlayer(),
+    keyValueStore: createKeyValueStore(),
+  })
+  const app = { store, navigator: shell, host: { Gradient, AdBanner: services.ads?.Banner, isTablet: device.isTablet } }
+
+  shell.mount({
+    Providers: ({ children }) => <AppProviders app={app}>{children}</AppProviders>,
+    onLaunch: () => { void store.dispatch(launch()) },
+    onScreenShown: screen => store.dispatch(showScreen(screen)),
+  })
+}

@@ -1,0 +1,70 @@
+import { z } from 'zod'
+import { adStateSchema } from '@/types/ads'
+import { entitlementsSchema } from '@/types/billing'
+import { feedCursorSchema } from '@/types/feed'
+import { localTrackSchema } from '@/types/localTrack'
+import { authStateSchema } from '@/types/music'
+import { historyEntrySchema, listOriginSchema } from '@/types/playback'
+import { preferencesSchema } from '@/types/preferences'
+import { likedEntrySchema, reactionSchema } from '@/types/reaction'
+import { songSchema } from '@/types/song'
+
+// Everything that the app stores. Every later release must open it: see docs/data.md before changing a line.
+
+export const FORMAT_VERSION = 1
+
+export interface StoredRecord<Value> {
+  key: string
+  schema: z.ZodType<Value>
+}
+
+/** Records of one shape, told apart by an id after their prefix. */
+export interface RecordFamily<Value> {
+  prefix: string
+  at: (id: string | number) => StoredRecord<Value>
+}
+
+const single = <Value>(key: string, schema: z.ZodType<Value>): StoredRecord<Value> => ({ key, schema })
+
+const family = <Value>(name: string, schema: z.ZodType<Value>): RecordFamily<Value> =>
+  ({ prefix: `${name}:`, at: id => single(`${name}:${id}`, schema) })
+
+const count = z.int().nonnegative()
+
+export const records = {
+  format: single('format', z.int().positive()),
+  preferences: single('preferences', preferencesSchema),
+  auth: single('auth', authStateSchema),
+  entitlements: single('entitlements', entitlementsSchema),
+  ads: single('ads', adStateSchema),
+  hiddenArtists: single('hiddenArtists', z.array(z.string())),
+  /** While shuffled, `unshuffled` lists places in `songs` in the list's own order. */
+  queue: single('queue', z.object({ origin: listOriginSchema, songs: z.array(songSchema), index: count, unshuffled: z.array(count).optional() })),
+  position: single('position', z.object({ songId: z.string(), positionMs: z.number(), durationMs: z.number() })),
+
+  /** By `<storefront>:<feed id>`. */
+  cursor: family('cursor', feedCursorSchema),
+  /** A ring: by the entry's order, modulo the history's length. */
+  play: family('play', historyEntrySchema),
+  /** Song ids, by playlist id. */
+  playlistOrder: family('playlistOrder', z.array(z.string())),
+  track: family('track', localTrackSchema),
+
+  /** By song id. The three records after these two are an index, and can be rebuilt from them. */
+  like: family('like', reactionSchema),
+  skip: family('skip', reactionSchema),
+  ledger: single('ledger', z.object({
+    likes: count,
+    skips: count,
+    firstOrder: count,
+    nextOrder: count,
+    /** Work of many writes, which a relaunch finishes. */
+    unfinished: z.enum(['reindex', 'clearSkips']).optional(),
+  })),
+  /** `[key, likes, skips]`, by the hash of the key. */
+  tallies: family('tallies', z.array(z.tuple([z.string(), count, count]))),
+  /** Newest first, by page number. */
+  likedPage: family('likedPage', z.array(likedEntrySchema)),
+}
+
+export type ValueOf<Record> = Record extends StoredRecord<infer Value> | RecordFamily<infer Value> ? Value : never

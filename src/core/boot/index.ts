@@ -1,0 +1,66 @@
+import { bootFailed, bootFinished, bootStarted, screenShown } from '@/store/app/slice'
+import { deviceRegionRead } from '@/store/auth/slice'
+import { preferencesChanged } from '@/store/preferences/slice'
+import type { ScreenName } from '@/types/navigation'
+import { delay } from '@/utils/time'
+import { connect, refreshAuth } from '../auth'
+import type { Thunk } from '../context'
+import { playTopCard } from '../deck/play'
+import { fillDeck } from '../feeds/fillDeck'
+import { restoreBookmark, selectBookmarkedTab } from '../playback/bookmark'
+import { refreshEntitlements } from '../purchases/entitlements'
+import { checkFormat, NewerFormatError } from './format'
+import { listenToDevice } from './listen'
+import { SAVED_STATE } from './saved'
+
+/** Long enough for a service that knows its state, so that the first song starts in the right mode. */
+const AUTH_WAIT_MS = 300
+
+const showRoot = (): Thunk => (_, getState, { navigator }) => {
+  if (getState().preferences.isOnboarded) navigator.setRoot('Tabs', selectBookmarkedTab(getState()) ?? 'Discover')
+  else navigator.setRoot('Onboarding')
+}
+
+const enter = (): Thunk => (dispatch, getState) => {
+  if (getState().preferences.isOnboarded) {
+    if (!selectBookmarkedTab(getState())) dispatch(playTopCard())
+    void dispatch(fillDeck())
+  }
+  dispatch(showRoot())
+}
+
+/** Answers each launch event, and the Retry of a failed boot. However often it runs, the app boots once. */
+export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, { storage, device, navigator }) => {
+  const { phase } = getState().app
+  if (phase === 'ready') dispatch(showRoot())
+  if (phase === 'ready' || phase === 'booting') return
+
+  dispatch(bootStarted())
+  dispatch(deviceRegionRead(device.region))
+  try {
+    await checkFormat(storage)
+    await Promise.all(SAVED_STATE.map(({ restore }) => dispatch(restore())))
+    await dispatch(restoreBookmark())
+  } catch (error) {
+    dispatch(bootFailed(error instanceof NewerFormatError ? 'newerFormat' : 'unreadable'))
+    navigator.setRoot('BootFailed')
+    return
+  }
+
+  dispatch(bootFinished())
+  dispatch(listenToDevice())
+  void dispatch(refreshEntitlements())
+  await Promise.race([dispatch(refreshAuth()), delay(AUTH_WAIT_MS)])
+  dispatch(enter())
+}
+
+export const finishOnboarding = (choice: 'allow' | 'notNow'): Thunk<Promise<void>> => async (dispatch, getState) => {
+  if (choice === 'allow') await dispatch(connect())
+  if (getState().preferences.isOnboarded) return
+  dispatch(preferencesChanged({ isOnboarded: true }))
+  dispatch(enter())
+}
+
+export const showScreen = (screen: ScreenName): Thunk => dispatch => {
+  dispatch(screenShown(screen))
+}

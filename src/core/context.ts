@@ -1,0 +1,35 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit'
+import type { RootState } from '@/store/reducer'
+import type { ClipStore, Device, KeyValueStore } from '@/types/device'
+import type { FileDialogs, FileStore } from '@/types/files'
+import type { Services } from '@/types/host'
+import type { Navigator } from '@/types/navigation'
+import type { Player } from '@/types/player'
+import type { TagReader } from '@/types/tags'
+import type { Timers } from '@/utils/timers'
+import type { Ledger } from './ledger'
+import type { Lookahead } from './playback/lookahead'
+import type { Storage } from './storage'
+
+/** Everything outside that the core talks to. */
+export interface Ports extends Services {
+  keyValueStore: KeyValueStore
+  player: Player
+  device: Device
+  clips: ClipStore
+  files: FileStore
+  dialogs: FileDialogs
+  readTags: TagReader
+  navigator: Navigator
+}
+
+/** The thunks' extra argument. */
+export interface Context extends Omit<Ports, 'keyValueStore' | 'clips'> {
+  storage: Storage
+  ledger: Ledger
+  lookahead: Lookahead
+  timers: Timers<'notice' | 'undo' | 'unavailable' | 'stall' | 'sleep' | 'connection'>
+}
+
+export type Thunk<Result = void> = ThunkAction<Result, RootState, Context, UnknownAction>
+export type Dispatch = ThunkDispatch<RootState, Context, UnknownAction>

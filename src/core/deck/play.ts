@@ -1,0 +1,67 @@
+import { selectIsForeground } from '@/store/app/selectors'
+import { selectTopCard } from '@/store/feeds/selectors'
+import { cardPassed } from '@/store/feeds/slice'
+import { selectWantsSound } from '@/store/player/selectors'
+import { missesForgotten } from '@/store/player/slice'
+import { selectIsTopCardCurrent } from '@/store/queue/selectors'
+import { listLeft } from '@/store/queue/slice'
+import type { Thunk } from '../context'
+import { fillDeck } from '../feeds/fillDeck'
+import { returnCard, saveCursors, withdrawRecording } from '../feeds/queues'
+import { togglePlayback } from '../playback/pause'
+import { cueSong, startSong, stop } from '../playback/start'
+
+/** Plays the top card, or waits in silence for there to be one. */
+export const playTopCard = (): Thunk => (dispatch, getState) => {
+  dispatch(listLeft())
+  const card = selectTopCard(getState())
+  dispatch(card ? startSong(card.song) : stop({ isAwaitingCard: true }))
+}
+
+/** The listener turned to the deck, whatever was playing. */
+export const takeOverWithDeck = (): Thunk => dispatch => {
+  dispatch(missesForgotten())
+  dispatch(playTopCard())
+}
+
+export const playAwaitedCard = (): Thunk => (dispatch, getState) => {
+  const card = selectTopCard(getState())
+  if (card && getState().player.isAwaitingCard) dispatch(selectIsForeground(getState()) ? startSong(card.song) : cueSong(card.song))
+}
+
+/** Runs a change that may take the playing card away, and keeps the sound with the card that is then on top. */
+export const changeDeck = (change: () => void): Thunk => (dispatch, getState) => {
+  const wasCurrent = selectIsTopCardCurrent(getState())
+  change()
+  if (wasCurrent && !selectIsTopCardCurrent(getState())) dispatch(selectWantsSound(getState()) ? playTopCard() : stop())
+}
+
+export const tapCard = (): Thunk => (dispatch, getState) => {
+  dispatch(selectIsTopCardCurrent(getState()) ? togglePlayback() : takeOverWithDeck())
+}
+
+/** A finger is on the card, so an unavailable one must not slip away under it. */
+export const touchCard = (): Thunk => (_dispatch, _getState, { timers }) => timers.clear('unavailable')
+
+/** Takes the top card away with no reaction. Its song may return after a refresh. */
+export const passTopCard = (): Thunk => (dispatch, getState) => {
+  const card = selectTopCard(getState())
+  if (!card) return
+  dispatch(saveCursors(dispatch(withdrawRecording(card.song))))
+  dispatch(cardPassed(card))
+  void dispatch(fillDeck())
+}
+
+export const playNextCard = (): Thunk => (dispatch, getState) => {
+  if (selectIsTopCardCurrent(getState())) dispatch(passTopCard())
+  dispatch(playTopCard())
+}
+
+/** Goes back to the last card that was passed, and returns whether there was one. */
+export const playPassedCard = (): Thunk<boolean> => (dispatch, getState) => {
+  const card = getState().feeds.passed.at(-1)
+  if (!card) return false
+  dispatch(returnCard(card))
+  dispatch(playTopCard())
+  return true
+}

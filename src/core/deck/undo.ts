@@ -1,0 +1,33 @@
+import { selectLastSwipe } from '@/store/reactions/selectors'
+import { reactionsChanged, swipeUndone, undoClockSet, undoEnded } from '@/store/reactions/slice'
+import type { Thunk } from '../context'
+import { returnCard } from '../feeds/queues'
+import { takeOverWithDeck } from './play'
+
+export const runUndoClock = (remainingMs: number): Thunk => (dispatch, _, { timers }) => {
+  dispatch(undoClockSet(Date.now() + remainingMs))
+  timers.set('undo', remainingMs, () => dispatch(undoEnded()))
+}
+
+/** Returns the time that was left. */
+export const stopUndoClock = (): Thunk<number> => (_, getState, { timers }) => {
+  timers.clear('undo')
+  return Math.max(0, getState().reactions.undoUntil - Date.now())
+}
+
+export const undoSwipe = (): Thunk<Promise<void>> => async (dispatch, getState, { ledger, storage }) => {
+  const swipe = selectLastSwipe(getState())
+  // Android stops timers in the background, so the time itself decides.
+  if (!swipe || Date.now() > getState().reactions.undoUntil) {
+    dispatch(undoEnded())
+    return
+  }
+
+  const reverted = ledger.revert(swipe.card.song.id)
+  storage.withNextWrite(() => {
+    dispatch(swipeUndone())
+    dispatch(returnCard(swipe.card))
+    dispatch(takeOverWithDeck())
+  })
+  dispatch(reactionsChanged(await reverted))
+}

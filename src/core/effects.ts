@@ -1,0 +1,59 @@
+import { createListenerMiddleware } from '@reduxjs/toolkit'
+import { shallowEqual } from 'react-redux'
+import { selectIsDeckOnScreen, selectIsForeground, selectIsReady, selectScreen } from '@/store/app/selectors'
+import { selectIsSubscriber, selectStorefront } from '@/store/auth/selectors'
+import { selectTopCard } from '@/store/feeds/selectors'
+import { selectIsOffline } from '@/store/network/selectors'
+import { selectProgress, selectStatus } from '@/store/player/selectors'
+import { sourceFailed } from '@/store/player/slice'
+import type { RootState } from '@/store/reducer'
+import { refreshAuth } from './auth'
+import { SAVED_STATE } from './boot/saved'
+import type { Dispatch, Thunk } from './context'
+import { reopenFeeds } from './deck/feeds'
+import { playAwaitedCard, touchCard } from './deck/play'
+import { fillDeck } from './feeds/fillDeck'
+import { checkConnection } from './network'
+import { savePosition, saveQueue, selectBookmarkedQueue } from './playback/bookmark'
+import { fetchAhead, selectSongsAhead } from './playback/fetchAhead'
+import { dropToPreviews, playWaitingSong, retrySource, superviseSong } from './playback/recovery'
+import { refreshEntitlements } from './purchases/entitlements'
+
+type Selector<Value> = (state: RootState) => Value
+type Effect = () => Thunk<unknown>
+
+const POSITION_SAVE_MS = 5000
+
+/** What follows from a change of state, whatever caused the change. Nothing runs until the app has booted. */
+export function createEffects () {
+  const { middleware, startListening } = createListenerMiddleware<RootState, Dispatch>()
+
+  const listen = (happened: (now: RootState, before: RootState) => boolean, effects: Effect[]) => startListening({
+    predicate: (_, now, before) => now !== before && selectIsReady(before) && happened(now, before),
+    effect: (_, { dispatch }) => effects.forEach(effect => dispatch(effect())),
+  })
+  const onChange = (select: Selector<unknown>, ...effects: Effect[]) => listen((now, before) => !shallowEqual(select(now), select(before)), effects)
+  const onStart = (select: Selector<boolean>, ...effects: Effect[]) => listen((now, before) => select(now) && !select(before), effects)
+  const onEnd = (select: Selector<boolean>, ...effects: Effect[]) => onStart(state => !select(state), ...effects)
+
+  onChange(selectTopCard, playAwaitedCard)
+  onChange(state => [state.player.loadId, selectStatus(state)], superviseSong, savePosition)
+  onChange(state => [selectIsSubscriber(state), ...selectSongsAhead(state)], fetchAhead)
+  startListening({ actionCreator: sourceFailed, effect: (_, { dispatch }) => dispatch(retrySource()) })
+
+  onChange(selectStorefront, reopenFeeds)
+  onEnd(selectIsSubscriber, dropToPreviews)
+  onEnd(selectIsOffline, playWaitingSong, fillDeck)
+
+  onChange(selectScreen, checkConnection)
+  onStart(selectIsDeckOnScreen, fillDeck)
+  onEnd(selectIsDeckOnScreen, touchCard)
+  onStart(selectIsForeground, refreshAuth, refreshEntitlements, checkConnection)
+  onEnd(selectIsForeground, savePosition)
+
+  SAVED_STATE.forEach(({ select, save }) => onChange(select, save))
+  onChange(selectBookmarkedQueue, saveQueue)
+  onChange(state => Math.floor(selectProgress(state).positionMs / POSITION_SAVE_MS), savePosition)
+
+  return middleware
+}

@@ -1,0 +1,64 @@
+import { REQUEST_TIMEOUT_MS } from '@/config/limits'
+import { MusicError, type MusicService, type SongPage } from '@/types/music'
+import { type Song, songSchema } from '@/types/song'
+import { isPresent } from '@/utils/lists'
+
+interface Observers {
+  /** A request showed whether the service can be reached. */
+  onSettled: (reached: boolean) => void
+  /** Finishes before the caller hears of the refusal. */
+  onRefused: () => Promise<void>
+}
+
+async function inTime<Result> (call: () => Promise<Result>): Promise<Result> {
+  let timer: ReturnType<typeof setTimeout> | undefined
+  const deadline = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => reject(new MusicError('timeout')), REQUEST_TIMEOUT_MS)
+  })
+  try {
+    return await Promise.race([call(), deadline])
+  } finally {
+    clearTimeout(timer)
+  }
+}
+
+const checkPage = (page: SongPage): SongPage => page.map(entry => songSchema.safeParse(entry).data ?? null)
+const checkSongs = (songs: Song[]): Song[] => checkPage(songs).filter(isPresent)
+
+/** Gives any MusicService the same deadline, validation and reporting, so that no adapter or caller repeats them. */
+export function guardMusic (service: MusicService, { onSettled, onRefused }: Observers): MusicService {
+  let started = 0
+  let newestReached = 0
+
+  async function request<Result> (call: () => Promise<Result>): Promise<Result> {
+    const number = ++started
+    try {
+      const result = await inTime(call)
+      newestReached = Math.max(newestReached, number)
+      onSettled(true)
+      return result
+    } catch (error) {
+      const kind = MusicError.kindOf(error)
+      // An old request's failure says nothing once a newer one has got through.
+      if (kind === 'unreachable' && number > newestReached) onSettled(false)
+      if (kind === 'refused' || kind === 'syncOff') await onRefused()
+      throw error
+    }
+  }
+
+  return {
+    // The prompt waits on a person, so it has no deadline.
+    authorize: () => service.authorize(),
+    readAuth: () => inTime(() => service.readAuth()),
+    fetchFeed: (feed, offset) => request(() => service.fetchFeed(feed, offset)).then(checkPage),
+    search: (term, storefront) => request(() => service.search(term, storefront)).then(checkSongs),
+    fetchSongs: (ids, storefront) => request(() => service.fetchSongs(ids, storefront)).then(checkSongs),
+    play: song => request(() => service.play(song)),
+    listPlaylists: () => request(() => service.listPlaylists()),
+    fetchPlaylistTracks: (playlistId, offset) => request(() => service.fetchPlaylistTracks(playlistId, offset)).then(checkPage),
+    fetchLibrarySongs: offset => request(() => service.fetchLibrarySongs(offset)).then(checkPage),
+    createPlaylist: name => request(() => service.createPlaylist(name)),
+    renamePlaylist: (playlistId, name) => request(() => service.renamePlaylist(playlistId, name)),
+    addToPlaylist: (playlistId, songId) => request(() => service.addToPlaylist(playlistId, songId)),
+  }
+}

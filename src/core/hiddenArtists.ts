@@ -1,0 +1,34 @@
+import { t } from '@/lang'
+import { selectHiddenArtists, selectIsHidden } from '@/store/hiddenArtists/selectors'
+import { hiddenArtistsChanged } from '@/store/hiddenArtists/slice'
+import { undoEnded } from '@/store/reactions/slice'
+import type { Song } from '@/types/song'
+import { artistKey, withoutGuests } from '@/utils/songKeys'
+import type { Thunk } from './context'
+import { changeDeck } from './deck/play'
+import { fillDeck } from './feeds/fillDeck'
+import { withdrawSongs } from './feeds/queues'
+import { notify } from './notices'
+
+/** Keeps these artists out of every feed, and returns how many were not hidden yet. */
+export const hideArtists = (names: readonly string[]): Thunk<number> => (dispatch, getState) => {
+  const hidden = selectHiddenArtists(getState())
+  const added = new Map(names.map(name => [artistKey(name), name]))
+  hidden.forEach(name => added.delete(artistKey(name)))
+
+  dispatch(hiddenArtistsChanged([...added.values(), ...hidden]))
+  dispatch(undoEnded())
+  dispatch(changeDeck(() => dispatch(withdrawSongs(selectIsHidden(getState())))))
+  void dispatch(fillDeck())
+  return added.size
+}
+
+export const hideArtist = (song: Song): Thunk => dispatch => {
+  const name = withoutGuests(song.artist)
+  dispatch(hideArtists([name]))
+  dispatch(notify(t.notices.artistHidden(name)))
+}
+
+export const unhideArtist = (name: string): Thunk => (dispatch, getState) => {
+  dispatch(hiddenArtistsChanged(selectHiddenArtists(getState()).filter(hidden => hidden !== name)))
+}

@@ -1,0 +1,76 @@
+import { HISTORY_LENGTH } from '@/config/limits'
+import { records } from '@/config/records'
+import { t } from '@/lang'
+import { historyChanged } from '@/store/history/slice'
+import type { HistoryEntry, PlayEvent, PlayMode } from '@/types/playback'
+import type { Song } from '@/types/song'
+import { isPresent, range } from '@/utils/lists'
+import { nowIso } from '@/utils/time'
+import type { Thunk } from './context'
+import { notify } from './notices'
+import { drop, put } from './storage'
+
+const slotOf = ({ order }: HistoryEntry) => records.play.at(order % HISTORY_LENGTH)
+const newestFirst = (a: HistoryEntry, b: HistoryEntry) => b.order - a.order
+
+/** Resolves to Recent, newest first. It is read once, when first needed. */
+export const loadHistory = (): Thunk<Promise<HistoryEntry[]>> => async (dispatch, getState, { storage }) => {
+  if (!getState().history.entries) {
+    const stored = await storage.readMany(range(0, HISTORY_LENGTH).map(records.play.at))
+    if (!getState().history.entries) dispatch(historyChanged(stored.filter(isPresent).sort(newestFirst)))
+  }
+  return getState().history.entries ?? []
+}
+
+/** Applies an edit, keeps the latest plays, and writes only the rows that changed. */
+const editHistory = (edit: (entries: HistoryEntry[]) => HistoryEntry[]): Thunk<Promise<void>> => async (dispatch, getState, { storage }) => {
+  await dispatch(loadHistory())
+  const before = getState().history.entries ?? []
+  const edited = [...edit(before)].sort(newestFirst)
+  const after = edited.filter(({ order }) => order > (edited[0]?.order ?? 0) - HISTORY_LENGTH)
+
+  const [had, has] = [new Set(before), new Set(after)]
+  const changes = [
+    ...before.filter(entry => !has.has(entry)).map(entry => drop(slotOf(entry))),
+    ...after.filter(entry => !had.has(entry)).map(entry => put(slotOf(entry), entry)),
+  ]
+  if (changes.length === 0) return
+  storage.write(changes)
+  dispatch(historyChanged(after))
+}
+
+export const recordPlay = (song: Song, mode: PlayMode) => editHistory(entries => {
+  const [newest] = entries
+  if (newest?.songId === song.id) return entries
+  return [{ songId: song.id, at: nowIso(), mode, snapshot: song, order: newest ? newest.order + 1 : 0 }, ...entries]
+})
+
+export const removePlay = (entry: HistoryEntry): Thunk<Promise<void>> => async dispatch => {
+  await dispatch(editHistory(entries => entries.filter(({ order }) => order !== entry.order)))
+  dispatch(notify(t.notices.removedFromHistory, { play: entry }))
+}
+
+export const restorePlay = (entry: HistoryEntry) => editHistory(entries => {
+  // If the newest row was removed, the next play took its number.
+  const isTaken = entries.some(({ order }) => order === entry.order)
+  return [entry, ...entries.map(other => isTaken && other.order >= entry.order ? { ...other, order: other.order + 1 } : other)]
+})
+
+export const forgetPlaysOf = (songId: string) => editHistory(entries => entries.filter(entry => entry.songId !== songId))
+
+export const clearHistory = () => editHistory(() => [])
+
+/** Adds the plays that Recent lacks, by time, and resolves to how many of them it kept. */
+export const mergeHistory = (plays: readonly PlayEvent[]): Thunk<Promise<number>> => async dispatch => {
+  const nameOf = ({ songId, at }: PlayEvent) => `${at} ${songId}`
+  let added = 0
+  await dispatch(editHistory(entries => {
+    const known = new Set(entries.map(nameOf))
+    const merged = [...new Map([...entries, ...plays].map(play => [nameOf(play), play])).values()]
+      .sort((a, b) => Date.parse(b.at) - Date.parse(a.at))
+      .slice(0, HISTORY_LENGTH)
+    added = merged.filter(play => !known.has(nameOf(play))).length
+    return added === 0 ? entries : merged.map((play, index) => ({ ...play, order: merged.length - 1 - index }))
+  }))
+  return added
+}

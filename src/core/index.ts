@@ -1,0 +1,42 @@
+import { configureStore } from '@reduxjs/toolkit'
+import { t } from '@/lang'
+import { requestSettled } from '@/store/network/slice'
+import { reducer } from '@/store/reducer'
+import { createTimers } from '@/utils/timers'
+import { refreshAuth } from './auth'
+import type { Context, Ports } from './context'
+import { createEffects } from './effects'
+import { guardMusic } from './guardMusic'
+import { createLedger } from './ledger'
+import { notify } from './notices'
+import { createLookahead } from './playback/lookahead'
+import { createStorage } from './storage'
+
+/** The whole app but its screens: a store whose thunks act on the given ports. */
+export function createCore ({ keyValueStore, clips, ...ports }: Ports) {
+  const onStorageTrouble = (): void => store.dispatch(notify(t.notices.storageTrouble))
+  const storage = createStorage(keyValueStore, onStorageTrouble)
+  const music = guardMusic(ports.music, {
+    onSettled (reached): void { store.dispatch(requestSettled({ reached })) },
+    onRefused: (): Promise<void> => store.dispatch(refreshAuth()),
+  })
+  const context: Context = {
+    ...ports,
+    music,
+    storage,
+    ledger: createLedger(storage, onStorageTrouble),
+    lookahead: createLookahead(clips, music),
+    timers: createTimers(),
+  }
+
+  const store = configureStore({
+    reducer,
+    devTools: false,
+    // Both checks walk the whole state on every action, and it can hold tens of thousands of songs.
+    middleware: defaults => defaults({ thunk: { extraArgument: context }, immutableCheck: false, serializableCheck: false })
+      .concat(createEffects()),
+  })
+  return store
+}
+
+export type Store = ReturnType<typeof createCore>

@@ -1,0 +1,26 @@
+import { sleepTimerChanged } from '@/store/player/slice'
+import type { Thunk } from '../context'
+import { pause } from './pause'
+
+const fallAsleep = (): Thunk => dispatch => {
+  dispatch(setSleepTimer(undefined))
+  dispatch(pause())
+}
+
+/** Stops the music after some minutes or at the end of the song. `undefined` turns the timer off. */
+export const setSleepTimer = (minutes: number | 'endOfSong' | undefined): Thunk => (dispatch, _, { timers }) => {
+  timers.clear('sleep')
+  if (typeof minutes !== 'number') {
+    dispatch(sleepTimerChanged(minutes))
+    return
+  }
+  const delayMs = minutes * 60_000
+  dispatch(sleepTimerChanged({ endsAt: Date.now() + delayMs }))
+  timers.set('sleep', delayMs, () => dispatch(fallAsleep()))
+}
+
+/** Android stops timers in the background, where progress events still come. */
+export const checkSleepTimer = (): Thunk => (dispatch, getState) => {
+  const { sleepTimer } = getState().player
+  if (typeof sleepTimer === 'object' && Date.now() >= sleepTimer.endsAt) dispatch(fallAsleep())
+}

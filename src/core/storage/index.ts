@@ -1,0 +1,87 @@
+import type { RecordFamily, StoredRecord } from '@/config/records'
+import type { KeyValueStore } from '@/types/device'
+import { chunk } from '@/utils/lists'
+import { createWriteQueue, KEYS_PER_CALL, REMOVED } from './writeQueue'
+
+export type Change = readonly [key: string, text: string]
+
+export const put = <Value>({ key }: StoredRecord<Value>, value: NoInfer<Value>): Change => [key, JSON.stringify(value)]
+export const drop = ({ key }: { key: string }): Change => [key, REMOVED]
+
+/** The one way to what is stored. Reads see every earlier write, saved yet or not, and reject if the disk does. */
+export interface Storage {
+  read: <Value>(record: StoredRecord<Value>) => Promise<Value | undefined>
+  /** A damaged value reads as absent. It is copied to `damaged:<key>` first, so that a later write destroys nothing. */
+  readMany: <Value>(records: Array<StoredRecord<Value>>, onDamaged?: (index: number) => void) => Promise<Array<Value | undefined>>
+  /** Walks every key in the store, so keep it off launch and swipes. An id may turn out to have no value. */
+  listIds: (family: Pick<RecordFamily<unknown>, 'prefix'>) => Promise<string[]>
+  /** Up to 999 changes are saved together or not at all. A failure is retried until there is room. */
+  write: (changes: Change[]) => void
+  /** Resolves once the changes are on disk. On a failure it rejects, and is not retried. */
+  writeOrFail: (changes: Change[]) => Promise<void>
+  /** What `action` writes waits for the next write, and shares its batch. */
+  withNextWrite: (action: () => void) => void
+}
+
+export function createStorage (store: KeyValueStore, onTrouble: () => void): Storage {
+  const queue = createWriteQueue(store, onTrouble)
+  let isDeferring = false
+
+  function write (changes: Change[]) {
+    for (const part of chunk(changes, KEYS_PER_CALL)) queue.add({ values: new Map(part) })
+    if (!isDeferring) void queue.flush()
+  }
+
+  async function writeOrFail (changes: Change[]) {
+    for (const part of chunk(changes, KEYS_PER_CALL)) {
+      await new Promise<void>((resolve, reject) => {
+        queue.add({ values: new Map(part), onSaved: resolve, onFailed: reject })
+        void queue.flush()
+      })
+    }
+  }
+
+  async function readTexts (keys: string[]) {
+    const texts: Map<string, string | null | undefined> = queue.unsaved()
+    for (const part of chunk(keys.filter(key => !texts.has(key)), KEYS_PER_CALL)) {
+      const found = await store.getMany(part)
+      for (const key of part) texts.set(key, found[key])
+    }
+    return texts
+  }
+
+  const readMany: Storage['readMany'] = async (records, onDamaged) => {
+    const texts = await readTexts(records.map(record => record.key))
+    return records.map(({ key, schema }, index) => {
+      const text = texts.get(key)
+      if (!text) return undefined
+      try {
+        return schema.parse(JSON.parse(text))
+      } catch {
+        write([[`damaged:${key}`, text]])
+        onDamaged?.(index)
+        return undefined
+      }
+    })
+  }
+
+  return {
+    write,
+    writeOrFail,
+    readMany,
+    read: async record => (await readMany([record]))[0],
+    async listIds ({ prefix }) {
+      const unsaved = queue.unsaved()
+      const keys = [...unsaved.keys(), ...await store.getAllKeys()].filter(key => key.startsWith(prefix) && unsaved.get(key) !== REMOVED)
+      return [...new Set(keys)].map(key => key.slice(prefix.length))
+    },
+    withNextWrite (action) {
+      isDeferring = true
+      try {
+        action()
+      } finally {
+        isDeferring = false
+      }
+    },
+  }
+}

@@ -1,0 +1,77 @@
+import type { KeyValueStore } from '@/types/device'
+import { backoffMs } from '@/utils/time'
+
+/** Older Android takes no more in one call. */
+export const KEYS_PER_CALL = 999
+
+/** No call sets and removes together, so a removal is first written as this, inside its batch. */
+export const REMOVED = ''
+
+interface Write {
+  values: Map<string, string>
+  onSaved?: () => void
+  /** Given by a writer that would rather hear of a failure than wait for a retry. */
+  onFailed?: (error: unknown) => void
+}
+
+/** Saves writes in order, one call at a time, each write whole. A failed call is retried until it succeeds. */
+export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
+  let waiting: Write[] = []
+  let isFlushing = false
+  let failures = 0
+  let retry: ReturnType<typeof setTimeout> | undefined
+
+  function nextBatch () {
+    const values = new Map<string, string>()
+    let count = 0
+    for (const write of waiting) {
+      if (values.size + write.values.size > KEYS_PER_CALL) break
+      write.values.forEach((value, key) => values.set(key, value))
+      count++
+    }
+    return { values, count }
+  }
+
+  async function save (values: Map<string, string>) {
+    const removed = [...values.keys()].filter(key => values.get(key) === REMOVED)
+    if (removed.length < values.size) await store.setMany(Object.fromEntries(values))
+    if (removed.length === values.size) await store.removeMany(removed)
+    // They already read as absent, so this is only tidying.
+    else if (removed.length > 0) await store.removeMany(removed).catch(() => {})
+  }
+
+  function fail (error: unknown) {
+    waiting.forEach(write => write.onFailed?.(error))
+    waiting = waiting.filter(write => !write.onFailed)
+    if (waiting.length === 0) return
+    if (++failures === 1) onTrouble()
+    retry = setTimeout(flush, backoffMs(failures))
+  }
+
+  async function flush () {
+    if (isFlushing) return
+    isFlushing = true
+    clearTimeout(retry)
+    try {
+      while (waiting.length > 0) {
+        const { values, count } = nextBatch()
+        await save(values)
+        failures = 0
+        waiting.splice(0, count).forEach(write => write.onSaved?.())
+      }
+    } catch (error) {
+      fail(error)
+    } finally {
+      isFlushing = false
+    }
+  }
+
+  return {
+    flush,
+    add (write: Write) {
+      waiting.push(write)
+    },
+    /** What is on its way to the disk, which reads must see. */
+    unsaved: () => new Map(waiting.flatMap(write => [...write.values])),
+  }
+}

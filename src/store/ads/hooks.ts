@@ -1,0 +1,4 @@
+import { useSelector } from '../useSelector'
+import { selectShowsAds } from './selectors'
+
+export const useShowsAds = () => useSelector(selectShowsAds)

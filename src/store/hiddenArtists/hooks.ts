@@ -1,0 +1,4 @@
+import { useSelector } from '../useSelector'
+import { selectHiddenArtists } from './selectors'
+
+export const useHiddenArtists = () => useSelector(selectHiddenArtists)

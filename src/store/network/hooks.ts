@@ -1,0 +1,4 @@
+import { useSelector } from '../useSelector'
+import { selectIsOffline } from './selectors'
+
+export const useIsOffline = () => useSelector(selectIsOffline)

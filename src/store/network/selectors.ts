@@ -1,0 +1,3 @@
+import type { RootState } from '../reducer'
+
+export const selectIsOffline = (state: RootState) => state.network.isOffline

@@ -1,0 +1,3 @@
+import { useSelector } from '../useSelector'
+
+export const useNotice = () => useSelector(state => state.notices.current)

@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent } from 'react'
+import { useStore } from 'react-redux'
+import type { Progress } from '@/types/playback'
+import type { Song } from '@/types/song'
+import type { RootState } from '../reducer'
+import { useSelector } from '../useSelector'
+import { selectCurrentSong, selectIsCurrent, selectModeFor, selectProgress, selectStatus, selectWantsSound } from './selectors'
+
+export const useCurrentSong = () => useSelector(selectCurrentSong)
+export const usePlaybackStatus = () => useSelector(selectStatus)
+export const useWantsSound = () => useSelector(selectWantsSound)
+export const useSleepTimer = () => useSelector(state => state.player.sleepTimer)
+export const useIsCurrent = (songId: string) => useSelector(state => selectIsCurrent(state, songId))
+
+/** The status if this is the current song. */
+export const useSongStatus = (songId: string | undefined) => useSelector(state => selectIsCurrent(state, songId) ? selectStatus(state) : undefined)
+
+/** What is really playing if this is the current song, and otherwise what would. */
+export const useSongMode = (song: Song) => useSelector(state => selectIsCurrent(state, song.id) ? state.player.mode : selectModeFor(state, song))
+
+/** Renders on every tick, so keep it to the leaf that shows the time. */
+export const useProgress = () => useSelector(selectProgress)
+
+/** Reports the progress now and on every tick, with no render. */
+export function useProgressListener (listener: (progress: Progress) => void) {
+  const store = useStore<RootState>()
+  const report = useEffectEvent(listener)
+
+  useEffect(() => {
+    let reported: Progress | undefined
+    const check = () => {
+      const progress = selectProgress(store.getState())
+      if (progress !== reported) report(reported = progress)
+    }
+    check()
+    return store.subscribe(check)
+  }, [store])
+}

@@ -1,0 +1,32 @@
+import { combineSlices } from '@reduxjs/toolkit'
+import { adsSlice } from './ads/slice'
+import { appSlice } from './app/slice'
+import { authSlice } from './auth/slice'
+import { feedsSlice } from './feeds/slice'
+import { hiddenArtistsSlice } from './hiddenArtists/slice'
+import { historySlice } from './history/slice'
+import { networkSlice } from './network/slice'
+import { noticesSlice } from './notices/slice'
+import { playerSlice } from './player/slice'
+import { preferencesSlice } from './preferences/slice'
+import { purchasesSlice } from './purchases/slice'
+import { queueSlice } from './queue/slice'
+import { reactionsSlice } from './reactions/slice'
+
+export const reducer = combineSlices(
+  adsSlice,
+  appSlice,
+  authSlice,
+  feedsSlice,
+  hiddenArtistsSlice,
+  historySlice,
+  networkSlice,
+  noticesSlice,
+  playerSlice,
+  preferencesSlice,
+  purchasesSlice,
+  queueSlice,
+  reactionsSlice,
+)
+
+export type RootState = ReturnType<typeof reducer>

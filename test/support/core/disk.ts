@@ -1,0 +1,54 @@
+const KEYS_PER_CALL = 999
+const LARGEST_READABLE = 2 * 1024 * 1024
+
+const never = new Promise(() => {})
+
+/** async-storage with a phone's limits, and switches for the ways in which a disk fails. It outlives a launch. */
+export function createDisk (initial = {}) {
+  let connection = 0
+
+  const disk = {
+    values: new Map<string, string>(Object.entries(initial)),
+    /** Each finished call, as `{ method, keys, bytes }`. */
+    calls: [],
+    isFull: false,
+    failsReads: false,
+    /** Awaited inside each call. Calls that wait unequally finish out of order. */
+    latency: async (_method) => {},
+    /** The app is killed when this many more writes have finished. */
+    writesUntilKill: Infinity,
+
+    /** What one launch talks to. Once it is killed or replaced, its calls never finish. */
+    connect () {
+      const own = ++connection
+      disk.writesUntilKill = Infinity
+
+      async function call (method, keys, act) {
+        if (keys.length > KEYS_PER_CALL) throw new Error('too many SQL variables')
+        await disk.latency(method)
+        if (own !== connection || disk.writesUntilKill <= 0) await never
+        const isRead = method.startsWith('get')
+        if (isRead ? disk.failsReads : method === 'setMany' && disk.isFull) throw new Error(`${method} failed`)
+
+        const result = act()
+        if (!isRead) disk.writesUntilKill--
+        disk.calls.push({ method, keys, bytes: keys.reduce((sum, key) => sum + Buffer.byteLength(key + (disk.values.get(key) ?? '')), 0) })
+        return result
+      }
+
+      function read (key) {
+        const value = disk.values.get(key) ?? null
+        if (value?.length > LARGEST_READABLE) throw new Error('Row too big to fit into CursorWindow')
+        return [key, value]
+      }
+
+      return {
+        getMany: keys => call('getMany', keys, () => Object.fromEntries(keys.map(read))),
+        getAllKeys: () => call('getAllKeys', [], () => [...disk.values.keys()]),
+        setMany: entries => call('setMany', Object.keys(entries), () => Object.entries(entries).forEach(entry => disk.values.set(...entry))),
+        removeMany: keys => call('removeMany', keys, () => keys.forEach(key => disk.values.delete(key))),
+      }
+    },
+  }
+  return disk
+}

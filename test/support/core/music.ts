@@ -1,0 +1,52 @@
+import { MusicError } from '@/types/music'
+import { range } from '@/utils/lists'
+
+export const PAGE_SIZE = 10
+export const SUBSCRIBER = { status: 'authorized', canPlayCatalog: true, librarySyncOn: true }
+
+export const song = (number, fields = {}) => ({
+  id: `song-${number}`,
+  title: `Song ${number}`,
+  artist: `Artist ${number}`,
+  genre: 'Pop',
+  artworkUrl: `https://catalog.test/covers/${number}.jpg`,
+  previewUrl: `https://catalog.test/previews/${number}.m4a`,
+  source: 'catalog',
+  storefront: 'AU',
+  ...fields,
+})
+
+/** Songs `first` to `last`, both included. */
+export const songs = (first, last, fields = {}) => range(first, last + 1).map(number => song(number, fields))
+
+/** A catalog whose content and failures a test scripts. Every feed holds `songs` unless `feeds` names it. */
+export function createMusicDouble () {
+  const remote = (method, answer) => async (...args) => {
+    music.calls.push({ method, args })
+    await music.beforeAnswer(method, ...args)
+    if (music.failure) throw new MusicError(music.failure)
+    return answer(...args)
+  }
+
+  const music = {
+    songs: songs(1, 60),
+    feeds: {},
+    auth: { status: 'notDetermined', canPlayCatalog: false, librarySyncOn: false },
+    /** A MusicErrorKind that every request fails with. */
+    failure: undefined,
+    beforeAnswer: async (_method, ..._args) => {},
+    calls: [],
+    callsTo: method => music.calls.filter(call => call.method === method).map(call => call.args),
+
+    authorize: async () => music.auth,
+    readAuth: async () => music.auth,
+    fetchFeed: remote('fetchFeed', (feed, offset) => (music.feeds[feed.id] ?? music.songs).slice(offset, offset + PAGE_SIZE)),
+    search: remote('search', term => music.songs.filter(({ title }) => title.includes(term))),
+    fetchSongs: remote('fetchSongs', ids => music.songs.filter(({ id }) => ids.includes(id))),
+    play: remote('play', ({ id }) => {
+      if (!music.auth.canPlayCatalog) throw new MusicError('refused')
+      return { url: `https://catalog.test/full/${id}` }
+    }),
+  }
+  return music
+}
