@@ -36,6 +36,8 @@ export const gradients = {
   neon: [colors.cyan, colors.pink],
   like: ['rgba(255, 46, 147, 0.45)', 'rgba(255, 46, 147, 0.88)'],
   skip: ['rgba(25, 230, 255, 0.45)', 'rgba(0, 184, 214, 0.9)'],
+  /** Under words that lie over the foot of a cover. */
+  foot: [colors.clear, 'rgba(7, 7, 15, 0.82)', 'rgba(7, 7, 15, 0.92)', 'rgba(7, 7, 15, 0.96)'],
   /** Keeps text readable over a blurred cover, even a white one. */
   veil: ['rgba(7, 7, 15, 0.82)', 'rgba(7, 7, 15, 0.62)', 'rgba(7, 7, 15, 0.7)', 'rgba(7, 7, 15, 0.92)'],
 }
@@ -59,3 +61,6 @@ export const shadows = {
 
 /** A gradient's run from the top left corner to the bottom right. */
 export const diagonal = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } }
+
+/** A gradient's run from left to right. */
+export const across = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } }

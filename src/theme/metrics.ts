@@ -14,9 +14,12 @@ export const sizes = {
   emblem: 76,
   /** The deck's Like and Skip buttons. */
   verdict: 60,
+  play: 72,
+  progress: { thin: 2, thick: 3 },
   /** `words` is the height below the artwork, and `peek` how far each card behind shows. The rest bound the artwork. */
   card: { words: 96, peek: 9, minUpright: 220, max: 380, maxOnTablet: 520 },
   icon: { xs: 14, sm: 18, md: 22, lg: 28, xl: 36 },
+  sidebar: 304,
   /** The widest that a dialog or a message gets. */
   dialog: 400,
   /** The widest that a sheet or a single column of content gets. */

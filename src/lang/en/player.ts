@@ -2,7 +2,9 @@ import { formatCount, formatNumber } from '@/utils/format'
 
 export const player = {
   nowPlaying: 'Now Playing',
-  open: (song: string) => `Now Playing: ${song}`,
+  open: (song: string, source: string) => `Now Playing: ${song}, ${source}`,
+  nothingPlaying: 'Nothing is playing',
+  nothingPlayingHint: 'Pick a card or a song, and it will show here.',
   play: 'Play',
   pause: 'Pause',
   next: 'Next',
@@ -16,11 +18,13 @@ export const player = {
   playingFrom: 'Playing from ',
   origins: { liked: 'Liked', recent: 'Recent', library: 'Songs', offline: 'Offline Library', search: 'Search' },
   repeat: { off: 'Repeat', all: 'Repeat all', one: 'Repeat one' },
+  repeatOneMark: '1',
   queue: 'Queue',
-  queuePlace: (place: number, count: number) => `${formatNumber(place)} of ${formatNumber(count)}`,
+  queuePlace: (place: number, count: number) => `Queue · ${formatNumber(place)} of ${formatNumber(count)}`,
   sleepTimer: 'Sleep timer',
   sleepHint: 'Pauses the music after a while',
-  sleepLeft: (time: string) => `Pauses in ${time}`,
   sleepAfter: (minutes: number) => formatCount(minutes, 'minute'),
+  sleepLeft: (minutes: number) => `${minutes} min`,
+  sleepAtEnd: 'End of song',
   sleepOff: 'Turn off',
 }

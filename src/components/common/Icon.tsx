@@ -1,0 +1,16 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons/static'
+import { colors, sizes, type Tone } from '@/theme'
+import type { IconName } from '@/types/icon'
+
+export type IconSize = keyof typeof sizes.icon | number
+
+interface IconProps {
+  name: IconName
+  size?: IconSize
+  tone?: Tone
+}
+
+/** Decoration only: the control or the text beside it carries the name. */
+export function Icon ({ name, size = 'md', tone = 'text' }: IconProps) {
+  return <Ionicons aria-hidden name={name} size={typeof size === 'number' ? size : sizes.icon[size]} color={colors[tone]} />
+}

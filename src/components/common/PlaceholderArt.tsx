@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native'
+import { useHost } from '@/components/AppProviders'
+import { colors, coverGradients, diagonal, gradients, radii, sizes } from '@/theme'
+import { Icon } from './Icon'
+
+const GROOVES = [0.82, 0.66]
+
+function groundFor (seed: string): string[] {
+  const sum = Array.from(seed).reduce((total, letter) => total + letter.charCodeAt(0), 0)
+  return coverGradients[sum % coverGradients.length] ?? gradients.neon
+}
+
+/** A record on a neon ground. The same seed always gets the same colours. */
+export function PlaceholderArt ({ seed, size }: { seed: string, size: number }) {
+  const { Gradient } = useHost()
+  const circle = (share: number) => ({ width: size * share, height: size * share })
+  return (
+    <View style={styles.art}>
+      <Gradient colors={groundFor(seed)} {...diagonal} style={StyleSheet.absoluteFill} />
+      {GROOVES.map(share => <View key={share} style={[styles.groove, circle(share)]} />)}
+      <View style={[styles.label, circle(0.5)]}>
+        <Icon name='musical-notes' size={Math.round(size * 0.26)} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  art: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  groove: { position: 'absolute', borderRadius: radii.pill, borderWidth: sizes.border, borderColor: colors.track },
+  label: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.track },
+})

@@ -1,0 +1,36 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { colors, radii, sizes, spacing } from '@/theme'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+interface SegmentsProps<Value> {
+  options: ReadonlyArray<{ value: Value, label: string }>
+  value: Value
+  onChange: (value: Value) => void
+  style?: StyleProp<ViewStyle>
+}
+
+export function Segments<Value extends string> ({ options, value, onChange, style }: SegmentsProps<Value>) {
+  return (
+    <View style={[styles.track, style]}>
+      {options.map(option => {
+        const isSelected = option.value === value
+        return (
+          <Touchable key={option.value} isSelected={isSelected} onPress={() => onChange(option.value)} style={styles.target}>
+            <View style={[styles.pill, isSelected && styles.selected]}>
+              <Text variant='note' weight='semibold' tone={isSelected ? 'cyan' : 'secondary'} isTight numberOfLines={1}>{option.label}</Text>
+            </View>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surface },
+  // A longer label takes a larger share, so that none is cut short.
+  target: { flexGrow: 1, flexShrink: 1, height: sizes.touch, padding: spacing.xs },
+  pill: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm, borderRadius: radii.pill },
+  selected: { backgroundColor: colors.cyanFill },
+})

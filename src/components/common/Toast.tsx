@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native'
+import { useDispatch } from '@/components/useDispatch'
+import { undoRemoval } from '@/core/undoRemoval'
+import { t } from '@/lang'
+import { useNotice } from '@/store/notices/hooks'
+import { colors, radii, shadows, sizes, spacing } from '@/theme'
+import type { Notice } from '@/types/notice'
+import { Appear } from './Appear'
+import { Text } from './Text'
+import { TextButton } from './TextButton'
+import { useAnnouncement } from './useAnnouncement'
+
+function Bubble ({ message, removed }: Notice) {
+  const dispatch = useDispatch()
+  useAnnouncement(message)
+  return (
+    <Appear testID='toast' style={styles.bubble}>
+      <Text variant='note' weight='medium' numberOfLines={4} style={styles.message}>{message}</Text>
+      {removed && <TextButton label={t.common.undo} onPress={() => dispatch(undoRemoval())} />}
+    </Appear>
+  )
+}
+
+/** Shows the current notice at the foot of its parent. */
+export function Toast () {
+  const notice = useNotice()
+  return <View role='status' style={styles.host}>{notice && <Bubble key={notice.id} {...notice} />}</View>
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', right: spacing.lg, bottom: spacing.md, left: spacing.lg, flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
+  bubble: {
+    flexShrink: 1,
+    maxWidth: sizes.dialog,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: sizes.border,
+    borderColor: colors.cyanLine,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.lifted,
+    // It may lie over the deck's buttons, which should keep working.
+    pointerEvents: 'box-none',
+  },
+  message: { flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.md, pointerEvents: 'none' },
+})

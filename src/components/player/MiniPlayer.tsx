@@ -1,0 +1,70 @@
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useNavigator } from '@/components/AppProviders'
+import { Artwork } from '@/components/common/Artwork'
+import { IconButton } from '@/components/common/IconButton'
+import { Text } from '@/components/common/Text'
+import { Touchable } from '@/components/common/Touchable'
+import { useDispatch } from '@/components/useDispatch'
+import { togglePlayback } from '@/core/playback/pause'
+import { playNext } from '@/core/playback/transport'
+import { t } from '@/lang'
+import { useCurrentSong, useSongMode, useSongStatus, useWantsSound } from '@/store/player/hooks'
+import { useHasNext } from '@/store/queue/hooks'
+import { colors, sizes, spacing } from '@/theme'
+import type { Song } from '@/types/song'
+import { playOrPause, problemOf } from './playbackWords'
+import { ProgressLine } from './ProgressLine'
+
+function CurrentSong ({ song }: { song: Song }) {
+  const navigator = useNavigator()
+  const mode = useSongMode(song)
+  const problem = problemOf(useSongStatus(song.id))
+  const source = problem ?? (mode ? t.player.modes[mode] : t.player.problems.unavailable)
+  return (
+    <Touchable aria-label={t.player.open(t.common.songBy(song.title, song.artist), source)} onPress={() => navigator.open('NowPlaying')} style={styles.song}>
+      <Artwork song={song} size={sizes.miniArtwork} />
+      <View style={styles.words}>
+        <Text weight='semibold' isTight numberOfLines={1}>{song.title}</Text>
+        <Text variant='note' tone='secondary' isTight numberOfLines={1}>
+          <Text variant='note' tone={problem ? 'pink' : 'cyan'} isTight>{source}</Text>
+          {t.player.afterMode(song.artist)}
+        </Text>
+      </View>
+    </Touchable>
+  )
+}
+
+const Buttons = memo(function Buttons () {
+  const dispatch = useDispatch()
+  const wantsSound = useWantsSound()
+  const hasNext = useHasNext()
+  return (
+    <>
+      <IconButton {...playOrPause(wantsSound)} onPress={() => dispatch(togglePlayback())} />
+      <IconButton icon='play-skip-forward' label={t.player.next} isDisabled={!hasNext} onPress={() => dispatch(playNext())} />
+    </>
+  )
+})
+
+export function MiniPlayer () {
+  const song = useCurrentSong()
+  if (!song) return null
+  return (
+    <View testID='mini-player' style={styles.player}>
+      <View style={styles.track}><ProgressLine /></View>
+      <View style={styles.bar}>
+        <CurrentSong song={song} />
+        <Buttons />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  player: { backgroundColor: colors.surface },
+  track: { height: sizes.progress.thin, backgroundColor: colors.track },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.sm },
+  song: { flex: 1, minHeight: sizes.miniPlayer - sizes.progress.thin, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.lg },
+  words: { flex: 1 },
+})

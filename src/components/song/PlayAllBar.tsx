@@ -1,0 +1,33 @@
+import type { PropsWithChildren } from 'react'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { Button } from '@/components/common/Button'
+import { useDispatch } from '@/components/useDispatch'
+import { playList } from '@/core/playback/list'
+import { t } from '@/lang'
+import { spacing } from '@/theme'
+import type { ListOrigin } from '@/types/playback'
+import type { Song } from '@/types/song'
+
+interface PlayAllBarProps extends PropsWithChildren {
+  songs: readonly Song[]
+  origin: ListOrigin
+  style?: StyleProp<ViewStyle>
+}
+
+/** Play all and Shuffle, followed by any children. */
+export function PlayAllBar ({ songs, origin, style, children }: PlayAllBarProps) {
+  const dispatch = useDispatch()
+  const shared = { isDisabled: songs.length === 0, style: styles.button }
+  return (
+    <View style={[styles.bar, style]}>
+      <Button icon='play' label={t.common.playAll} onPress={() => dispatch(playList(origin, songs))} {...shared} />
+      <Button icon='shuffle' variant='secondary' label={t.common.shuffle} onPress={() => dispatch(playList(origin, songs, 'shuffle'))} {...shared} />
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
+})
