@@ -8,7 +8,6 @@ export const discover = {
     like: (title: string) => `Liked ${title}`,
     skip: (title: string) => `Skipped ${title}`,
   },
-  undone: 'Swipe undone',
   exhausted: "You've heard everything here. Try another feed.",
   checkAgain: 'Check again',
   failed: "Couldn't load this feed",

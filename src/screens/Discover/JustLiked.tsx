@@ -1,0 +1,51 @@
+import { memo, useDeferredValue, useEffect } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { SectionTitle } from '@/components/common/SectionTitle'
+import { Text } from '@/components/common/Text'
+import { SongRow } from '@/components/song/SongRow'
+import { useSongMenu } from '@/components/song/useSongMenu'
+import { useDispatch } from '@/components/useDispatch'
+import { playList } from '@/core/playback/list'
+import { loadLikes } from '@/core/reactions/liked'
+import { t } from '@/lang'
+import { useNewestLikes } from '@/store/reactions/hooks'
+import { sizes, spacing } from '@/theme'
+import type { Song } from '@/types/song'
+
+const COUNT = 8
+
+const Rows = memo(function Rows ({ songs }: { songs: readonly Song[] }) {
+  const dispatch = useDispatch()
+  const openMenu = useSongMenu()
+  if (songs.length === 0) return <Text variant='note' tone='secondary' style={styles.empty}>{t.discover.nothingLiked}</Text>
+  return (
+    <ScrollView>
+      {songs.map((song, index) => <SongRow key={song.id} song={song} onPress={() => dispatch(playList({ kind: 'liked' }, songs, index))} onMore={() => openMenu(song)} />)}
+    </ScrollView>
+  )
+})
+
+export function JustLiked () {
+  const dispatch = useDispatch()
+  // A like should reach the next song before it reaches this list.
+  const songs = useDeferredValue(useNewestLikes(COUNT))
+  const isFull = songs?.length === COUNT
+  const isRead = songs !== undefined
+
+  useEffect(() => {
+    // The Liked tab is where a failed read is reported.
+    if (!isFull) dispatch(loadLikes(COUNT)).catch(() => {})
+  }, [dispatch, isFull, isRead])
+
+  return (
+    <View testID='just-liked' style={styles.column}>
+      <SectionTitle>{t.discover.justLiked}</SectionTitle>
+      {songs && <Rows songs={songs} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  column: { width: sizes.sidebar },
+  empty: { paddingHorizontal: spacing.xl },
+})

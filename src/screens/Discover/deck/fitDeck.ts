@@ -1,0 +1,40 @@
+import type { Size } from '@/components/common/Room'
+import { maxFontScale, sizes, spacing } from '@/theme'
+
+export interface CardFit extends Size {
+  /** Where the words go: below the artwork, over its foot, or beside it. */
+  shape: 'upright' | 'poster' | 'sideways'
+  artwork: number
+}
+
+export interface DeckFit {
+  card: CardFit
+  controls: 'below' | 'beside'
+}
+
+const { card: CARD } = sizes
+/** Above the top card, where the ones behind it show. */
+export const HEADROOM = CARD.peek * 2 + spacing.xs
+const CONTROLS_BELOW = sizes.verdict + spacing.lg + spacing.sm
+const CONTROLS_BESIDE = (sizes.touch + spacing.sm * 2) * 2
+const SIDEWAYS_WORDS = { min: 170, max: 250 }
+
+const poster = (side: number): CardFit => ({ shape: 'poster', width: side, height: side, artwork: side })
+
+/** The largest card that fits the room together with the cards behind it and the buttons. */
+export function fitDeck (room: Size, { isTablet, fontScale }: { isTablet: boolean, fontScale: number }): DeckFit {
+  const above = { width: room.width - spacing.xxl * 2, height: room.height - HEADROOM - CONTROLS_BELOW }
+  const words = Math.ceil(CARD.words * Math.min(Math.max(1, fontScale), maxFontScale.control))
+  const artwork = Math.min(above.width, above.height - words, isTablet ? CARD.maxOnTablet : CARD.max)
+  if (artwork >= CARD.minUpright) return { card: { shape: 'upright', width: artwork, height: artwork + words, artwork }, controls: 'below' }
+
+  const between = { width: room.width - CONTROLS_BESIDE, height: Math.max(CARD.words, room.height - HEADROOM - spacing.sm) }
+  if (between.width >= between.height + SIDEWAYS_WORDS.min) {
+    const width = Math.min(between.width, between.height + SIDEWAYS_WORDS.max)
+    return { card: { shape: 'sideways', width, height: between.height, artwork: between.height }, controls: 'beside' }
+  }
+
+  const sideAbove = Math.min(above.width, above.height)
+  const sideBetween = Math.min(between.width, between.height)
+  return sideAbove >= sideBetween ? { card: poster(sideAbove), controls: 'below' } : { card: poster(sideBetween), controls: 'beside' }
+}

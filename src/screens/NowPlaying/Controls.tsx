@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useNavigator } from '@/components/AppProviders'
+import { Badge } from '@/components/common/Badge'
+import { IconButton } from '@/components/common/IconButton'
+import { Text } from '@/components/common/Text'
+import { useLayout } from '@/components/common/useLayout'
+import { problemOf } from '@/components/player/playbackWords'
+import { t } from '@/lang'
+import { useSongMode, useSongStatus } from '@/store/player/hooks'
+import { sizes, spacing } from '@/theme'
+import type { Song } from '@/types/song'
+import { Heart } from './Heart'
+import { SeekBar } from './SeekBar'
+import { SleepButton } from './SleepButton'
+import { Transport } from './Transport'
+
+function Source ({ song }: { song: Song }) {
+  const mode = useSongMode(song)
+  const problem = problemOf(useSongStatus(song.id))
+  if (problem) return <Badge tone='pink' label={problem} />
+  return mode && <Badge label={t.player.modes[mode]} />
+}
+
+/** Everything from the title down. An imported song can't be liked or added to a playlist. */
+export function Controls ({ song, queueButton }: { song: Song, queueButton?: ReactNode }) {
+  const navigator = useNavigator()
+  const gap = useLayout().height > sizes.column ? spacing.xl : spacing.xs
+  const isCatalog = song.source === 'catalog'
+  return (
+    <View style={[styles.controls, { gap, paddingBottom: gap }]}>
+      <View>
+        <View style={styles.heading}>
+          <View style={styles.words}>
+            <Text role='heading' variant='title' numberOfLines={2}>{song.title}</Text>
+            <Text tone='soft' isTight numberOfLines={1}>{song.artist}</Text>
+          </View>
+          {isCatalog && <Heart song={song} />}
+        </View>
+        <SeekBar key={song.id}><Source song={song} /></SeekBar>
+      </View>
+      <View style={styles.transport}><Transport /></View>
+      <View style={styles.extras}>
+        <SleepButton />
+        {isCatalog && <IconButton icon='add-circle-outline' label={t.common.addToPlaylist} onPress={() => navigator.open('AddToPlaylist', { songs: [song] })} />}
+        {queueButton}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: spacing.xxl },
+  // The outer icons line up with the seek bar, so their larger targets hang over its ends.
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginRight: -spacing.sm },
+  transport: { marginHorizontal: -spacing.sm },
+  words: { flex: 1 },
+  extras: { flexDirection: 'row', justifyContent: 'space-around' },
+})

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native'
+import { IconButton } from '@/components/common/IconButton'
+import { useDismissSheet } from '@/components/common/SheetBase'
+import { Text } from '@/components/common/Text'
+import { useSongMenu } from '@/components/song/useSongMenu'
+import { t } from '@/lang'
+import { useActiveFeed } from '@/store/feeds/hooks'
+import { useQueueOrigin } from '@/store/queue/hooks'
+import { sizes, spacing } from '@/theme'
+import type { ListOrigin } from '@/types/playback'
+import type { Song } from '@/types/song'
+
+const nameOf = (origin: ListOrigin) => origin.kind === 'playlist' ? origin.name : t.player.origins[origin.kind]
+
+export function TopBar ({ song }: { song: Song | undefined }) {
+  const dismiss = useDismissSheet()
+  const openMenu = useSongMenu()
+  const origin = useQueueOrigin()
+  const feed = useActiveFeed()
+  return (
+    <View style={styles.bar}>
+      <IconButton icon='chevron-down' isFilled label={t.common.close} onPress={() => dismiss()} />
+      <Text variant='note' tone='soft' isTight isCentered numberOfLines={1} style={styles.origin}>
+        {t.player.playingFrom}
+        <Text variant='note' weight='semibold' isTight>{origin ? nameOf(origin) : feed.label}</Text>
+      </Text>
+      <View style={styles.end}>
+        {song?.source === 'catalog' && <IconButton icon='ellipsis-horizontal' isFilled label={t.common.moreFor(song.title)} onPress={() => openMenu(song)} />}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  origin: { flex: 1 },
+  end: { width: sizes.touch },
+})
