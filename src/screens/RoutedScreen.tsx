@@ -1,0 +1,23 @@
+import { type ComponentType, createElement, memo } from 'react'
+import { type Placement, ScreenFrame } from '@/components/screen/ScreenFrame'
+import type { ScreenName } from '@/types/navigation'
+import { ROUTES } from './routes'
+
+const LAYOUTS = { root: 'window', tab: 'docked', page: 'docked', sheet: 'modal', dialog: 'modal' } as const
+
+/** It loads the screen while rendering, so that the frame's boundary also catches code that fails to load. */
+const Content = memo(function Content ({ name, routeProps }: { name: ScreenName, routeProps?: object }) {
+  // `Navigator.open` has already matched the props to the name.
+  return createElement(ROUTES[name].load() as ComponentType, routeProps)
+})
+
+/** An entry of the route table in its frame. Both shells draw their screens with this. */
+export function RoutedScreen ({ routeProps, ...placement }: Placement & { routeProps?: object }) {
+  const { name } = placement.handle
+  const route = ROUTES[name]
+  return (
+    <ScreenFrame {...placement} layout={LAYOUTS[route.kind]} hasAds={'hasAds' in route && route.hasAds}>
+      <Content name={name} routeProps={routeProps} />
+    </ScreenFrame>
+  )
+}
