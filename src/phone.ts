@@ -1,0 +1,13 @@
+import { createElement } from 'react'
+import LinearGradient from 'react-native-linear-gradient'
+import { createNativeShell } from '@/navigation'
+import { createClipStore } from '@/plugins/clips'
+import { dialogs } from '@/plugins/dialogs'
+import { files } from '@/plugins/files'
+import type { GradientProps } from '@/types/host'
+import type { Platform } from '@/types/platform'
+
+const Gradient = (props: GradientProps) => createElement(LinearGradient, props)
+
+/** The parts of the app that need Android or iOS. */
+export const createPhone = (): Platform => ({ shell: createNativeShell(), Gradient, files, dialogs, clips: createClipStore() })
