@@ -13,11 +13,20 @@ export interface Switches {
   owned: ProductId[]
   /** Milliseconds added to feed, audio and artwork requests. */
   latency: number
+  /** The sizes of the sample catalog, its library and its longest playlist. These are read once, at launch. */
+  songs?: number
+  library?: number
+  tracks?: number
 }
 
 export const DEFAULT_SWITCHES: Switches = { subscriber: false, sync: true, auth: 'ask', purchase: 'purchased', owned: [], latency: 0 }
 
+/** While a page has this cookie, the dev server drops its requests for songs and media. */
+export const OFFLINE_COOKIE = 'riffdeck-offline=1'
+
 export const latencySchema = z.coerce.number().int().min(0).max(60_000)
+
+const size = z.coerce.number().int().min(0).max(1_000_000)
 
 const querySchema = z.object({
   subscriber: z.stringbool(),
@@ -26,6 +35,9 @@ const querySchema = z.object({
   purchase: z.enum(['purchased', 'cancelled', 'pending', 'failed']),
   owned: z.string().transform(list => list.split(',').filter(Boolean)).pipe(z.array(z.enum(['offline_library', 'remove_ads']))),
   latency: latencySchema,
+  songs: size,
+  library: size,
+  tracks: size,
 }).partial()
 
 /** Reads a query such as `?subscriber=1&latency=300`. A bad value throws, naming its switch. */

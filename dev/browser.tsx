@@ -1,0 +1,29 @@
+import 'expo'
+import { createRoot } from 'react-dom/client'
+import { start } from '@/app'
+import { clips } from './browser/clips'
+import { cover } from './browser/cover'
+import { dialogs } from './browser/dialogs'
+import { files } from './browser/files'
+import { Gradient } from './browser/Gradient'
+import { obeyOfflineControl } from './browser/offline'
+import { createBrowserShell } from './browser/shell'
+import { Workbench } from './browser/workbench'
+import { createStandIns } from './services'
+import { parseSwitches } from './switches'
+
+const root = createRoot(document.body.appendChild(Object.assign(document.createElement('div'), { id: 'root' })))
+const switches = () => parseSwitches(location.search)
+
+const fillsPage = new URLSearchParams(location.search).get('frame') === '0' ||
+  matchMedia('(width < 900px) or (height < 500px) or (pointer: coarse)').matches
+
+if (fillsPage) {
+  if (window.parent !== window) obeyOfflineControl()
+  start(
+    createStandIns({ switches, origin: location.origin, usesCatalog: document.body.dataset.catalog === 'true', cover }),
+    { shell: createBrowserShell(root), Gradient, files, dialogs, clips },
+  )
+} else {
+  root.render(<Workbench initialSwitches={switches()} />)
+}

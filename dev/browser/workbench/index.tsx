@@ -1,0 +1,74 @@
+import { useEffect, useRef, useState } from 'react'
+import { flushSync } from 'react-dom'
+import { StyleSheet, View } from 'react-native'
+import { Chip } from '@/components/common/Chip'
+import { colors } from '@/theme'
+import { Choice, Group } from '../../controls/Choice'
+import { Controls } from '../../controls/Controls'
+import { formatSwitches, type Switches } from '../../switches'
+import { files } from '../files'
+import { setOffline } from '../offline'
+import { announceConnection, appAddress, applySwitches } from './appWindow'
+import { DeviceFrame, type Size } from './DeviceFrame'
+
+const DEVICES = {
+  'Small phone': { width: 320, height: 568 },
+  Phone: { width: 390, height: 844 },
+  Tablet: { width: 820, height: 1180 },
+}
+
+/** The desktop page: the dev controls beside the app, which runs in an iframe so that its window is a phone's size. */
+export function Workbench ({ initialSwitches }: { initialSwitches: Switches }) {
+  const frame = useRef<HTMLIFrameElement>(null)
+  const [switches, setSwitches] = useState(initialSwitches)
+  const [launchAddress, setLaunchAddress] = useState<string | undefined>(appAddress(initialSwitches))
+  const [device, setDevice] = useState<Size>(DEVICES.Phone)
+  const [isRotated, setIsRotated] = useState(false)
+  const [isOffline, setIsOffline] = useState(false)
+
+  useEffect(() => {
+    const goOnline = () => setOffline(false)
+    window.addEventListener('pagehide', goOnline)
+    return () => window.removeEventListener('pagehide', goOnline)
+  }, [])
+
+  function changeSwitches (next: Switches) {
+    setSwitches(next)
+    history.replaceState(null, '', `?${formatSwitches(next)}`)
+    if (frame.current?.contentWindow) applySwitches(frame.current.contentWindow, next)
+  }
+
+  function toggleOffline () {
+    setIsOffline(!isOffline)
+    setOffline(!isOffline)
+    if (frame.current?.contentWindow) announceConnection(frame.current.contentWindow, !isOffline)
+  }
+
+  async function relaunch (meanwhile?: () => Promise<void>) {
+    flushSync(() => setLaunchAddress(undefined))
+    await meanwhile?.()
+    setLaunchAddress(appAddress(switches))
+  }
+
+  return (
+    <View style={styles.page}>
+      <DeviceFrame size={isRotated ? { width: device.height, height: device.width } : device}>
+        {launchAddress !== undefined && <iframe ref={frame} title='Riffdeck' src={launchAddress} allow='autoplay' style={{ flex: 1, border: 0 }} />}
+      </DeviceFrame>
+      <View role='complementary' style={styles.panel}>
+        <Controls switches={switches} onChange={changeSwitches} files={files} relaunch={relaunch}>
+          <Choice label='Screen' options={DEVICES} value={device} onChange={setDevice} />
+          <Group label='Device'>
+            <Chip label='Landscape' isSelected={isRotated} onPress={() => setIsRotated(!isRotated)} />
+            <Chip label='Airplane mode' isSelected={isOffline} onPress={toggleOffline} />
+          </Group>
+        </Controls>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, flexDirection: 'row', backgroundColor: colors.raised },
+  panel: { width: 430, backgroundColor: colors.surface },
+})

@@ -1,0 +1,26 @@
+import type { Services } from '@/types/host'
+import type { Cover } from '../cover'
+import type { Switches } from '../switches'
+import { createLocalAds } from './ads'
+import { createLocalBilling } from './billing'
+import { createSampleMusic } from './music'
+import { devStore as store } from './store'
+import { withCatalog } from './withCatalog'
+
+interface StandInOptions {
+  switches: () => Switches
+  /** The dev server's address. */
+  origin: string
+  /** Whether the catalog server runs behind that address. */
+  usesCatalog: boolean
+  cover: Cover
+}
+
+export function createStandIns ({ switches, origin, usesCatalog, cover }: StandInOptions): Services {
+  const music = createSampleMusic({ switches, store, origin, sizes: switches() })
+  return {
+    music: usesCatalog ? withCatalog(music, { origin, switches }) : music,
+    billing: createLocalBilling({ switches, store }),
+    ads: createLocalAds(cover),
+  }
+}
