@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test'
+export * from './app'
+export * from './axe'
+export * from './controls'
+export * from './fixtures'
+export * from './gestures'
+export * from './sound'
