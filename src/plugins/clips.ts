@@ -3,6 +3,8 @@ import type { ClipStore } from '@/types/device'
 
 const FOLDER = `${CachesDirectoryPath}/clips`
 const PROGRESS_INTERVAL_MS = 250
+/** iOS never answers for a download that it could resume after a lost connection. */
+const DOWNLOAD_LIMIT_MS = 60_000
 
 // iOS picks its decoder by a local file's extension, and neither an address nor a Content-Type can be trusted for that.
 const formats = [
@@ -14,7 +16,7 @@ const formats = [
 /** It is only a cache: whatever stays goes at the next launch. */
 const remove = (path: string) => unlink(path).catch(() => {})
 
-/** Rejects the moment it gives up, since a stalled download answers late on Android and may never answer on iOS. */
+/** Rejects the moment it gives up, since Android notices a stop only when more bytes arrive. */
 const download = (fromUrl: string, toFile: string, maxBytes: number, signal: AbortSignal) => new Promise<number>((resolve, reject) => {
   const { jobId, promise } = downloadFile({
     fromUrl,
@@ -28,14 +30,18 @@ const download = (fromUrl: string, toFile: string, maxBytes: number, signal: Abo
   function giveUp () {
     stopDownload(jobId)
     reject(new Error(`Gave up on the clip at ${fromUrl}`))
-    // The download writes on until it notices.
+    // By then the download may have begun its file anew.
     void promise.catch(() => {}).then(() => remove(toFile))
   }
 
+  const timer = setTimeout(giveUp, DOWNLOAD_LIMIT_MS)
   signal.addEventListener('abort', giveUp)
   void promise
     .then(({ statusCode, bytesWritten }) => statusCode === 200 && bytesWritten <= maxBytes ? resolve(bytesWritten) : giveUp(), reject)
-    .finally(() => signal.removeEventListener('abort', giveUp))
+    .finally(() => {
+      clearTimeout(timer)
+      signal.removeEventListener('abort', giveUp)
+    })
 })
 
 async function extensionOf (path: string) {

@@ -5,9 +5,9 @@ import { readPlayer, type Status } from './reading'
 /** Three missed progress ticks. */
 const SILENCE_MS = 1500
 
-/** Absent fields are left out: an empty `artwork` crashes Android. */
+/** An empty `url` or `artwork` crashes Android, where an address that leads nowhere only fails. */
 const toTrack = ({ source, title, artist, artworkUrl }: LoadRequest): Track => ({
-  url: source.url,
+  url: source.url.trim() || 'about:blank',
   title,
   artist,
   ...(source.headers && { headers: source.headers }),
@@ -38,9 +38,6 @@ export class Load {
 
   start (request: LoadRequest, inheritsPosition: boolean) {
     this.mayLeavePosition = inheritsPosition
-    // Android crashes on an empty address.
-    if (!request.source.url.trim()) return this.report('failed')
-
     const mustSeek = request.positionMs > 0 || inheritsPosition
     // A phone that was playing goes straight on with the new song.
     if (mustSeek || !request.autoplay) this.send(() => TrackPlayer.pause())

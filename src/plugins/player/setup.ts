@@ -1,5 +1,6 @@
 import { Platform } from 'react-native'
 import TrackPlayer, { AppKilledPlaybackBehavior, Capability, type PlayerOptions } from 'react-native-track-player'
+import { delay } from '@/utils/time'
 import { untilForeground } from '../foreground'
 
 const PROGRESS_INTERVAL_SECONDS = 0.5
@@ -24,7 +25,7 @@ async function startNativePlayer (): Promise<void> {
     if (codeOf(error) === 'player_already_initialized') return
     if (codeOf(error) !== 'android_cannot_setup_player_in_background') throw error
     // The library learns of the foreground a moment after React Native does.
-    await new Promise(resolve => setTimeout(resolve, SETUP_RETRY_MS))
+    await delay(SETUP_RETRY_MS)
     await startNativePlayer()
   }
 }
