@@ -61,6 +61,11 @@ export const files: FileStore = {
 
   append: (path, data) => appendTo(path, typeof data === 'string' ? data : data.slice()),
 
+  async move (from, to) {
+    await appendTo(to, await fileAt(from))
+    await files.remove(from)
+  },
+
   async locate (path) {
     const file = await unlessMissing(fileAt(path))
     return file && addressOf(path, file)

@@ -48,6 +48,8 @@ export const files: FileStore = {
     typeof data === 'string' ? appendFile(target, data, 'utf8') : appendFile(target, fromByteArray(data), 'base64')
   )),
 
+  move: (from, to) => moveFile(documentPath(from), documentPath(to)),
+
   locate: async path => await exists(documentPath(path)) ? documentUrl(path) : undefined,
 
   list: async folder => await exists(documentPath(folder)) ? readdir(documentPath(folder)) : [],

@@ -23,6 +23,8 @@ export type Entitlements = z.infer<typeof entitlementsSchema>
 /** What the store's receipt says is owned. */
 export type Receipt = Omit<Entitlements, 'lastVerifiedAt'>
 
+export const ENTITLEMENT_OF: Record<ProductId, keyof Receipt> = { offline_library: 'offlineLibrary', remove_ads: 'removeAds' }
+
 /** The app stores' billing. A store that can't be reached rejects: a receipt is always a definite answer. */
 export interface Billing {
   getProducts: () => Promise<Product[]>

@@ -25,6 +25,8 @@ export interface FileStore {
   open: (path: string) => Promise<ByteSource>
   /** Creates the file if needed. Text is written as UTF-8. */
   append: (path: string, data: Uint8Array | string) => Promise<void>
+  /** Gives a file a new name in the same folder. */
+  move: (from: string, to: string) => Promise<void>
   /** An address that the player or an image can load, or `undefined` if the file is missing. */
   locate: (path: string) => Promise<string | undefined>
   /** The names in a folder, which need not exist. */

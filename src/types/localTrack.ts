@@ -19,3 +19,22 @@ export const localTrackSchema = z.object({
 })
 
 export type LocalTrack = z.infer<typeof localTrackSchema>
+
+/** Stored in a track's place while its files are being copied in or deleted, so that a kill leaves none of them unaccounted for. */
+export const UNSETTLED = 'unsettled'
+
+export const storedTrackSchema = z.union([localTrackSchema, z.literal(UNSETTLED)])
+
+export type ImportOutcome = 'imported' | 'unsupported' | 'tooLarge' | 'duplicate' | 'noSpace' | 'unreadable' | 'cancelled'
+
+export interface ImportResult {
+  name: string
+  outcome: ImportOutcome
+}
+
+export interface ImportBatch {
+  /** Every picked file, in order. */
+  names: string[]
+  results: ImportResult[]
+  isCancelled: boolean
+}

@@ -71,8 +71,9 @@ describe.each(['ios', 'android'])('on %s', os => {
     await expect(files.open('tracks/gone.mp3')).rejects.toThrow('ENOENT')
   })
 
-  test('a file is found after the documents folder moves', async () => {
-    await files.copyIn(await pick('a.mp3'), 'tracks/a.mp3')
+  test('a renamed file is found after the documents folder moves', async () => {
+    await files.copyIn(await pick('a.wav'), 'tracks/a.wav')
+    await files.move('tracks/a.wav', 'tracks/a.mp3')
     disk.moveDocuments('/new app/Documents')
     expect(await files.locate('tracks/a.mp3')).toBe('file:///new%20app/Documents/tracks/a.mp3')
   })

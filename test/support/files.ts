@@ -55,6 +55,11 @@ export function createFileDouble () {
       const bytes = Buffer.concat([contents.get(path)?.bytes ?? new Uint8Array(), Buffer.from(data)])
       put(path, { bytes, size: bytes.length })
     },
+    async move (from, to) {
+      await double.beforeWrite('move', to)
+      contents.set(to, contents.get(from))
+      contents.delete(from)
+    },
     locate: async path => contents.has(path) ? `${double.root}/${path}` : undefined,
     list: async folder => [...contents.keys()].filter(path => path.startsWith(`${folder}/`)).map(path => path.slice(folder.length + 1)),
     async remove (path) {

@@ -1,11 +1,9 @@
-import { records } from '@/config/records'
 import type { Song } from '@/types/song'
+import { trackIdOf } from '@/utils/localSongs'
 import type { Thunk } from '../context'
-import { put } from '../storage'
+import { updateTrack } from './updateTrack'
 
-/** Stores the player's length of a track whose tags gave none. It never rejects. */
-export const rememberLength = (song: Song, durationMs: number): Thunk<Promise<void>> => async (_dispatch, _getState, { storage }) => {
-  const record = records.track.at(song.id.replace('local:', ''))
-  const track = await storage.read(record).catch(() => undefined)
-  if (track && !track.durationMs) storage.write([put(record, { ...track, durationMs })])
+/** Stores the player's length of a track whose tags gave none. Where they did, theirs stands: a player may only be estimating. */
+export const rememberLength = (song: Song, durationMs: number): Thunk<Promise<void>> => async dispatch => {
+  if (!song.durationMs && Number.isFinite(durationMs)) await dispatch(updateTrack(trackIdOf(song), { durationMs }))
 }

@@ -1,0 +1,18 @@
+import { MAX_TRACK_NAME_LENGTH } from '@/config/imports'
+import { t } from '@/lang'
+import { songOf } from '@/utils/localSongs'
+import { countCharacters } from '@/utils/text'
+import type { Thunk } from '../context'
+import { replaceSong } from '../playback/replaceSong'
+import { updateTrack } from './updateTrack'
+
+/** Resolves to what is wrong, if anything. */
+export const renameTrack = (id: string, name: string): Thunk<Promise<string | undefined>> => async dispatch => {
+  const displayName = name.trim()
+  if (!displayName) return t.offline.rename.empty
+  if (countCharacters(displayName) > MAX_TRACK_NAME_LENGTH) return t.offline.rename.tooLong
+
+  const track = await dispatch(updateTrack(id, { displayName }))
+  if (!track) return t.offline.unreadable.title
+  await dispatch(replaceSong(songOf(track)))
+}

@@ -1,0 +1,66 @@
+import { useDeferredValue, useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { SearchField } from '@/components/common/SearchField'
+import { StateView } from '@/components/common/StateView'
+import { useLayout } from '@/components/common/useLayout'
+import { PlayAllBar } from '@/components/song/PlayAllBar'
+import { t } from '@/lang'
+import { useTrackOrder } from '@/store/offline/hooks'
+import { sizes, spacing } from '@/theme'
+import type { LocalTrack } from '@/types/localTrack'
+import { songOf } from '@/utils/localSongs'
+import { createSearch } from '@/utils/search'
+import { ImportButton } from './ImportButton'
+import { ImportPanel } from './ImportPanel'
+import { SortButton } from './SortButton'
+import { TrackList } from './TrackList'
+
+const ORIGIN = { kind: 'offline' } as const
+
+const trackSearch = createSearch<LocalTrack>(track => `${track.displayName} ${track.artist ?? ''}`)
+
+export function Collection ({ tracks }: { tracks: LocalTrack[] }) {
+  const { isWide, isShort } = useLayout()
+  const order = useTrackOrder()
+  const [query, setQuery] = useState('')
+  const settledQuery = useDeferredValue(query)
+  const matches = useMemo(() => trackSearch.filter(tracks, settledQuery), [tracks, settledQuery])
+  const songs = useMemo(() => matches.map(songOf), [matches])
+
+  const search = <SearchField placeholder={t.offline.search} value={query} onChangeText={setQuery} style={styles.fill} />
+  const importButton = <ImportButton variant='secondary' style={styles.import} />
+  const list = matches.length > 0
+    ? <TrackList key={order} tracks={matches} songs={songs} origin={ORIGIN} />
+    : <StateView icon='search' {...t.offline.noMatches} />
+
+  if (isWide || isShort) {
+    return (
+      <View style={styles.columns}>
+        <View style={styles.sidebar}>
+          <PlayAllBar songs={songs} origin={ORIGIN} style={styles.bar} />
+          <ImportPanel />
+        </View>
+        <View style={styles.fill}>
+          <View style={styles.bar}>{search}<SortButton />{importButton}</View>
+          {list}
+        </View>
+      </View>
+    )
+  }
+  return (
+    <>
+      <View style={styles.bar}>{search}{importButton}</View>
+      <PlayAllBar songs={songs} origin={ORIGIN} style={styles.bar}><SortButton /></PlayAllBar>
+      <ImportPanel />
+      {list}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
+  sidebar: { width: sizes.sidebar },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  import: { paddingLeft: spacing.md, paddingRight: spacing.lg, gap: spacing.xs },
+})

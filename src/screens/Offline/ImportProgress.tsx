@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native'
+import { useHost } from '@/components/AppProviders'
+import { Spinner } from '@/components/common/Spinner'
+import { Text } from '@/components/common/Text'
+import { TextButton } from '@/components/common/TextButton'
+import { useDispatch } from '@/components/useDispatch'
+import { cancelImport } from '@/core/offline/importBatch'
+import { t } from '@/lang'
+import { colors, diagonal, gradients, sizes, spacing } from '@/theme'
+import type { ImportBatch } from '@/types/localTrack'
+
+export function ImportProgress ({ names, results: { length: done }, isCancelled }: ImportBatch) {
+  const dispatch = useDispatch()
+  const { Gradient } = useHost()
+  const title = isCancelled ? t.offline.batch.cancelling : t.offline.batch.progress(done + 1, names.length)
+
+  return (
+    <>
+      <View style={styles.line}>
+        <Spinner />
+        <View style={styles.words}>
+          <Text variant='note' weight='semibold'>{title}</Text>
+          <Text variant='note' tone='secondary' numberOfLines={1}>{names[done]}</Text>
+        </View>
+        {!isCancelled && <TextButton label={t.common.cancel} onPress={() => dispatch(cancelImport())} />}
+      </View>
+      <View role='progressbar' aria-label={title} aria-valuemin={0} aria-valuemax={names.length} aria-valuenow={done} style={styles.track}>
+        <Gradient colors={gradients.neon} {...diagonal} style={{ width: `${100 * done / names.length}%` }} />
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  words: { flex: 1 },
+  track: { height: sizes.progress.thick, flexDirection: 'row', backgroundColor: colors.track },
+})

@@ -1,0 +1,34 @@
+import { useCallback } from 'react'
+import { StyleSheet } from 'react-native'
+import { Spinner } from '@/components/common/Spinner'
+import { Text } from '@/components/common/Text'
+import { SongList } from '@/components/song/SongList'
+import type { SongRowProps } from '@/components/song/SongRow'
+import { t } from '@/lang'
+import { useOfflineStatus } from '@/store/offline/hooks'
+import { spacing } from '@/theme'
+import type { LocalTrack } from '@/types/localTrack'
+import type { ListOrigin } from '@/types/playback'
+import type { Song } from '@/types/song'
+import { TrackRow } from './TrackRow'
+
+interface TrackListProps {
+  tracks: readonly LocalTrack[]
+  /** One for each track. */
+  songs: readonly Song[]
+  origin: ListOrigin
+}
+
+export function TrackList ({ tracks, ...list }: TrackListProps) {
+  const renderRow = useCallback((props: SongRowProps, index: number) => <>{tracks[index] && <TrackRow track={tracks[index]} {...props} />}</>, [tracks])
+
+  const footer = useOfflineStatus() === 'ready'
+    ? <Text variant='note' tone='secondary' isCentered>{t.offline.total(tracks.length, tracks.reduce((sum, track) => sum + track.sizeBytes, 0))}</Text>
+    : <Spinner />
+
+  return <SongList renderRow={renderRow} ListFooterComponent={footer} ListFooterComponentStyle={styles.footer} {...list} />
+}
+
+const styles = StyleSheet.create({
+  footer: { padding: spacing.lg },
+})
