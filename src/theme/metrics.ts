@@ -16,8 +16,15 @@ export const sizes = {
   verdict: 60,
   play: 72,
   progress: { thin: 2, thick: 3 },
-  /** `words` is the height below the artwork, and `peek` how far each card behind shows. The rest bound the artwork. */
-  card: { words: 96, peek: 9, minUpright: 220, max: 380, maxOnTablet: 520 },
+  card: {
+    /** The height below the artwork. */
+    words: 100,
+    /** How far each card behind shows. */
+    peek: 9,
+    /** The small buttons in its corners. */
+    dot: 32,
+    artwork: { min: 220, max: 380, maxOnTablet: 520 },
+  },
   icon: { xs: 14, sm: 18, md: 22, lg: 28, xl: 36 },
   sidebar: 304,
   /** The widest that a dialog or a message gets. */
@@ -31,6 +38,8 @@ export const breakpoints = {
   wide: 768,
   /** Below this window height, as on a phone on its side, screens save height. */
   short: 500,
+  /** From this window height, screens can spread out. */
+  tall: 700,
 } as const
 
 export const opacity = { pressed: 0.6, disabled: 0.38 } as const

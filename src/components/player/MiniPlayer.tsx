@@ -3,15 +3,17 @@ import { StyleSheet, View } from 'react-native'
 import { useNavigator } from '@/components/AppProviders'
 import { Artwork } from '@/components/common/Artwork'
 import { IconButton } from '@/components/common/IconButton'
+import { Bone } from '@/components/common/Skeleton'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { useDispatch } from '@/components/useDispatch'
 import { togglePlayback } from '@/core/playback/pause'
 import { playNext } from '@/core/playback/transport'
 import { t } from '@/lang'
-import { useCurrentSong, useSongMode, useSongStatus, useWantsSound } from '@/store/player/hooks'
+import { useDeckStatus } from '@/store/feeds/hooks'
+import { useCurrentSong, useIsAwaitingCard, useSongMode, useSongStatus, useWantsSound } from '@/store/player/hooks'
 import { useHasNext } from '@/store/queue/hooks'
-import { colors, sizes, spacing } from '@/theme'
+import { colors, radii, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
 import { playOrPause, problemOf } from './playbackWords'
 import { ProgressLine } from './ProgressLine'
@@ -47,9 +49,27 @@ const Buttons = memo(function Buttons () {
   )
 })
 
+/** Holds the bar's room while a feed loads its first song, so that the deck above doesn't change size twice. */
+function SongOnItsWay () {
+  const isAwaitingCard = useIsAwaitingCard()
+  const status = useDeckStatus()
+  if (!isAwaitingCard || status !== 'loading') return null
+  return (
+    <View style={styles.player}>
+      <View style={styles.track} />
+      <View style={styles.bar}>
+        <View style={styles.song}>
+          <Bone width={sizes.miniArtwork} height={sizes.miniArtwork} radius={radii.thumbnail} />
+          <Bone width={sizes.miniArtwork * 3} />
+        </View>
+      </View>
+    </View>
+  )
+}
+
 export function MiniPlayer () {
   const song = useCurrentSong()
-  if (!song) return null
+  if (!song) return <SongOnItsWay />
   return (
     <View testID='mini-player' style={styles.player}>
       <View style={styles.track}><ProgressLine /></View>

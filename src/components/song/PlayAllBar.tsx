@@ -11,17 +11,20 @@ import type { Song } from '@/types/song'
 interface PlayAllBarProps extends PropsWithChildren {
   songs: readonly Song[]
   origin: ListOrigin
+  /** Starts the list in place of the bar, for a list that isn't all there yet. */
+  onPlay?: (from: 0 | 'shuffle') => void
   style?: StyleProp<ViewStyle>
 }
 
 /** Play all and Shuffle, followed by any children. */
-export function PlayAllBar ({ songs, origin, style, children }: PlayAllBarProps) {
+export function PlayAllBar ({ songs, origin, onPlay, style, children }: PlayAllBarProps) {
   const dispatch = useDispatch()
+  const play = onPlay ?? (from => dispatch(playList(origin, songs, from)))
   const shared = { isDisabled: songs.length === 0, style: styles.button }
   return (
     <View style={[styles.bar, style]}>
-      <Button icon='play' label={t.common.playAll} onPress={() => dispatch(playList(origin, songs))} {...shared} />
-      <Button icon='shuffle' variant='secondary' label={t.common.shuffle} onPress={() => dispatch(playList(origin, songs, 'shuffle'))} {...shared} />
+      <Button icon='play' label={t.common.playAll} onPress={() => play(0)} {...shared} />
+      <Button icon='shuffle' variant='secondary' label={t.common.shuffle} onPress={() => play('shuffle')} {...shared} />
       {children}
     </View>
   )

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list'
 import { type ReactElement, type Ref, useCallback } from 'react'
+import { Keyboard } from 'react-native'
 import { useDispatch } from '@/components/useDispatch'
 import { playList } from '@/core/playback/list'
 import type { MenuItem } from '@/types/navigation'
@@ -44,6 +45,8 @@ export function SongList ({ songs, origin, menuItems, renderRow = plainRow, ...r
       keyExtractor={keyByPlace}
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps='handled'
+      automaticallyAdjustKeyboardInsets
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       {...rest}
     />
   )

@@ -7,13 +7,13 @@ import { useIsCurrent } from '@/store/player/hooks'
 import { sizes } from '@/theme'
 import type { Song } from '@/types/song'
 
-export interface SongRowProps extends Omit<RowProps, 'title' | 'leading' | 'accessory'> {
+export interface SongRowProps extends Omit<RowProps, 'title' | 'leading'> {
   song: Song
   /** Adds the "more" button, and answers a long press. */
   onMore?: () => void
 }
 
-export function SongRow ({ song, onMore, trailing, ...rest }: SongRowProps) {
+export function SongRow ({ song, onMore, accessory, trailing, ...rest }: SongRowProps) {
   const isCurrent = useIsCurrent(song.id)
   return (
     <Row
@@ -25,7 +25,12 @@ export function SongRow ({ song, onMore, trailing, ...rest }: SongRowProps) {
       isSelected={isCurrent || undefined}
       onLongPress={onMore}
       leading={<Artwork song={song} size={sizes.rowArtwork} />}
-      accessory={isCurrent && <Icon name='stats-chart' size='sm' tone='cyan' />}
+      accessory={
+        <>
+          {isCurrent && <Icon name='stats-chart' size='sm' tone='cyan' />}
+          {accessory}
+        </>
+      }
       trailing={
         <>
           {onMore && <IconButton icon='ellipsis-horizontal' size='sm' tone='secondary' label={t.common.moreFor(song.title)} onPress={onMore} />}

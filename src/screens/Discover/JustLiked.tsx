@@ -1,5 +1,5 @@
 import { memo, useDeferredValue, useEffect } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native'
 import { SectionTitle } from '@/components/common/SectionTitle'
 import { Text } from '@/components/common/Text'
 import { SongRow } from '@/components/song/SongRow'
@@ -9,7 +9,7 @@ import { playList } from '@/core/playback/list'
 import { loadLikes } from '@/core/reactions/liked'
 import { t } from '@/lang'
 import { useNewestLikes } from '@/store/reactions/hooks'
-import { sizes, spacing } from '@/theme'
+import { spacing } from '@/theme'
 import type { Song } from '@/types/song'
 
 const COUNT = 8
@@ -25,7 +25,7 @@ const Rows = memo(function Rows ({ songs }: { songs: readonly Song[] }) {
   )
 })
 
-export function JustLiked () {
+export function JustLiked ({ style }: { style: ViewStyle }) {
   const dispatch = useDispatch()
   // A like should reach the next song before it reaches this list.
   const songs = useDeferredValue(useNewestLikes(COUNT))
@@ -38,7 +38,7 @@ export function JustLiked () {
   }, [dispatch, isFull, isRead])
 
   return (
-    <View testID='just-liked' style={styles.column}>
+    <View testID='just-liked' style={style}>
       <SectionTitle>{t.discover.justLiked}</SectionTitle>
       {songs && <Rows songs={songs} />}
     </View>
@@ -46,6 +46,5 @@ export function JustLiked () {
 }
 
 const styles = StyleSheet.create({
-  column: { width: sizes.sidebar },
   empty: { paddingHorizontal: spacing.xl },
 })

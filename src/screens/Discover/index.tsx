@@ -7,19 +7,22 @@ import { Deck } from './deck/Deck'
 import { FeedPicker } from './feeds/FeedPicker'
 import { JustLiked } from './JustLiked'
 
+/** The latest likes go beside the deck in a window this wide, or else below it in one this tall. */
 const ROOM_FOR_LIKES = sizes.sidebar * 2 + sizes.dialog
 
 export function DiscoverScreen () {
-  const { width, isWide, isShort } = useLayout()
+  const { width, height, isWide, isShort } = useLayout()
   const hasSidebar = isWide || isShort
+  const hasLikesBeside = width >= ROOM_FOR_LIKES
   return (
     <View style={[styles.screen, hasSidebar && styles.columns]}>
       <FeedPicker isSidebar={hasSidebar} />
       <View style={styles.deck}>
         <OfflineBanner />
         <Room>{room => <Deck width={room.width} height={room.height} />}</Room>
+        {isWide && !hasLikesBeside && height >= ROOM_FOR_LIKES && <JustLiked style={styles.likesBelow} />}
       </View>
-      {width >= ROOM_FOR_LIKES && <JustLiked />}
+      {hasLikesBeside && <JustLiked style={styles.likesBeside} />}
     </View>
   )
 }
@@ -29,4 +32,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   // A dragged card passes over its neighbours.
   deck: { flex: 1, zIndex: 1 },
+  likesBeside: { width: sizes.sidebar },
+  likesBelow: { height: '26%' },
 })

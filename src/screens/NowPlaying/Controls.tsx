@@ -6,11 +6,11 @@ import { IconButton } from '@/components/common/IconButton'
 import { Text } from '@/components/common/Text'
 import { useLayout } from '@/components/common/useLayout'
 import { problemOf } from '@/components/player/playbackWords'
+import { Heart } from '@/components/song/Heart'
 import { t } from '@/lang'
 import { useSongMode, useSongStatus } from '@/store/player/hooks'
-import { sizes, spacing } from '@/theme'
+import { spacing } from '@/theme'
 import type { Song } from '@/types/song'
-import { Heart } from './Heart'
 import { SeekBar } from './SeekBar'
 import { SleepButton } from './SleepButton'
 import { Transport } from './Transport'
@@ -25,7 +25,7 @@ function Source ({ song }: { song: Song }) {
 /** Everything from the title down. An imported song can't be liked or added to a playlist. */
 export function Controls ({ song, queueButton }: { song: Song, queueButton?: ReactNode }) {
   const navigator = useNavigator()
-  const gap = useLayout().height > sizes.column ? spacing.xl : spacing.xs
+  const gap = useLayout().isTall ? spacing.xl : spacing.sm
   const isCatalog = song.source === 'catalog'
   return (
     <View style={[styles.controls, { gap, paddingBottom: gap }]}>
@@ -35,7 +35,7 @@ export function Controls ({ song, queueButton }: { song: Song, queueButton?: Rea
             <Text role='heading' variant='title' numberOfLines={2}>{song.title}</Text>
             <Text tone='soft' isTight numberOfLines={1}>{song.artist}</Text>
           </View>
-          {isCatalog && <Heart song={song} />}
+          {isCatalog && <Heart song={song} size='lg' />}
         </View>
         <SeekBar key={song.id}><Source song={song} /></SeekBar>
       </View>

@@ -13,7 +13,7 @@ import { Toggle } from './Toggle'
 function LargeCover ({ song }: { song: Song }) {
   return (
     <Room style={styles.stage}>
-      {({ width, height }) => <View style={styles.cover}><Artwork song={song} size={Math.min(width, height, sizes.card.maxOnTablet)} radius={radii.card} /></View>}
+      {({ width, height }) => <View style={styles.cover}><Artwork song={song} size={Math.min(width, height, sizes.card.artwork.maxOnTablet)} radius={radii.card} /></View>}
     </Room>
   )
 }
@@ -24,7 +24,7 @@ function PhonePanel ({ song }: { song: Song }) {
   const [showsQueue, setShowsQueue] = useState(false)
   return (
     <View style={isShort ? styles.columns : styles.fill}>
-      {showsQueue ? <Queue /> : <LargeCover song={song} />}
+      <View style={styles.centered}>{showsQueue ? <Queue /> : <LargeCover song={song} />}</View>
       <View style={isShort && styles.centered}>
         <Controls song={song} queueButton={<Toggle icon='list' label={t.player.queue} isOn={showsQueue} onPress={() => setShowsQueue(!showsQueue)} />} />
       </View>
@@ -57,7 +57,7 @@ export function Panel ({ song }: { song: Song }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  padded: { flex: 1, gap: spacing.lg, padding: spacing.lg },
+  padded: { flex: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
   columns: { flex: 1, flexDirection: 'row' },
   centered: { flex: 1, justifyContent: 'center' },
   stage: { marginHorizontal: spacing.xxl, marginTop: spacing.sm, marginBottom: spacing.lg },

@@ -3,12 +3,13 @@ import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ScrollView } from 'react-native-gesture-handler'
 import { SectionTitle } from '@/components/common/SectionTitle'
+import { useLayout } from '@/components/common/useLayout'
 import { SongRow } from '@/components/song/SongRow'
 import { useDispatch } from '@/components/useDispatch'
 import { jumpInQueue } from '@/core/playback/transport'
 import { t } from '@/lang'
 import { useIsShuffled, useQueueIndex, useQueueOrigin, useQueueSongs } from '@/store/queue/hooks'
-import { colors, radii, spacing } from '@/theme'
+import { colors, radii, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
 
 const NO_ANCHOR = { disabled: true }
@@ -19,11 +20,12 @@ export function Queue () {
   const songs = useQueueSongs()
   const current = useQueueIndex()
   const isList = useQueueOrigin() !== undefined
+  const { fontScale } = useLayout()
   const isShuffled = useIsShuffled()
   const renderItem = useCallback<ListRenderItem<Song>>(({ item, index }) => <SongRow song={item} onPress={() => dispatch(jumpInQueue(index))} />, [dispatch])
 
   return (
-    <View testID='queue' style={styles.queue}>
+    <View testID='queue' style={[styles.queue, { maxHeight: (songs.length * sizes.row + sizes.rowArtwork) * Math.max(1, fontScale) }]}>
       <SectionTitle>{isList ? t.player.queuePlace(current + 1, songs.length) : t.player.queue}</SectionTitle>
       <FlashList
         key={String(isShuffled)}

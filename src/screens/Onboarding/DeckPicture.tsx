@@ -5,7 +5,7 @@ import { useHost } from '@/components/AppProviders'
 import { Icon } from '@/components/common/Icon'
 import { PlaceholderArt } from '@/components/common/PlaceholderArt'
 import { Bone } from '@/components/common/Skeleton'
-import { colors, diagonal, gradients, motion, radii, shadows, sizes } from '@/theme'
+import { colors, diagonal, gradients, motion, shadows, sizes } from '@/theme'
 
 const SIDES = {
   skip: { direction: -1, icon: 'close', style: { alignItems: 'flex-start', boxShadow: shadows.cyan } },
@@ -22,7 +22,7 @@ function SideCard ({ kind, width }: { kind: keyof typeof SIDES, width: number })
   const fan = useAnimatedStyle(() => ({ transform: [{ translateX: spread.get() * width * 0.42 }, { rotate: `${spread.get() * 11}deg` }] }))
 
   return (
-    <Animated.View style={[styles.side, style, { width: width * 0.84, height: width * 1.06, padding: width * 0.06 }, fan]}>
+    <Animated.View style={[styles.side, style, { width: width * 0.84, height: width * 1.06, padding: width * 0.06, borderRadius: width * 0.12 }, fan]}>
       <Gradient colors={gradients[kind]} {...diagonal} style={StyleSheet.absoluteFill} />
       <Icon name={icon} size={Math.round(width * 0.22)} />
     </Animated.View>
@@ -35,7 +35,7 @@ export function DeckPicture ({ cardWidth }: { cardWidth: number }) {
     <View aria-hidden style={[styles.picture, { width: cardWidth * 2 }]}>
       <SideCard kind='skip' width={cardWidth} />
       <SideCard kind='like' width={cardWidth} />
-      <View style={styles.card}>
+      <View style={[styles.card, { borderRadius: cardWidth * 0.14 }]}>
         <View style={{ width: cardWidth, height: cardWidth }}>
           <PlaceholderArt seed='' size={cardWidth} />
         </View>
@@ -50,10 +50,9 @@ export function DeckPicture ({ cardWidth }: { cardWidth: number }) {
 
 const styles = StyleSheet.create({
   picture: { alignItems: 'center', justifyContent: 'center' },
-  side: { position: 'absolute', justifyContent: 'center', overflow: 'hidden', borderRadius: radii.card },
+  side: { position: 'absolute', justifyContent: 'center', overflow: 'hidden' },
   card: {
     overflow: 'hidden',
-    borderRadius: radii.card,
     borderWidth: sizes.border,
     borderColor: colors.hairline,
     backgroundColor: colors.raised,

@@ -24,7 +24,7 @@ export const CardFace = memo(function CardFace ({ card: { song, reason }, fit: {
         {shape === 'poster' && <Gradient colors={gradients.foot} style={StyleSheet.absoluteFill} />}
         {shape === 'upright' && <Track songId={song.id} />}
         <CardWords song={song} shape={shape} />
-        {shape !== 'upright' && <Track songId={song.id} />}
+        {shape !== 'upright' && <View style={styles.betweenCorners}><Track songId={song.id} /></View>}
       </View>
       {reason && <Reason reason={reason} maxWidth={shape === 'sideways' ? artwork : artwork - sizes.touch} />}
       <View style={[StyleSheet.absoluteFill, styles.edge]} />
@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
   sideways: { flexDirection: 'row' },
   panel: { flex: 1 },
   overFoot: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+  betweenCorners: { marginHorizontal: radii.card },
   track: { height: sizes.progress.thick, backgroundColor: colors.track },
   edge: { borderRadius: radii.card, borderWidth: sizes.border, borderColor: colors.hairline, pointerEvents: 'none' },
 })

@@ -10,11 +10,14 @@ import type { CardFit } from '../deck/fitDeck'
 export function CardWords ({ song, shape }: { song: Song, shape: CardFit['shape'] }) {
   const mode = useSongMode(song)
   const isRoomy = shape === 'upright'
+  const besideButton = { marginRight: isRoomy ? sizes.touch : sizes.card.dot }
   return (
     <View style={[styles.words, styles[shape]]}>
-      <Text testID='song-title' variant={isRoomy ? 'card' : 'body'} weight='bold' isTight numberOfLines={1}>{song.title}</Text>
-      <Text variant={isRoomy ? 'body' : 'note'} tone='secondary' isTight numberOfLines={1} style={styles.besideButton}>{song.artist}</Text>
-      <View style={[styles.tags, styles.besideButton]}>
+      <Text testID='song-title' variant={shape === 'poster' ? 'body' : 'card'} weight='bold' isTight numberOfLines={1} style={shape === 'sideways' && besideButton}>
+        {song.title}
+      </Text>
+      <Text variant={isRoomy ? 'body' : 'note'} tone='secondary' isTight numberOfLines={1} style={besideButton}>{song.artist}</Text>
+      <View style={[styles.tags, besideButton]}>
         {mode && <Badge label={t.player.modes[mode]} />}
         {song.genre !== undefined && <Text testID='song-genre' variant='note' tone='secondary' isTight numberOfLines={1} style={styles.genre}>{song.genre}</Text>}
       </View>
@@ -27,7 +30,6 @@ const styles = StyleSheet.create({
   upright: { flex: 1 },
   sideways: { flex: 1 },
   poster: { paddingHorizontal: spacing.md, paddingTop: spacing.xxxl, paddingBottom: spacing.md },
-  besideButton: { marginRight: sizes.touch },
   tags: { minHeight: spacing.xl, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: spacing.xs },
   genre: { flexShrink: 1 },
 })

@@ -47,7 +47,7 @@ export const SwipeCard = memo(function SwipeCard ({ card, depth, leavesAs, retur
     <Animated.View testID={isTop ? 'top-card' : undefined} aria-hidden={!isTop} style={[StyleSheet.absoluteFill, isTop ? styles.top : styles.other, position]}>
       <CardSurface card={card} fit={fit} motion={motion} handlers={handlers} isTop={isTop} />
       {isTop && <View style={[styles.status, clearArtwork]}><CardStatus song={card.song} /></View>}
-      <CardControls song={card.song} handlers={handlers} isTop={isTop} />
+      <CardControls song={card.song} handlers={handlers} isTop={isTop} isRoomy={fit.shape === 'upright'} />
       <Animated.View style={[StyleSheet.absoluteFill, styles.shade, shade]} />
       <Verdict kind='like' motion={motion} iconSize={iconSize} />
       <Verdict kind='skip' motion={motion} iconSize={iconSize} />

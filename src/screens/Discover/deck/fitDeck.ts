@@ -25,8 +25,8 @@ const poster = (side: number): CardFit => ({ shape: 'poster', width: side, heigh
 export function fitDeck (room: Size, { isTablet, fontScale }: { isTablet: boolean, fontScale: number }): DeckFit {
   const above = { width: room.width - spacing.xxl * 2, height: room.height - HEADROOM - CONTROLS_BELOW }
   const words = Math.ceil(CARD.words * Math.min(Math.max(1, fontScale), maxFontScale.control))
-  const artwork = Math.min(above.width, above.height - words, isTablet ? CARD.maxOnTablet : CARD.max)
-  if (artwork >= CARD.minUpright) return { card: { shape: 'upright', width: artwork, height: artwork + words, artwork }, controls: 'below' }
+  const artwork = Math.min(above.width, above.height - words - spacing.md, isTablet ? CARD.artwork.maxOnTablet : CARD.artwork.max)
+  if (artwork >= CARD.artwork.min) return { card: { shape: 'upright', width: artwork, height: artwork + words, artwork }, controls: 'below' }
 
   const between = { width: room.width - CONTROLS_BESIDE, height: Math.max(CARD.words, room.height - HEADROOM - spacing.sm) }
   if (between.width >= between.height + SIDEWAYS_WORDS.min) {
@@ -36,5 +36,5 @@ export function fitDeck (room: Size, { isTablet, fontScale }: { isTablet: boolea
 
   const sideAbove = Math.min(above.width, above.height)
   const sideBetween = Math.min(between.width, between.height)
-  return sideAbove >= sideBetween ? { card: poster(sideAbove), controls: 'below' } : { card: poster(sideBetween), controls: 'beside' }
+  return sideAbove >= Math.min(sideBetween, CARD.artwork.min) ? { card: poster(sideAbove), controls: 'below' } : { card: poster(sideBetween), controls: 'beside' }
 }

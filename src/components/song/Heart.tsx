@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react'
+import type { IconSize } from '@/components/common/Icon'
 import { IconButton } from '@/components/common/IconButton'
 import { useDispatch } from '@/components/useDispatch'
 import { like, readIsLiked, unlike } from '@/core/reactions/react'
@@ -23,9 +24,9 @@ function useIsLiked (song: Song): boolean {
   return likedId === song.id
 }
 
-export function Heart ({ song }: { song: Song }) {
+export function Heart ({ song, size }: { song: Song, size?: IconSize }) {
   const dispatch = useDispatch()
   return useIsLiked(song)
-    ? <IconButton icon='heart' size='lg' tone='pink' label={t.common.unlike} onPress={() => dispatch(unlike(song))} />
-    : <IconButton icon='heart-outline' size='lg' label={t.common.like} onPress={() => dispatch(like(song))} />
+    ? <IconButton icon='heart' size={size} tone='pink' label={t.common.unlike} onPress={() => dispatch(unlike(song))} />
+    : <IconButton icon='heart-outline' size={size} label={t.common.like} onPress={() => dispatch(like(song))} />
 }
