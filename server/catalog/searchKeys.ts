@@ -6,8 +6,7 @@ import { crc32 } from 'node:zlib'
 const LONGEST_KEY = 10
 
 /** In these scripts a word can start anywhere, since spaces don't mark it. */
-const UNSPACED = String.raw`[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]`
-const WORD_STARTS = new RegExp(`^.|${UNSPACED}|(?<=${UNSPACED}).`, 'gu')
+const UNSPACED = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u
 
 /** As a signed integer, which is the kind that PostgreSQL has. */
 export const searchKeyOf = (word: string): number => crc32(word.slice(0, LONGEST_KEY)) | 0
@@ -16,7 +15,8 @@ export const searchKeyOf = (word: string): number => crc32(word.slice(0, LONGEST
 export function indexKeysOf (words: string[]): number[] {
   const keys = new Set<number>()
   for (const word of words) {
-    for (const { index: start } of word.matchAll(WORD_STARTS)) {
+    const starts = UNSPACED.test(word) ? word.length : 1
+    for (let start = 0; start < starts; start++) {
       for (let end = Math.min(word.length, start + LONGEST_KEY); end > start; end--) keys.add(searchKeyOf(word.slice(start, end)))
     }
   }

@@ -22,6 +22,8 @@ export async function buildApp (reader: Reader, settings: Settings): Promise<Fas
   app.setSerializerCompiler(serializerCompiler)
   app.setErrorHandler(answerFailure)
   app.setNotFoundHandler(answerNotFound)
+  // A connection that is busy at shutdown would otherwise be kept alive after its answer, and hold the shutdown up.
+  app.addHook('preClose', async () => { app.server.keepAliveTimeout = 1 })
 
   await app.register(swagger, { openapi: { openapi: '3.1.0', info: { title: 'Riffdeck catalog', version: '1' } }, transform: jsonSchemaTransform })
   await app.register(etag)

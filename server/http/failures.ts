@@ -16,12 +16,12 @@ export function answerNotFound (_request: FastifyRequest, reply: FastifyReply): 
   fail(reply, 404, 'Not found')
 }
 
-export function answerFailure (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function answerFailure (error: FastifyError & { headers?: Record<string, string> }, request: FastifyRequest, reply: FastifyReply): void {
   if (error instanceof DatabaseDownError) {
     request.log.warn(error.message)
     fail(reply.header('retry-after', 5), 503, 'The catalog is unavailable')
   } else if (error.statusCode && error.statusCode < 500) {
-    fail(reply, error.statusCode, error.message)
+    fail(reply.headers(error.headers ?? {}), error.statusCode, error.message)
   } else {
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed')
     fail(reply, 500, 'Internal error')

@@ -15,10 +15,9 @@ export interface CsvOptions {
 
 export const csvSource = (path: string, { chart, dates }: CsvOptions = {}): Source => async function * ({ media, refuse, note }) {
   const header = await findHeader(path)
-  const { headings } = header
   if (chart && !header.columns.includes('chart_rank')) throw new Error(`line ${header.line}: --chart needs the column chart_rank`)
 
-  const unknown = headings.filter((heading, place) => heading && !header.columns[place])
+  const unknown = header.headings.filter((heading, place) => heading && !header.columns[place])
   if (unknown.length > 0) note(`Ignored unknown columns: ${unknown.join(', ')}`)
   if (!chart && header.columns.includes('chart_rank')) note('Ignored chart_rank, which needs --chart ID')
   const columns = header.columns.map(column => column === 'chart_rank' && !chart ? undefined : column)

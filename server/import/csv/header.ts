@@ -1,9 +1,10 @@
 import { parse } from 'csv-parse/sync'
 import { tidy } from '../text'
 import { type Column, columnOf } from './columns'
-import { LINE_BREAK, textOf } from './records'
+import { LINE_BREAK, NOT_UTF8, textOf } from './records'
 
 const DELIMITERS = [',', ';', '\t', '|']
+const REQUIRED: Column[] = ['title', 'artist']
 const MOST_LINES = 50
 
 export interface Header {
@@ -26,9 +27,9 @@ async function firstLines (path: string): Promise<string[]> {
 const cellsOf = (line: string, delimiter: string): string[] =>
   parse(line, { delimiter, ltrim: true, relax_quotes: true, skip_records_with_error: true })[0]?.map(tidy) ?? []
 
-function headerOf (lines: string[], delimiter: string): Header | undefined {
+function headerOf (lines: string[], delimiter: string, wanted: Column[]): Header | undefined {
   const rows = lines.map(line => cellsOf(line, delimiter))
-  const index = rows.map(cells => cells.map(columnOf)).findIndex(columns => columns.includes('title') && columns.includes('artist'))
+  const index = rows.findIndex(cells => wanted.every(column => cells.map(columnOf).includes(column)))
   const headings = rows[index]
   if (!headings) return undefined
   // Some programs end every row with a separator. Where only some rows are wider than the header, their cells have slipped.
@@ -37,11 +38,23 @@ function headerOf (lines: string[], delimiter: string): Header | undefined {
   return { delimiter, line: index + 1, headings, columns: headings.map(columnOf), width }
 }
 
+const headerWith = (lines: string[], wanted: Column[]): Header | undefined =>
+  DELIMITERS.map(delimiter => headerOf(lines, delimiter, wanted)).find(Boolean)
+
+function whyNoHeader (lines: string[]): string {
+  if (!lines.some(tidy)) return 'The file is empty.'
+  const missing = REQUIRED.filter(column => !headerWith(lines, [column]))
+  if (missing.length === 1) return `The header has no column ${missing.join()}.`
+  return `No header with the columns ${REQUIRED.join(' and ')} is in the first ${MOST_LINES} lines.`
+}
+
 /** The first line that names both required columns, whichever way it is divided. Whatever stands above it is a title. */
 export async function findHeader (path: string): Promise<Header> {
   const lines = await firstLines(path)
-  const header = DELIMITERS.map(delimiter => headerOf(lines, delimiter)).find(Boolean)
-  if (!header) throw new Error(`No header with the columns title and artist is in the first ${MOST_LINES} lines. The file must be CSV in UTF-8.`)
+  const header = headerWith(lines, REQUIRED)
+  if (!header) throw new Error(whyNoHeader(lines))
+  // Plain letters in UTF-16 pass for UTF-8 with a NUL beside each.
+  if (lines[header.line - 1]?.includes('\0')) throw new Error(NOT_UTF8)
 
   const repeated = header.columns.find((column, place) => column && header.columns.indexOf(column) < place)
   if (repeated) throw new Error(`line ${header.line}: the column ${repeated} is there twice`)

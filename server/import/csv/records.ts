@@ -4,6 +4,7 @@ import { CsvError, parse } from 'csv-parse'
 
 const MAX_ROW_BYTES = 1024 * 1024
 export const LINE_BREAK = /\r\n|\r|\n/g
+export const NOT_UTF8 = 'The file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8".'
 
 interface CsvRecord {
   /** The line that the record starts on, as an editor counts them. */
@@ -19,7 +20,7 @@ export async function * textOf (path: string): AsyncGenerator<string, undefined>
     try {
       return decoder.decode(bytes, { stream: bytes !== undefined })
     } catch {
-      throw new Error('The file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8".')
+      throw new Error(NOT_UTF8)
     }
   }
   for await (const bytes of createReadStream(path)) yield decode(bytes)

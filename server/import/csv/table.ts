@@ -1,5 +1,5 @@
 import { tidy } from '../text'
-import { type Column, columnOf } from './columns'
+import type { Column } from './columns'
 import type { Header } from './header'
 import { readRecords } from './records'
 
@@ -14,19 +14,18 @@ export interface TableRow {
 /** A file's name may well hold two spaces in a row. */
 const clean = (cell: string, column: Column): string => column === 'preview' || column === 'artwork' ? cell.trim() : tidy(cell)
 
-/** Files that were joined end to end repeat their header. */
-const repeatsHeader = ({ title = '', artist = '' }: TableRow['cells']): boolean => columnOf(title) === 'title' && columnOf(artist) === 'artist'
-
-/** Streams the rows below the header, without the empty ones. */
+/** Streams the rows below the header, without the empty ones and the repeated header of files that were joined. */
 export async function * readTable (path: string, header: Header): AsyncGenerator<TableRow> {
+  const isHeader = (cells: string[]): boolean => header.headings.every((heading, place) => tidy(cells[place] ?? '') === heading)
+
   for await (const record of readRecords(path, header.delimiter)) {
-    if (record.line <= header.line || !record.cells.some(tidy)) continue
+    if (record.line <= header.line || !record.cells.some(tidy) || isHeader(record.cells)) continue
     const cells: TableRow['cells'] = {}
     header.columns.forEach((column, place) => {
       const cell = column && clean(record.cells[place] ?? '', column)
       if (cell) cells[column] = cell
     })
     const overflows = record.cells.length > header.width || record.cells.slice(header.columns.length).some(tidy)
-    if (!repeatsHeader(cells)) yield { line: record.line, cells, overflows }
+    yield { line: record.line, cells, overflows }
   }
 }
