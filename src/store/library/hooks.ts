@@ -1,0 +1,4 @@
+import { useSelector } from '../useSelector'
+import { selectLibrarySongs } from './selectors'
+
+export const useLibrarySongs = () => useSelector(selectLibrarySongs)
