@@ -1,13 +1,10 @@
 import { useTransition } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { useNavigator } from '@/components/AppProviders'
 import { useDispatch } from '@/components/useDispatch'
 import { retryConnection } from '@/core/network'
 import { t } from '@/lang'
 import { useIsOffline } from '@/store/network/hooks'
-import { colors, radii, sizes, spacing } from '@/theme'
-import { Icon } from './Icon'
-import { Text } from './Text'
+import { Callout } from './Callout'
 import { TextButton } from './TextButton'
 
 /** Draws nothing while the app is online. `onRetry` repeats the screen's own request. */
@@ -24,27 +21,9 @@ export function OfflineBanner ({ onRetry }: { onRetry?: () => void }) {
   }
 
   return (
-    <View testID='offline-banner' aria-live='polite' style={styles.banner}>
-      <Icon name='cloud-offline-outline' size='sm' tone='pink' />
-      <Text variant='note' weight='medium' isTight style={styles.message}>{t.common.offline}</Text>
+    <Callout testID='offline-banner' icon='cloud-offline-outline' message={t.common.offline}>
       <TextButton label={t.common.offlineLibrary} onPress={() => navigator.selectTab('Offline')} />
       <TextButton label={t.common.retry} isBusy={isRetrying} onPress={retry} />
-    </View>
+    </Callout>
   )
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.sm,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
-    borderRadius: radii.input,
-    borderWidth: sizes.border,
-    borderColor: colors.pinkFill,
-    backgroundColor: colors.pinkTint,
-  },
-  message: { flex: 1, marginLeft: spacing.sm },
-})
