@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#07070F</color>
+    <color name="cyan">#19E6FF</color>
+</resources>
