@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { adStateSchema } from '@/types/ads'
 import { entitlementsSchema } from '@/types/billing'
 import { feedCursorSchema } from '@/types/feed'
-import { localTrackSchema } from '@/types/localTrack'
+import { storedTrackSchema } from '@/types/localTrack'
 import { authStateSchema } from '@/types/music'
 import { historyEntrySchema, listOriginSchema } from '@/types/playback'
 import { preferencesSchema } from '@/types/preferences'
@@ -48,7 +48,10 @@ export const records = {
   play: family('play', historyEntrySchema),
   /** Song ids, by playlist id. */
   playlistOrder: family('playlistOrder', z.array(z.string())),
-  track: family('track', localTrackSchema),
+  /** By track id. */
+  track: family('track', storedTrackSchema),
+  /** The ids at the top of the Offline Library, which are read first. Only a hint. */
+  firstTracks: single('firstTracks', z.array(z.string())),
 
   /** By song id. The three records after these two are an index, and can be rebuilt from them. */
   like: family('like', reactionSchema),

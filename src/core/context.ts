@@ -6,6 +6,7 @@ import type { Services } from '@/types/host'
 import type { Navigator } from '@/types/navigation'
 import type { Player } from '@/types/player'
 import type { TagReader } from '@/types/tags'
+import type { Serial } from '@/utils/serial'
 import type { Timers } from '@/utils/timers'
 import type { Ledger } from './ledger'
 import type { Lookahead } from './playback/lookahead'
@@ -28,6 +29,9 @@ export interface Context extends Omit<Ports, 'keyValueStore' | 'clips'> {
   storage: Storage
   ledger: Ledger
   lookahead: Lookahead
+  /** Lets one load of the Offline Library run at a time. */
+  inOfflineTurn: Serial
+  playlistWrites: Serial
   timers: Timers<'notice' | 'undo' | 'unavailable' | 'stall' | 'sleep' | 'connection'>
 }
 

@@ -3,7 +3,9 @@ import { shallowEqual } from 'react-redux'
 import { selectIsDeckOnScreen, selectIsForeground, selectIsReady, selectScreen } from '@/store/app/selectors'
 import { selectIsSubscriber, selectStorefront } from '@/store/auth/selectors'
 import { selectTopCard } from '@/store/feeds/selectors'
+import { selectLibraryOwner } from '@/store/library/selectors'
 import { selectIsOffline } from '@/store/network/selectors'
+import { selectIsLockedTrackCurrent } from '@/store/offline/selectors'
 import { selectProgress, selectStatus } from '@/store/player/selectors'
 import { sourceFailed } from '@/store/player/slice'
 import type { RootState } from '@/store/reducer'
@@ -13,7 +15,9 @@ import type { Dispatch, Thunk } from './context'
 import { reopenFeeds } from './deck/feeds'
 import { playAwaitedCard, touchCard } from './deck/play'
 import { fillDeck } from './feeds/fillDeck'
+import { forgetLibrary, outdateLibrary, retryLibrary } from './library/upkeep'
 import { checkConnection } from './network'
+import { stopLockedTrack } from './offline/lock'
 import { savePosition, saveQueue, selectBookmarkedQueue } from './playback/bookmark'
 import { fetchAhead, selectSongsAhead } from './playback/fetchAhead'
 import { dropToPreviews, playWaitingSong, retrySource, superviseSong } from './playback/recovery'
@@ -23,6 +27,8 @@ type Selector<Value> = (state: RootState) => Value
 type Effect = () => Thunk<unknown>
 
 const POSITION_SAVE_MS = 5000
+
+const saveNow: Effect = () => (_dispatch, _getState, { storage }) => storage.flush()
 
 /** What follows from a change of state, whatever caused the change. Nothing runs until the app has booted. */
 export function createEffects () {
@@ -42,14 +48,16 @@ export function createEffects () {
   startListening({ actionCreator: sourceFailed, effect: (_, { dispatch }) => dispatch(retrySource()) })
 
   onChange(selectStorefront, reopenFeeds)
+  onChange(selectLibraryOwner, forgetLibrary)
   onEnd(selectIsSubscriber, dropToPreviews)
-  onEnd(selectIsOffline, playWaitingSong, fillDeck)
+  onStart(selectIsLockedTrackCurrent, stopLockedTrack)
+  onEnd(selectIsOffline, playWaitingSong, fillDeck, retryLibrary)
 
   onChange(selectScreen, checkConnection)
   onStart(selectIsDeckOnScreen, fillDeck)
   onEnd(selectIsDeckOnScreen, touchCard)
-  onStart(selectIsForeground, refreshAuth, refreshEntitlements, checkConnection)
-  onEnd(selectIsForeground, savePosition)
+  onStart(selectIsForeground, refreshAuth, refreshEntitlements, checkConnection, outdateLibrary)
+  onEnd(selectIsForeground, savePosition, saveNow)
 
   SAVED_STATE.forEach(({ select, save }) => onChange(select, save))
   onChange(selectBookmarkedQueue, saveQueue)

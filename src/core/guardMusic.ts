@@ -2,6 +2,7 @@ import { REQUEST_TIMEOUT_MS } from '@/config/limits'
 import { MusicError, type MusicService, type SongPage } from '@/types/music'
 import { type Song, songSchema } from '@/types/song'
 import { isPresent } from '@/utils/lists'
+import { withoutRepeats } from './playlists/lateWrites'
 
 interface Observers {
   /** A request showed whether the service can be reached. */
@@ -57,8 +58,8 @@ export function guardMusic (service: MusicService, { onSettled, onRefused }: Obs
     listPlaylists: () => request(() => service.listPlaylists()),
     fetchPlaylistTracks: (playlistId, offset) => request(() => service.fetchPlaylistTracks(playlistId, offset)).then(checkPage),
     fetchLibrarySongs: offset => request(() => service.fetchLibrarySongs(offset)).then(checkPage),
-    createPlaylist: name => request(() => service.createPlaylist(name)),
+    createPlaylist: withoutRepeats((name: string) => service.createPlaylist(name), request),
     renamePlaylist: (playlistId, name) => request(() => service.renamePlaylist(playlistId, name)),
-    addToPlaylist: (playlistId, songId) => request(() => service.addToPlaylist(playlistId, songId)),
+    addToPlaylist: withoutRepeats((playlistId: string, songId: string) => service.addToPlaylist(playlistId, songId), request),
   }
 }

@@ -7,7 +7,7 @@ import { artistKey, withoutGuests } from '@/utils/songKeys'
 import type { Thunk } from './context'
 import { changeDeck } from './deck/play'
 import { fillDeck } from './feeds/fillDeck'
-import { withdrawSongs } from './feeds/queues'
+import { rereadFeeds, withdrawSongs } from './feeds/queues'
 import { notify } from './notices'
 
 /** Keeps these artists out of every feed, and returns how many were not hidden yet. */
@@ -29,6 +29,9 @@ export const hideArtist = (song: Song): Thunk => dispatch => {
   dispatch(notify(t.notices.artistHidden(name)))
 }
 
-export const unhideArtist = (name: string): Thunk => (dispatch, getState) => {
+export const unhideArtist = (name: string): Thunk<Promise<void>> => async (dispatch, getState) => {
   dispatch(hiddenArtistsChanged(selectHiddenArtists(getState()).filter(hidden => hidden !== name)))
+  // If storage can't be read now, the artist still returns in new pages.
+  await dispatch(rereadFeeds()).catch(() => {})
+  await dispatch(fillDeck())
 }

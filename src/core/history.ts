@@ -10,6 +10,8 @@ import type { Thunk } from './context'
 import { notify } from './notices'
 import { drop, put } from './storage'
 
+type Edit = (entries: HistoryEntry[]) => HistoryEntry[]
+
 const slotOf = ({ order }: HistoryEntry) => records.play.at(order % HISTORY_LENGTH)
 const newestFirst = (a: HistoryEntry, b: HistoryEntry) => b.order - a.order
 
@@ -23,7 +25,7 @@ export const loadHistory = (): Thunk<Promise<HistoryEntry[]>> => async (dispatch
 }
 
 /** Applies an edit, keeps the latest plays, and writes only the rows that changed. */
-const editHistory = (edit: (entries: HistoryEntry[]) => HistoryEntry[]): Thunk<Promise<void>> => async (dispatch, getState, { storage }) => {
+const editHistory = (edit: Edit, { canWait = false } = {}): Thunk<Promise<void>> => async (dispatch, getState, { storage }) => {
   await dispatch(loadHistory())
   const before = getState().history.entries ?? []
   const edited = [...edit(before)].sort(newestFirst)
@@ -35,15 +37,17 @@ const editHistory = (edit: (entries: HistoryEntry[]) => HistoryEntry[]): Thunk<P
     ...after.filter(entry => !had.has(entry)).map(entry => put(slotOf(entry), entry)),
   ]
   if (changes.length === 0) return
-  storage.write(changes)
+  if (canWait) storage.withNextWrite(() => storage.write(changes))
+  else storage.write(changes)
   dispatch(historyChanged(after))
 }
 
+/** Its row rides with the next swipe, so that swiping costs one write a card. */
 export const recordPlay = (song: Song, mode: PlayMode) => editHistory(entries => {
   const [newest] = entries
   if (newest?.songId === song.id) return entries
   return [{ songId: song.id, at: nowIso(), mode, snapshot: song, order: newest ? newest.order + 1 : 0 }, ...entries]
-})
+}, { canWait: true })
 
 export const removePlay = (entry: HistoryEntry): Thunk<Promise<void>> => async dispatch => {
   await dispatch(editHistory(entries => entries.filter(({ order }) => order !== entry.order)))
@@ -58,19 +62,24 @@ export const restorePlay = (entry: HistoryEntry) => editHistory(entries => {
 
 export const forgetPlaysOf = (songId: string) => editHistory(entries => entries.filter(entry => entry.songId !== songId))
 
+export const renamePlaysOf = (song: Song) => editHistory(entries => entries.map(entry => entry.songId === song.id ? { ...entry, snapshot: song } : entry))
+
 export const clearHistory = () => editHistory(() => [])
 
-/** Adds the plays that Recent lacks, by time, and resolves to how many of them it kept. */
+/** Adds the latest plays that Recent lacks and has room for, by time, and resolves to how many. */
 export const mergeHistory = (plays: readonly PlayEvent[]): Thunk<Promise<number>> => async dispatch => {
   const nameOf = ({ songId, at }: PlayEvent) => `${at} ${songId}`
+  const latestFirst = (a: PlayEvent, b: PlayEvent) => Date.parse(b.at) - Date.parse(a.at)
   let added = 0
   await dispatch(editHistory(entries => {
     const known = new Set(entries.map(nameOf))
-    const merged = [...new Map([...entries, ...plays].map(play => [nameOf(play), play])).values()]
-      .sort((a, b) => Date.parse(b.at) - Date.parse(a.at))
-      .slice(0, HISTORY_LENGTH)
-    added = merged.filter(play => !known.has(nameOf(play))).length
-    return added === 0 ? entries : merged.map((play, index) => ({ ...play, order: merged.length - 1 - index }))
+    const arriving = [...new Map(plays.map(play => [nameOf(play), play])).values()]
+      .filter(play => !known.has(nameOf(play)))
+      .sort(latestFirst)
+      .slice(0, HISTORY_LENGTH - entries.length)
+    added = arriving.length
+    if (added === 0) return entries
+    return [...entries, ...arriving].sort(latestFirst).map((play, index, { length }) => ({ ...play, order: length - 1 - index }))
   }))
   return added
 }

@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit'
 import { t } from '@/lang'
 import { requestSettled } from '@/store/network/slice'
 import { reducer } from '@/store/reducer'
+import { createSerial } from '@/utils/serial'
 import { createTimers } from '@/utils/timers'
 import { refreshAuth } from './auth'
 import type { Context, Ports } from './context'
@@ -26,6 +27,8 @@ export function createCore ({ keyValueStore, clips, ...ports }: Ports) {
     storage,
     ledger: createLedger(storage, onStorageTrouble),
     lookahead: createLookahead(clips, music),
+    inOfflineTurn: createSerial(),
+    playlistWrites: createSerial(),
     timers: createTimers(),
   }
 

@@ -5,13 +5,17 @@ import { authSlice } from './auth/slice'
 import { feedsSlice } from './feeds/slice'
 import { hiddenArtistsSlice } from './hiddenArtists/slice'
 import { historySlice } from './history/slice'
+import { librarySlice } from './library/slice'
 import { networkSlice } from './network/slice'
 import { noticesSlice } from './notices/slice'
+import { offlineSlice } from './offline/slice'
 import { playerSlice } from './player/slice'
+import { playlistsSlice } from './playlists/slice'
 import { preferencesSlice } from './preferences/slice'
 import { purchasesSlice } from './purchases/slice'
 import { queueSlice } from './queue/slice'
 import { reactionsSlice } from './reactions/slice'
+import { transferSlice } from './transfer/slice'
 
 export const reducer = combineSlices(
   adsSlice,
@@ -20,13 +24,17 @@ export const reducer = combineSlices(
   feedsSlice,
   hiddenArtistsSlice,
   historySlice,
+  librarySlice,
   networkSlice,
   noticesSlice,
+  offlineSlice,
   playerSlice,
+  playlistsSlice,
   preferencesSlice,
   purchasesSlice,
   queueSlice,
   reactionsSlice,
+  transferSlice,
 )
 
 export type RootState = ReturnType<typeof reducer>

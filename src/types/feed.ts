@@ -24,6 +24,8 @@ export const feedCursorSchema = z.object({
   queue: z.array(songSchema),
   /** Top-ups in a row that brought nothing new. */
   emptyFetches: z.int().nonnegative(),
+  /** Entries that refreshes have found. They pushed as many that were already read to beyond `offset`. */
+  shiftedBy: z.int().nonnegative(),
   /** An unfinished timed refresh: how far it has read, and whether it must go on to `offset`. */
   refresh: z.object({ offset: z.int().nonnegative(), isThorough: z.boolean() }).optional(),
 })

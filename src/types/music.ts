@@ -8,6 +8,8 @@ export const authStateSchema = z.object({
   librarySyncOn: z.boolean(),
   /** The account's region. Without an account there is none. */
   storefront: storefrontSchema.optional(),
+  /** Any text that differs between accounts. It never leaves the device. */
+  accountId: z.string().optional(),
 })
 
 export type AuthState = z.infer<typeof authStateSchema>

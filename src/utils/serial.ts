@@ -1,5 +1,7 @@
-/** Makes a function that runs its tasks one at a time, in the order given. */
-export function createSerial (): <Result>(task: () => Promise<Result>) => Promise<Result> {
+/** Runs its tasks one at a time, in the order given. */
+export type Serial = <Result>(task: () => Promise<Result>) => Promise<Result>
+
+export function createSerial (): Serial {
   let last: Promise<unknown> = Promise.resolve()
   return task => {
     const result = last.then(task)

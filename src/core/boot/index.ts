@@ -9,6 +9,7 @@ import { playTopCard } from '../deck/play'
 import { fillDeck } from '../feeds/fillDeck'
 import { restoreBookmark, selectBookmarkedTab } from '../playback/bookmark'
 import { refreshEntitlements } from '../purchases/entitlements'
+import { emptyTransferFolder } from '../transfer/folder'
 import { checkFormat, NewerFormatError } from './format'
 import { listenToDevice } from './listen'
 import { SAVED_STATE } from './saved'
@@ -16,9 +17,13 @@ import { SAVED_STATE } from './saved'
 /** Long enough for a service that knows its state, so that the first song starts in the right mode. */
 const AUTH_WAIT_MS = 300
 
-const showRoot = (): Thunk => (_, getState, { navigator }) => {
-  if (getState().preferences.isOnboarded) navigator.setRoot('Tabs', selectBookmarkedTab(getState()) ?? 'Discover')
-  else navigator.setRoot('Onboarding')
+const showRoot = (): Thunk => (dispatch, getState, { navigator }) => {
+  if (!getState().preferences.isOnboarded) return navigator.setRoot('Onboarding')
+
+  const tab = selectBookmarkedTab(getState()) ?? 'Discover'
+  // The first card can be ready before the screen is, and needn't wait for it.
+  dispatch(screenShown(tab))
+  navigator.setRoot('Tabs', tab)
 }
 
 const enter = (): Thunk => (dispatch, getState) => {
@@ -50,6 +55,7 @@ export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, { s
   dispatch(bootFinished())
   dispatch(listenToDevice())
   void dispatch(refreshEntitlements())
+  void dispatch(emptyTransferFolder())
   await Promise.race([dispatch(refreshAuth()), delay(AUTH_WAIT_MS)])
   dispatch(enter())
 }

@@ -1,4 +1,4 @@
-import { selectIsForeground } from '@/store/app/selectors'
+import { selectIsDeckOnScreen } from '@/store/app/selectors'
 import { selectTopCard } from '@/store/feeds/selectors'
 import { cardPassed } from '@/store/feeds/slice'
 import { selectWantsSound } from '@/store/player/selectors'
@@ -26,7 +26,7 @@ export const takeOverWithDeck = (): Thunk => dispatch => {
 
 export const playAwaitedCard = (): Thunk => (dispatch, getState) => {
   const card = selectTopCard(getState())
-  if (card && getState().player.isAwaitingCard) dispatch(selectIsForeground(getState()) ? startSong(card.song) : cueSong(card.song))
+  if (card && getState().player.isAwaitingCard) dispatch(selectIsDeckOnScreen(getState()) ? startSong(card.song) : cueSong(card.song))
 }
 
 /** Runs a change that may take the playing card away, and keeps the sound with the card that is then on top. */

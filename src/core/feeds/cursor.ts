@@ -21,7 +21,7 @@ export interface Page {
   songs: Song[]
 }
 
-export const newCursor = (feedId: string): FeedCursor => ({ feedId, offset: 0, lastFetchedAt: nowIso(), queue: [], emptyFetches: 0 })
+export const newCursor = (feedId: string): FeedCursor => ({ feedId, offset: 0, lastFetchedAt: nowIso(), queue: [], emptyFetches: 0, shiftedBy: 0 })
 
 /** The page that a feed needs next, if it needs one. */
 export function nextFetch (feed: Feed, { offset, lastFetchedAt, queue, emptyFetches, refresh }: FeedCursor): Fetch | undefined {
@@ -62,16 +62,21 @@ function afterRefresh (feed: Feed, cursor: FeedCursor, fetch: Fetch, { size, son
     refresh: goesOn ? { offset: readTo, isThorough } : undefined,
     lastFetchedAt: isStart ? nowIso() : cursor.lastFetchedAt,
     emptyFetches: 0,
+    shiftedBy: isChart ? 0 : cursor.shiftedBy + songs.length,
   }
 }
 
 export function afterFetch (feed: Feed, cursor: FeedCursor, fetch: Fetch, page: Page): FeedCursor {
   const songs = notYetQueued(cursor.queue, page.songs)
   if (fetch.purpose !== 'topUp') return afterRefresh(feed, cursor, fetch, { size: page.size, songs })
+
+  // A page that only repeats what new releases pushed down is no sign of the feed's end.
+  const isExpectedRepeat = page.size > 0 && page.size <= cursor.shiftedBy
   return {
     ...cursor,
     queue: [...cursor.queue, ...songs],
     offset: fetch.offset + page.size,
-    emptyFetches: songs.length > 0 ? 0 : cursor.emptyFetches + 1,
+    emptyFetches: songs.length > 0 || isExpectedRepeat ? 0 : cursor.emptyFetches + 1,
+    shiftedBy: Math.max(0, cursor.shiftedBy - page.size),
   }
 }

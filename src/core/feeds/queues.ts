@@ -1,4 +1,4 @@
-import { FOR_YOU } from '@/config/feeds'
+import { CATALOG_FEEDS, FOR_YOU } from '@/config/feeds'
 import { CARDS_ON_SCREEN } from '@/config/limits'
 import { records } from '@/config/records'
 import { selectStorefront } from '@/store/auth/selectors'
@@ -7,6 +7,7 @@ import { cursorChanged, picksChanged, songsWithdrawn } from '@/store/feeds/slice
 import type { RootState } from '@/store/reducer'
 import type { Card, FeedCursor } from '@/types/feed'
 import type { Song } from '@/types/song'
+import { isPresent } from '@/utils/lists'
 import { isSameRecording } from '@/utils/songKeys'
 import type { Thunk } from '../context'
 import { put } from '../storage'
@@ -20,6 +21,14 @@ export const saveCursors = (cursors: FeedCursor[]): Thunk => (_, getState, { sto
 export const updateCursor = (cursor: FeedCursor): Thunk => dispatch => {
   dispatch(saveCursors([cursor]))
   dispatch(cursorChanged(cursor))
+}
+
+/** Has every feed go over the pages it has read, for songs that were dropped from them and may now show. */
+export const rereadFeeds = (): Thunk<Promise<void>> => async (dispatch, getState, { storage }) => {
+  const stored = await storage.readMany(CATALOG_FEEDS.map(({ id }) => cursorRecord(getState(), id)))
+  const refresh = { offset: 0, isThorough: true }
+  dispatch(saveCursors(stored.filter(isPresent).map(cursor => ({ ...cursor, refresh }))))
+  Object.values(getState().feeds.cursors).forEach(cursor => dispatch(updateCursor({ ...cursor, refresh })))
 }
 
 /**

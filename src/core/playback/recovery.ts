@@ -31,8 +31,8 @@ export const retrySource = (): Thunk<Promise<void>> => async (dispatch, getState
 }
 
 /** Runs on each new request or status: it watches for a stall, and moves past a song that can't play. */
-export const superviseSong = (): Thunk => (dispatch, getState, { timers }) => {
-  const { song, status } = getState().player
+export const superviseSong = (): Thunk => (dispatch, getState, { timers, player }) => {
+  const { song, status, loadId } = getState().player
   timers.clear('stall')
   timers.clear('unavailable')
   if (status === 'loading') timers.set('stall', REQUEST_TIMEOUT_MS, () => dispatch(sourceFailed()))
@@ -43,12 +43,14 @@ export const superviseSong = (): Thunk => (dispatch, getState, { timers }) => {
   if (selectList(getState())) {
     dispatch(notify(status === 'failed' ? t.notices.couldNotPlay(song.title) : t.notices.notInRegion(song.title)))
     if (movesOn) dispatch(stepInList(1))
+  } else if (movesOn && !selectIsForeground(getState())) {
+    // Nobody is there to read the card, and a phone suspends a silent app along with its timers.
+    dispatch(playNextCard())
   } else if (movesOn && status === 'unavailable') {
     timers.set('unavailable', UNAVAILABLE_PAUSE_MS, () => dispatch(playNextCard()))
-  } else if (movesOn && !selectIsForeground(getState())) {
-    // Nobody is there to press Retry, and the music shouldn't stop in a pocket.
-    dispatch(playNextCard())
   }
+  // Stopping clears the old song off the lock screen, but gives up the audio session, so not when another song follows.
+  if (getState().player.loadId === loadId) player.stop()
 }
 
 export const playWaitingSong = (): Thunk => (dispatch, getState) => {

@@ -51,7 +51,7 @@ export const startSong = (song: Song, { isPreviewOnly, ...options }: StartOption
   const mode = isPreviewOnly ? previewMode : selectModeFor(getState(), song)
 
   if (!mode || (mode !== 'offline' && selectIsOffline(getState()))) {
-    player.stop()
+    player.pause()
     dispatch(checkConnection())
     dispatch(songRequested({ ...options, song, mode, status: mode ? 'waiting' : 'unavailable' }))
     return

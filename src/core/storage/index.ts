@@ -19,25 +19,23 @@ export interface Storage {
   write: (changes: Change[]) => void
   /** Resolves once the changes are on disk. On a failure it rejects, and is not retried. */
   writeOrFail: (changes: Change[]) => Promise<void>
-  /** What `action` writes waits for the next write, and shares its batch. */
+  /** What `action` writes shares the next write's batch, if one comes within 3 s. */
   withNextWrite: (action: () => void) => void
+  /** Waits for no next write. */
+  flush: () => void
 }
 
 export function createStorage (store: KeyValueStore, onTrouble: () => void): Storage {
   const queue = createWriteQueue(store, onTrouble)
-  let isDeferring = false
+  let canWait = false
 
   function write (changes: Change[]) {
-    for (const part of chunk(changes, KEYS_PER_CALL)) queue.add({ values: new Map(part) })
-    if (!isDeferring) void queue.flush()
+    for (const part of chunk(changes, KEYS_PER_CALL)) queue.add({ values: new Map(part), canWait })
   }
 
   async function writeOrFail (changes: Change[]) {
     for (const part of chunk(changes, KEYS_PER_CALL)) {
-      await new Promise<void>((resolve, reject) => {
-        queue.add({ values: new Map(part), onSaved: resolve, onFailed: reject })
-        void queue.flush()
-      })
+      await new Promise<void>((resolve, reject) => queue.add({ values: new Map(part), onSaved: resolve, onFailed: reject }))
     }
   }
 
@@ -69,6 +67,7 @@ export function createStorage (store: KeyValueStore, onTrouble: () => void): Sto
     write,
     writeOrFail,
     readMany,
+    flush: queue.flushAll,
     read: async record => (await readMany([record]))[0],
     async listIds ({ prefix }) {
       const unsaved = queue.unsaved()
@@ -76,11 +75,11 @@ export function createStorage (store: KeyValueStore, onTrouble: () => void): Sto
       return [...new Set(keys)].map(key => key.slice(prefix.length))
     },
     withNextWrite (action) {
-      isDeferring = true
+      canWait = true
       try {
         action()
       } finally {
-        isDeferring = false
+        canWait = false
       }
     },
   }

@@ -7,8 +7,12 @@ export const KEYS_PER_CALL = 999
 /** No call sets and removes together, so a removal is first written as this, inside its batch. */
 export const REMOVED = ''
 
+const LONGEST_WAIT_MS = 3000
+
 interface Write {
   values: Map<string, string>
+  /** It starts no call of its own, and rides with the next write. */
+  canWait?: boolean
   onSaved?: () => void
   /** Given by a writer that would rather hear of a failure than wait for a retry. */
   onFailed?: (error: unknown) => void
@@ -53,7 +57,7 @@ export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
     isFlushing = true
     clearTimeout(retry)
     try {
-      while (waiting.length > 0) {
+      while (waiting.some(write => !write.canWait)) {
         const { values, count } = nextBatch()
         await save(values)
         failures = 0
@@ -66,10 +70,17 @@ export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
     }
   }
 
+  function flushAll () {
+    waiting.forEach(write => { write.canWait = false })
+    void flush()
+  }
+
   return {
-    flush,
+    flushAll,
     add (write: Write) {
       waiting.push(write)
+      if (!write.canWait) void flush()
+      else setTimeout(() => waiting.includes(write) && flushAll(), LONGEST_WAIT_MS)
     },
     /** What is on its way to the disk, which reads must see. */
     unsaved: () => new Map(waiting.flatMap(write => [...write.values])),

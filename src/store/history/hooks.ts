@@ -1,4 +1,4 @@
-import { useSelector } from '../useSelector'
+import { useWhileShown } from '../app/hooks'
 
 /** Newest first. It is `undefined` until `loadHistory` has read it. */
-export const useHistory = () => useSelector(state => state.history.entries)
+export const useHistory = () => useWhileShown('Liked', state => state.history.entries)

@@ -9,11 +9,15 @@ import { selectCurrentSong, selectIsCurrent, selectModeFor, selectProgress, sele
 export const useCurrentSong = () => useSelector(selectCurrentSong)
 export const usePlaybackStatus = () => useSelector(selectStatus)
 export const useWantsSound = () => useSelector(selectWantsSound)
+export const useIsAwaitingCard = () => useSelector(state => state.player.isAwaitingCard)
 export const useSleepTimer = () => useSelector(state => state.player.sleepTimer)
 export const useIsCurrent = (songId: string) => useSelector(state => selectIsCurrent(state, songId))
 
-/** The status if this is the current song. */
-export const useSongStatus = (songId: string | undefined) => useSelector(state => selectIsCurrent(state, songId) ? selectStatus(state) : undefined)
+/** The status if this is the current song. Loading reads as playing, so that buffering causes no render. */
+export const useSongStatus = (songId: string | undefined) => useSelector(state => {
+  if (!selectIsCurrent(state, songId)) return undefined
+  return selectWantsSound(state) ? 'playing' : selectStatus(state)
+})
 
 /** What is really playing if this is the current song, and otherwise what would. */
 export const useSongMode = (song: Song) => useSelector(state => selectIsCurrent(state, song.id) ? state.player.mode : selectModeFor(state, song))

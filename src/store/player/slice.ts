@@ -43,6 +43,9 @@ export const playerSlice = createSlice({
       Object.assign(state, UNLOADED, request, { progress, isRetry })
       state.loadId++
     },
+    songRenamed (state, { payload }: PayloadAction<Song>) {
+      if (state.song?.id === payload.id) state.song = payload
+    },
     songLoaded (state) {
       state.isLoaded = true
     },
@@ -77,7 +80,7 @@ export const playerSlice = createSlice({
 })
 
 export const {
-  songRequested, songLoaded, statusChanged, paused, stopped, progressed, songMissed, missesForgotten, sleepTimerChanged,
+  songRequested, songRenamed, songLoaded, statusChanged, paused, stopped, progressed, songMissed, missesForgotten, sleepTimerChanged,
 } = playerSlice.actions
 
 /** The current song's source could not be opened, broke off or stalled. */

@@ -1,12 +1,11 @@
 import { useMemo } from 'react'
-import { useIsShown } from '../app/hooks'
+import { useWhileShown } from '../app/hooks'
 import { useSelector } from '../useSelector'
 import { allLikes, newestLikes, selectLastSwipe, selectLikedPages } from './selectors'
 
-/** The likes read so far, newest first. While Liked is out of sight the list stands still, so a swipe costs it nothing. */
+/** The likes read so far, newest first. */
 export function useLikedSongs () {
-  const isShown = useIsShown('Liked')
-  const pages = useSelector(selectLikedPages, (before, after) => before === after || (!isShown && before !== undefined))
+  const pages = useWhileShown('Liked', selectLikedPages)
   return pages && allLikes(pages)
 }
 
@@ -15,6 +14,7 @@ export function useNewestLikes (count: number) {
   return useMemo(() => pages && newestLikes(pages, count), [pages, count])
 }
 
+export const useHasAllLikes = () => useSelector(state => state.reactions.hasAllLikes)
 export const useReactionTotals = () => useSelector(state => state.reactions.totals)
 export const useReactionsRevision = () => useSelector(state => state.reactions.revision)
 

@@ -1,0 +1,118 @@
+import fc from 'fast-check'
+import { FOR_YOU } from '@/config/feeds'
+import { showScreen } from '@/core/boot'
+import { chooseFeed, retryFeed } from '@/core/deck/feeds'
+import { tapCard } from '@/core/deck/play'
+import { swipe } from '@/core/deck/swipe'
+import { undoSwipe } from '@/core/deck/undo'
+import { playNext, playPrevious } from '@/core/playback/transport'
+import { unlike } from '@/core/reactions/react'
+import { selectWantsSound } from '@/store/player/selectors'
+import { delay } from '@/utils/time'
+import { createWorld, settle, song, songs, SUBSCRIBER } from '../../support/core'
+import { indexAndRebuilt } from '../../support/core/history'
+
+// Songs 201 to 230 are songs 1 to 30 again under other ids, so here a title names a recording.
+const TWINS = songs(1, 30).map(({ title, artist }, index) => song(201 + index, { title, artist }))
+const CATALOG = songs(1, 90).map((each, index) => index % 11 === 7 ? { ...each, previewUrl: undefined } : each)
+const FEEDS = { 'chart-global': [...TWINS].reverse(), 'genre-pop': [...CATALOG.slice(20), ...TWINS] }
+
+/** The reactions that stand after these changes, oldest first. */
+function standing (changes) {
+  const reactions = new Map()
+  for (const { song, kind } of changes) {
+    reactions.delete(song.id)
+    if (kind) reactions.set(song.id, { song, kind })
+  }
+  return [...reactions.values()]
+}
+
+const likesAfter = changes => standing(changes).filter(({ kind }) => kind === 'like').map(({ song }) => song)
+const rowsAfter = changes => standing(changes).map(({ song, kind }) => `${kind}:${song.id}`).sort().join()
+
+const steps = {
+  swipe (run, choice) {
+    const [top] = run.app.cards()
+    if (!top) return
+    const kind = choice % 2 ? 'like' : 'skip'
+    run.changes.push({ song: top, kind })
+    run.app.dispatch(swipe(top.id, kind))
+  },
+  undo (run) {
+    const { lastSwipe, undoUntil } = run.app.state().reactions
+    if (lastSwipe && Date.now() <= undoUntil) run.changes.push({ song: run.changes.at(-1).song })
+    run.app.dispatch(undoSwipe())
+  },
+  unlike (run, choice) {
+    const likes = likesAfter(run.changes)
+    if (likes.length === 0) return
+    run.changes.push({ song: likes[choice % likes.length] })
+    run.app.dispatch(unlike(run.changes.at(-1).song))
+  },
+  changeFeed: ({ app }, choice) => app.dispatch(chooseFeed(['fresh-all', FOR_YOU.id, ...Object.keys(FEEDS)][choice % 4])),
+  control ({ app }, choice) { app.dispatch([playNext, playPrevious, tapCard, retryFeed][choice % 4]()) },
+  finishSong: ({ app }) => app.player.sounding && app.player.finish(),
+  lookAway: ({ app }, choice) => choice % 4 < 2 ? app.device.setForeground(choice % 2 === 0) : app.dispatch(showScreen(choice % 2 ? 'Liked' : 'Discover')),
+  wait: (_, choice) => jest.advanceTimersByTimeAsync([30, 700, 6000, 20_000][choice % 4]),
+  jumpClock: (_, choice) => jest.setSystemTime(Date.now() + (choice % 2 ? 1 : -1) * 25 * 3_600_000),
+  changeDisk ({ world: { disk } }, choice) {
+    disk.isFull = choice % 6 === 0
+    disk.failsReads = choice % 6 === 1
+    disk.latency = async () => choice % 6 === 2 && delay(20 + disk.calls.length % 3 * 90)
+  },
+  changeNetwork ({ world: { music, sources }, app }, choice) {
+    music.failure = ['unreachable', 'failed'][choice % 6]
+    music.beforeAnswer = sources.latency = async () => choice % 6 === 2 && delay(400)
+    sources.isBroken = url => choice % 6 === 0 || (choice % 6 === 3 && url.includes('3'))
+    music.auth = { ...SUBSCRIBER, canPlayCatalog: choice > 5 }
+    app.device.setConnected(choice % 6 !== 0)
+  },
+  async letDiskCatchUp (run) {
+    steps.changeDisk(run, 5)
+    await jest.advanceTimersByTimeAsync(31_000)
+    run.saved = run.changes.length
+  },
+  async kill (run) {
+    steps.changeDisk(run, 5)
+    jest.clearAllTimers()
+    run.app = await run.world.launch()
+
+    // What is on the disk must be the listener's actions up to some point, and no earlier than the last one known to be saved.
+    const rows = [...run.world.disk.values].filter(([key, text]) => /^(like|skip):/.test(key) && text).map(([key]) => key).sort().join()
+    const likes = (await run.app.likes()).reverse().join()
+    const matches = () => rowsAfter(run.changes) === rows && likesAfter(run.changes).map(({ title }) => title).join() === likes
+    while (run.changes.length > run.saved && !matches()) run.changes.pop()
+    expect(matches()).toBe(true)
+    run.saved = run.changes.length
+  },
+}
+
+function checkInvariants ({ app, changes }) {
+  const reacted = standing(changes).map(({ song }) => song.title)
+  const onScreen = app.cards().map(({ title }) => title)
+  expect(onScreen.filter(title => reacted.includes(title))).toEqual([])
+  expect(new Set(onScreen).size).toBe(onScreen.length)
+
+  if (app.heard() === undefined) return
+  expect([app.state().player.song.title, onScreen[0], selectWantsSound(app.state())]).toEqual([app.heard(), app.heard(), true])
+}
+
+it('never brings back a reacted song, loses a saved like, or sounds any song but the current one', async () => {
+  const name = fc.oneof({ weight: 1, arbitrary: fc.constant('swipe') }, { weight: 2, arbitrary: fc.constantFrom(...Object.keys(steps)) })
+  const script = fc.array(fc.tuple(name, fc.noBias(fc.nat(11))), { maxLength: 90, size: 'max' })
+
+  await fc.assert(fc.asyncProperty(script, async actions => {
+    jest.useFakeTimers({ now: Date.UTC(2027, 0) })
+    const world = createWorld()
+    Object.assign(world.music, { songs: CATALOG, feeds: FEEDS })
+    const run = { world, app: await world.launch(), changes: [], saved: 0 }
+
+    for (const [step, choice] of [...actions, ['letDiskCatchUp'], ['kill']]) {
+      await steps[step](run, choice)
+      await settle()
+      checkInvariants(run)
+    }
+    const [index, rebuilt] = await indexAndRebuilt(world.disk)
+    expect(index).toEqual(rebuilt)
+  }), { seed: Number(process.env.SEED ?? 2027), numRuns: Number(process.env.RUNS ?? 60) })
+})
