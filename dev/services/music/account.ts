@@ -6,6 +6,9 @@ const ASKED_KEY = 'music:asked'
 
 export const ACCOUNT_STOREFRONT = 'AU'
 
+/** A reinstalled app has to ask again. */
+export const forgetPermission = (store: KeyValueStore): Promise<void> => store.removeMany([ASKED_KEY])
+
 /** The listener's standing with the service. The `auth` switch is the answer that the prompt gets. */
 export function createAccount (store: KeyValueStore, switches: () => Switches) {
   async function read (): Promise<AuthState> {

@@ -8,7 +8,7 @@ export interface Sizes {
   songs?: number
   /** Songs in the listener's library. */
   library?: number
-  /** Tracks in the playlist "Late Night Drive". */
+  /** Tracks in the playlist "Late Night Drive", which then counts as the app's own, so that it can be reordered. */
   tracks?: number
 }
 
@@ -26,9 +26,9 @@ const LIBRARY_SIZE = 180
 const TOO_NEW = 300
 
 /** The catalog, and the library and playlists that the listener had before installing the app. */
-export function buildCollection ({ songs, library = LIBRARY_SIZE, tracks = 24 }: Sizes) {
+export function buildCollection ({ songs, library = LIBRARY_SIZE, tracks }: Sizes) {
   const standard = buildCatalog()
-  const needed = Math.max(songs ?? 0, TOO_NEW + library, TOO_NEW + tracks)
+  const needed = Math.max(songs ?? 0, TOO_NEW + library, TOO_NEW + (tracks ?? 0))
   const everything = needed > standard.length ? buildCatalog(needed) : standard
   const collected = createRandom(SEED).shuffle(everything.slice(TOO_NEW))
 
@@ -43,7 +43,7 @@ export function buildCollection ({ songs, library = LIBRARY_SIZE, tracks = 24 }:
     catalog: everything.slice(0, songs ?? standard.length),
     library: collected.slice(0, library),
     playlists: [
-      playlist('drive', 'Late Night Drive', tracks, among('electronic', 'rnb', 'hip-hop')),
+      { ...playlist('drive', 'Late Night Drive', tracks ?? 24, among('electronic', 'rnb', 'hip-hop')), createdByApp: tracks !== undefined },
       playlist('sunday', 'Slow Sunday', 16, among('jazz', 'indie', 'country')),
       playlist('shaadi', 'Shaadi Season', 31, among('bollywood', 'punjabi')),
       { ...playlist('essentials', 'Australian Essentials', 40, entry => entry.tags.includes('australian')), canEdit: false },
