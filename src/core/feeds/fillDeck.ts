@@ -2,9 +2,10 @@ import { FOR_YOU } from '@/config/feeds'
 import { selectActiveFeed } from '@/store/feeds/selectors'
 import type { Thunk } from '../context'
 import { fillFeed } from './fillFeed'
+import { fillForYou } from './forYou'
 
 /** Gives the feed on screen whatever it needs. It is cheap when that is nothing. */
 export const fillDeck = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   const feed = selectActiveFeed(getState())
-  if (feed !== FOR_YOU) await dispatch(fillFeed(feed))
+  await dispatch(feed === FOR_YOU ? fillForYou() : fillFeed(feed))
 }

@@ -37,7 +37,7 @@ export function selectDeckStatus (state: RootState): DeckStatus {
   if (selectTopCard(state)) return 'ready'
 
   const sources = selectSources(state)
-  const fetches = sources.map(({ id }) => state.feeds.fetches[id])
+  const fetches = [selectActiveFeed(state), ...sources].map(({ id }) => state.feeds.fetches[id])
   if (fetches.includes('running')) return 'loading'
   if (selectIsOffline(state)) return 'offline'
   if (fetches.some(Boolean)) return fetches.includes('timeout') ? 'timeout' : 'failed'
