@@ -7,23 +7,24 @@ import { createWorld } from '.'
 const GENRES = ['Pop', 'Indie', 'Jazz', 'K-Pop', 'Punjabi', 'Rock', 'Electronic']
 
 /** A long past, of songs that no test's feed holds. One reaction in four is a like. */
-export const pastReactions = (count, startMs = Date.UTC(2020, 0)) => range(0, count).map(index => {
+export const pastReactions = (count, fields = {}) => range(0, count).map(index => {
   const snapshot = song(1_000_000 + index, {
     title: `A Title of the Usual Length ${index}`,
     artist: `An Artist ${index * 7919 % Math.ceil(count / 3)}`,
     album: `An Album ${index % 9000}`,
     genre: GENRES[index % GENRES.length],
     isrc: `ZZPST${String(index).padStart(7, '0')}`,
+    ...fields,
   })
   const like = index % 4 === 0 ? { kind: 'like', order: index / 4 } : { kind: 'skip' }
-  return { songId: snapshot.id, at: new Date(startMs + index * 1000).toISOString(), feedId: 'fresh-all', snapshot, ...like }
+  return { songId: snapshot.id, at: new Date(Date.UTC(2020, 0) + index * 1000).toISOString(), feedId: 'fresh-all', snapshot, ...like }
 })
 
 /** What is on the disk of a listener with this many reactions, as the app itself writes it. */
-export async function storedPast (count) {
+export async function storedPast (count, fields = {}) {
   const world = createWorld()
-  await (await world.launch({ onboarding: false })).run(mergeReactions(pastReactions(count)))
-  return Object.fromEntries([...world.disk.values].filter(([key]) => !key.startsWith('cursor:')))
+  await (await world.launch({ onboarding: false })).run(mergeReactions(pastReactions(count, fields)))
+  return Object.fromEntries([...world.disk.values].filter(([key]) => /^(like|skip|ledger|tallies)/.test(key)))
 }
 
 function readIndex (disk) {
