@@ -1,12 +1,23 @@
-// Small playable files. Each builder takes { seconds, title, artist, album, genre, date, cover } and returns a Buffer.
+// Small playable files, built byte by byte.
 
-const bytes = (...parts) => Buffer.concat(parts.map(part => typeof part === 'string' ? Buffer.from(part, 'latin1') : Buffer.from(part)))
-const zeros = length => Buffer.alloc(length)
-const be = (value, length = 4) => Buffer.from(value.toString(16).padStart(length * 2, '0'), 'hex')
-const le = (value, length = 4) => be(value, length).reverse()
+type Part = string | readonly number[] | Uint8Array
+type Frame = [name: string, value: string | Buffer]
+
+const FIELDS = ['title', 'artist', 'album', 'genre', 'date', 'isrc'] as const
+
+type ByField<Value> = Partial<Record<typeof FIELDS[number], Value>>
+type Options = ByField<string | string[]> & { seconds?: number, cover?: Uint8Array }
+
+const bytes = (...parts: Part[]) => Buffer.concat(parts.map(part => typeof part === 'string' ? Buffer.from(part, 'latin1') : Buffer.from(part)))
+const zeros = (length: number) => Buffer.alloc(length)
+const be = (value: number, length = 4) => Buffer.from(value.toString(16).padStart(length * 2, '0'), 'hex')
+const le = (value: number, length = 4) => be(value, length).reverse()
 
 /** Pairs each name with its tag's value, or with each of its values. */
-const named = (names, tags) => Object.entries(names).flatMap(([field, name]) => [tags[field] ?? []].flat().map(value => [name, value]))
+const named = (names: ByField<string>, tags: Options) => FIELDS.flatMap(field => {
+  const name = names[field]
+  return name ? [tags[field] ?? []].flat().map((value): [string, string] => [name, value]) : []
+})
 
 /** A PNG of one pink pixel. */
 export const COVER = Buffer.from('iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVQI12P4rzcZAAPwAcEVU5HOAAAAAElFTkSuQmCC', 'base64')
@@ -14,7 +25,7 @@ export const COVER = Buffer.from('iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAA
 export const PDF = bytes('%PDF-1.4\n1 0 obj\n<< /Type /Catalog >>\nendobj\ntrailer\n<< /Root 1 0 R >>\n%%EOF\n')
 
 /** An ID3v2.3 tag from `[frame name, text or raw body]` pairs. */
-export function id3 (frames) {
+export function id3 (frames: Frame[]) {
   const body = bytes(...frames.map(([name, value]) => {
     const content = typeof value === 'string' ? bytes([1], Buffer.from(`\ufeff${value}`, 'utf16le')) : value
     return bytes(name, be(content.length), zeros(2), content)
@@ -22,26 +33,26 @@ export function id3 (frames) {
   return bytes('ID3', [3, 0, 0], [21, 14, 7, 0].map(shift => body.length >> shift & 0x7f), body)
 }
 
-export const pictureFrame = (image, pictureType = 3) => ['APIC', bytes([0], 'image/png\0', [pictureType, 0], image)]
+export const pictureFrame = (image: Uint8Array, pictureType = 3): Frame => ['APIC', bytes([0], 'image/png\0', [pictureType, 0], image)]
 
 const KBPS = [0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320]
 
 /** Silence at 48 kHz, 24 ms a frame, with no length header. */
-export function mpegFrames (seconds, kbps = 64) {
+export function mpegFrames (seconds: number, kbps = 64) {
   const frame = bytes([0xff, 0xfb, KBPS.indexOf(kbps) << 4 | 0x04, 0xc0], zeros(kbps * 3 - 4))
   return Buffer.alloc(frame.length * Math.round(seconds / 0.024), frame)
 }
 
-export function mp3 ({ seconds = 3, cover = undefined, ...tags } = {}) {
-  const frames = named({ title: 'TIT2', artist: 'TPE1', album: 'TALB', genre: 'TCON', date: 'TYER', isrc: 'TSRC' }, tags)
+export function mp3 ({ seconds = 3, cover, ...tags }: Options = {}) {
+  const frames: Frame[] = named({ title: 'TIT2', artist: 'TPE1', album: 'TALB', genre: 'TCON', date: 'TYER', isrc: 'TSRC' }, tags)
   if (cover) frames.push(pictureFrame(cover))
   return bytes(frames.length > 0 ? id3(frames) : [], mpegFrames(seconds))
 }
 
-const chunk = (name, body) => bytes(name, le(body.length), body, zeros(body.length % 2))
+const chunk = (name: string, body: Uint8Array) => bytes(name, le(body.length), body, zeros(body.length % 2))
 
 /** A tone at 8 kHz, with its tags in an INFO list. */
-export function wav ({ seconds = 3, cover = undefined, encoding = 'utf8', ...tags } = {}) {
+export function wav ({ seconds = 3, cover, encoding = 'utf8', ...tags }: Options & { encoding?: BufferEncoding } = {}) {
   const info = named({ title: 'INAM', artist: 'IART', album: 'IPRD', genre: 'IGNR', date: 'ICRD' }, tags)
   return chunk('RIFF', bytes(
     'WAVE',
@@ -52,16 +63,16 @@ export function wav ({ seconds = 3, cover = undefined, encoding = 'utf8', ...tag
   ))
 }
 
-const box = (name, ...parts) => bytes(be(8 + bytes(...parts).length), name, ...parts)
-const fullBox = (name, ...parts) => box(name, zeros(4), ...parts)
-const handler = kind => fullBox('hdlr', zeros(4), kind, zeros(13))
-const item = (name, type, value) => box(name, box('data', be(type), zeros(4), value))
+const box = (name: string, ...parts: Part[]) => bytes(be(8 + bytes(...parts).length), name, ...parts)
+const fullBox = (name: string, ...parts: Part[]) => box(name, zeros(4), ...parts)
+const handler = (kind: string) => fullBox('hdlr', zeros(4), kind, zeros(13))
+const item = (name: string, type: number, value: Uint8Array) => box(name, box('data', be(type), zeros(4), value))
 
 const SILENT_AAC = [0x01, 0x18, 0x20, 0x07]
 const MATRIX = bytes(be(0x10000), zeros(12), be(0x10000), zeros(12), be(0x40000000))
 
 /** Silent AAC at 16 kHz, 64 ms a frame. `trackMeta` gives the track a `meta` box of its own, as QuickTime does. */
-export function m4a ({ seconds = 3.2, cover = undefined, brand = 'M4A ', trackMeta = false, ...tags } = {}) {
+export function m4a ({ seconds = 3.2, cover, brand = 'M4A ', trackMeta, ...tags }: Options & { brand?: string, trackMeta?: boolean } = {}) {
   const frames = Math.round(seconds / 0.064)
   const length = bytes(zeros(8), be(16000), be(frames * 1024))
   const fileType = box('ftyp', brand, zeros(4), brand, 'isom')

@@ -12,10 +12,11 @@ export const offline = {
     toPlay: 'Unlock Offline Library to play your files',
   },
 
-  empty: { title: 'Import MP3, WAV or M4A files', message: 'They stay on this device and play with no connection.' },
+  empty: { title: 'Import MP3, WAV or M4A files', message: 'Your own music stays on this device and plays with no connection.' },
   unreadable: { title: "Couldn't open your library", message: 'Your files are safe. Try again.' },
   noMatches: { title: 'No matching tracks', message: 'Try another name or artist.' },
   search: 'Search tracks',
+  count: (count: number) => formatCount(count, 'track'),
   total: (count: number, bytes: number) => `${formatCount(count, 'track')} · ${formatFileSize(bytes)}`,
   sort: 'Sort',
   sortBy: { title: 'Sort by', date: 'Date added', name: 'Name' },

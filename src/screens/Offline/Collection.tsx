@@ -13,6 +13,7 @@ import { createSearch } from '@/utils/search'
 import { ImportButton } from './ImportButton'
 import { ImportPanel } from './ImportPanel'
 import { SortButton } from './SortButton'
+import { Summary } from './Summary'
 import { TrackList } from './TrackList'
 
 const ORIGIN = { kind: 'offline' } as const
@@ -20,40 +21,36 @@ const ORIGIN = { kind: 'offline' } as const
 const trackSearch = createSearch<LocalTrack>(track => `${track.displayName} ${track.artist ?? ''}`)
 
 export function Collection ({ tracks }: { tracks: LocalTrack[] }) {
-  const { isWide, isShort } = useLayout()
+  const { width, isWide, isShort } = useLayout()
   const order = useTrackOrder()
   const [query, setQuery] = useState('')
   const settledQuery = useDeferredValue(query)
   const matches = useMemo(() => trackSearch.filter(tracks, settledQuery), [tracks, settledQuery])
   const songs = useMemo(() => matches.map(songOf), [matches])
 
-  const search = <SearchField placeholder={t.offline.search} value={query} onChangeText={setQuery} style={styles.fill} />
-  const importButton = <ImportButton variant='secondary' style={styles.import} />
-  const list = matches.length > 0
-    ? <TrackList key={order} tracks={matches} songs={songs} origin={ORIGIN} />
-    : <StateView icon='search' {...t.offline.noMatches} />
+  const hasSidebar = isWide || (isShort && width >= sizes.column)
+  const toolbar = (
+    <View style={styles.bar}>
+      <SearchField placeholder={t.offline.search} value={query} onChangeText={setQuery} style={styles.fill} />
+      {hasSidebar && <SortButton />}
+      <ImportButton variant='secondary' style={styles.import} />
+    </View>
+  )
 
-  if (isWide || isShort) {
-    return (
-      <View style={styles.columns}>
-        <View style={styles.sidebar}>
-          <PlayAllBar songs={songs} origin={ORIGIN} style={styles.bar} />
-          <ImportPanel />
-        </View>
-        <View style={styles.fill}>
-          <View style={styles.bar}>{search}<SortButton />{importButton}</View>
-          {list}
-        </View>
-      </View>
-    )
-  }
   return (
-    <>
-      <View style={styles.bar}>{search}{importButton}</View>
-      <PlayAllBar songs={songs} origin={ORIGIN} style={styles.bar}><SortButton /></PlayAllBar>
-      <ImportPanel />
-      {list}
-    </>
+    <View style={[styles.fill, hasSidebar && styles.columns]}>
+      <View style={hasSidebar && styles.sidebar}>
+        {hasSidebar ? <Summary tracks={tracks} /> : toolbar}
+        <PlayAllBar songs={songs} origin={ORIGIN} style={styles.bar}>{!hasSidebar && <SortButton />}</PlayAllBar>
+        <ImportPanel />
+      </View>
+      <View style={styles.fill}>
+        {hasSidebar && toolbar}
+        {matches.length > 0
+          ? <TrackList tracks={matches} songs={songs} origin={ORIGIN} arrangement={`${order} ${settledQuery}`} />
+          : <StateView icon='search' {...t.offline.noMatches} />}
+      </View>
+    </View>
   )
 }
 

@@ -7,18 +7,20 @@ import { useLayout } from '@/components/common/useLayout'
 import { useDispatch } from '@/components/useDispatch'
 import { dismissImportReport } from '@/core/offline/importBatch'
 import { t } from '@/lang'
-import { spacing } from '@/theme'
-import type { ImportResult } from '@/types/localTrack'
+import { spacing, type } from '@/theme'
+import type { ImportOutcome, ImportResult } from '@/types/localTrack'
 
 /** Of the window's height. A longer report scrolls, and leaves the tracks in sight. */
 const MAX_SHARE = 0.22
+const ROW_HEIGHT = type.note.lineHeight + type.label.lineHeight + spacing.md
+
+const isHarmless = (outcome: ImportOutcome) => outcome === 'duplicate' || outcome === 'cancelled'
 
 function Refusal ({ name, outcome }: ImportResult) {
-  const isHarmless = outcome === 'duplicate' || outcome === 'cancelled'
-  const tone = isHarmless ? 'secondary' : 'pink'
+  const tone = isHarmless(outcome) ? 'secondary' : 'pink'
   return (
     <View accessible testID='import-refusal' style={styles.refusal}>
-      <Icon name={isHarmless ? 'remove-circle-outline' : 'alert-circle'} size='sm' tone={tone} />
+      <Icon name={isHarmless(outcome) ? 'remove-circle-outline' : 'alert-circle'} size='sm' tone={tone} />
       <View style={styles.fill}>
         <Text variant='note' numberOfLines={1} ellipsizeMode='middle'>{name}</Text>
         <Text variant='label' weight='medium' tone={tone}>{t.offline.batch.outcomes[outcome]}</Text>
@@ -30,8 +32,10 @@ function Refusal ({ name, outcome }: ImportResult) {
 export function ImportReport ({ results }: { results: ImportResult[] }) {
   const dispatch = useDispatch()
   const { height } = useLayout()
-  const refusals = results.filter(result => result.outcome !== 'imported')
+  const refusals = results.filter(result => result.outcome !== 'imported').sort((a, b) => Number(isHarmless(a.outcome)) - Number(isHarmless(b.outcome)))
   const summary = t.offline.batch.summary(results.length - refusals.length, results.length)
+  // It ends halfway through a row, which shows that there are more.
+  const maxHeight = (Math.floor(height * MAX_SHARE / ROW_HEIGHT) + 0.5) * ROW_HEIGHT
   useAnnouncement(summary)
 
   return (
@@ -40,7 +44,7 @@ export function ImportReport ({ results }: { results: ImportResult[] }) {
         <Text role='status' variant='note' weight='semibold' style={styles.fill}>{summary}</Text>
         <TextButton label={t.offline.batch.dismiss} onPress={() => dispatch(dismissImportReport())} />
       </View>
-      <FlatList tabIndex={0} data={refusals} renderItem={({ item }) => <Refusal {...item} />} style={{ maxHeight: height * MAX_SHARE }} />
+      <FlatList tabIndex={0} data={refusals} renderItem={({ item }) => <Refusal {...item} />} style={{ maxHeight }} />
     </>
   )
 }

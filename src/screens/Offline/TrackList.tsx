@@ -1,4 +1,5 @@
-import { useCallback } from 'react'
+import type { FlashListRef } from '@shopify/flash-list'
+import { useCallback, useEffect, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 import { Spinner } from '@/components/common/Spinner'
 import { Text } from '@/components/common/Text'
@@ -17,16 +18,21 @@ interface TrackListProps {
   /** One for each track. */
   songs: readonly Song[]
   origin: ListOrigin
+  /** Names the sort and the search. When it changes, the list goes back to its top. */
+  arrangement: string
 }
 
-export function TrackList ({ tracks, ...list }: TrackListProps) {
+export function TrackList ({ tracks, arrangement, ...rest }: TrackListProps) {
+  const list = useRef<FlashListRef<Song>>(null)
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [arrangement])
+
   const renderRow = useCallback((props: SongRowProps, index: number) => <>{tracks[index] && <TrackRow track={tracks[index]} {...props} />}</>, [tracks])
 
   const footer = useOfflineStatus() === 'ready'
     ? <Text variant='note' tone='secondary' isCentered>{t.offline.total(tracks.length, tracks.reduce((sum, track) => sum + track.sizeBytes, 0))}</Text>
     : <Spinner />
 
-  return <SongList renderRow={renderRow} ListFooterComponent={footer} ListFooterComponentStyle={styles.footer} {...list} />
+  return <SongList ref={list} renderRow={renderRow} ListFooterComponent={footer} ListFooterComponentStyle={styles.footer} {...rest} />
 }
 
 const styles = StyleSheet.create({
