@@ -1,6 +1,7 @@
 import { type ComponentType, createElement, memo } from 'react'
 import { type Placement, ScreenFrame } from '@/components/screen/ScreenFrame'
 import type { ScreenName } from '@/types/navigation'
+import { LOADERS } from './loaders'
 import { ROUTES } from './routes'
 
 const LAYOUTS = { root: 'window', tab: 'docked', page: 'docked', sheet: 'modal', dialog: 'modal' } as const
@@ -8,7 +9,7 @@ const LAYOUTS = { root: 'window', tab: 'docked', page: 'docked', sheet: 'modal',
 /** It loads the screen while rendering, so that the frame's boundary also catches code that fails to load. */
 const Content = memo(function Content ({ name, routeProps }: { name: ScreenName, routeProps?: object }) {
   // `Navigator.open` has already matched the props to the name.
-  return createElement(ROUTES[name].load() as ComponentType, routeProps)
+  return createElement(LOADERS[name]() as ComponentType, routeProps)
 })
 
 /** An entry of the route table in its frame. Both shells draw their screens with this. */

@@ -1,7 +1,6 @@
-import type { ComponentType } from 'react'
 import { t } from '@/lang'
 import type { IconName } from '@/types/icon'
-import type { RouteName, RouteProps, ScreenName, TabName } from '@/types/navigation'
+import type { ScreenName, TabName } from '@/types/navigation'
 
 /** Opens the page that it is named after. */
 export interface HeaderButton {
@@ -31,10 +30,6 @@ type Presentation =
   /** These lie over everything on a transparent ground, and draw their own scrim. */
   | { kind: 'sheet' | 'dialog', fillsWindow: boolean }
 
-type ScreenProps<Name extends ScreenName> = Name extends RouteName ? RouteProps[Name] extends object ? RouteProps[Name] : object : object
-
-type RouteTable = { [Name in ScreenName]: (Name extends TabName ? Tab : Presentation) & { load: () => ComponentType<ScreenProps<Name>> } }
-
 const { titles } = t.navigation
 const search: HeaderButton = { opens: 'Search', icon: 'search-outline' }
 const gear: HeaderButton = { opens: 'Settings', icon: 'settings-outline' }
@@ -45,26 +40,26 @@ const dialog = { kind: 'dialog', fillsWindow: false } as const
 const page = (title: string): Presentation & { kind: 'page' } => ({ kind: 'page', title, buttons: [], hasAds: false })
 const tab = (title: string, icon: IconName, selectedIcon: IconName): Tab => ({ kind: 'tab', title, icon, selectedIcon, buttons: [gear], hasAds: true })
 
-/** `require` keeps a screen's code off the launch path and, unlike `import()`, has it ready in the frame that opens it. */
-export const ROUTES: RouteTable = {
-  Onboarding: { ...root, load: () => require('./Onboarding').OnboardingScreen },
-  BootFailed: { ...root, load: () => require('./BootFailed').BootFailedScreen },
+/** How each screen is shown. Both shells draw their tabs, headers and modals from this. */
+export const ROUTES: { [Name in ScreenName]: Name extends TabName ? Tab : Presentation } = {
+  Onboarding: root,
+  BootFailed: root,
 
-  Discover: { ...tab(titles.Discover, 'compass-outline', 'compass'), buttons: [search, gear], load: () => require('./Discover').DiscoverScreen },
-  Liked: { ...tab(titles.Liked, 'heart-outline', 'heart'), load: () => require('./Liked').LikedScreen },
-  Playlists: { ...tab(titles.Playlists, 'musical-notes-outline', 'musical-notes'), load: () => require('./Playlists').PlaylistsScreen },
-  Offline: { ...tab(titles.Offline, 'download-outline', 'download'), hasAds: false, load: () => require('./Offline').OfflineScreen },
+  Discover: { ...tab(titles.Discover, 'compass-outline', 'compass'), buttons: [search, gear] },
+  Liked: tab(titles.Liked, 'heart-outline', 'heart'),
+  Playlists: tab(titles.Playlists, 'musical-notes-outline', 'musical-notes'),
+  Offline: { ...tab(titles.Offline, 'download-outline', 'download'), hasAds: false },
 
-  Settings: { ...page(titles.Settings), load: () => require('./Settings').SettingsScreen },
-  HiddenArtists: { ...page(titles.HiddenArtists), load: () => require('./HiddenArtists').HiddenArtistsScreen },
-  Search: { ...page(titles.Search), load: () => require('./Search').SearchScreen },
-  Playlist: { ...page(titles.Playlist), hasAds: true, load: () => require('./Playlist').PlaylistScreen },
+  Settings: page(titles.Settings),
+  HiddenArtists: page(titles.HiddenArtists),
+  Search: page(titles.Search),
+  Playlist: { ...page(titles.Playlist), hasAds: true },
 
-  NowPlaying: { ...sheet, fillsWindow: true, load: () => require('./NowPlaying').NowPlayingScreen },
-  AddToPlaylist: { ...sheet, load: () => require('./AddToPlaylist').AddToPlaylistScreen },
-  Menu: { ...sheet, load: () => require('./Menu').MenuScreen },
-  Confirm: { ...dialog, load: () => require('./Confirm').ConfirmScreen },
-  Prompt: { ...dialog, load: () => require('./Prompt').PromptScreen },
+  NowPlaying: { ...sheet, fillsWindow: true },
+  AddToPlaylist: sheet,
+  Menu: sheet,
+  Confirm: dialog,
+  Prompt: dialog,
 }
 
 export const TABS: readonly TabName[] = ['Discover', 'Liked', 'Playlists', 'Offline']
@@ -78,6 +73,6 @@ export const SCREEN_NAMES = Object.keys(ROUTES).filter(isScreenName)
 export const isModal = (name: ScreenName) => 'fillsWindow' in ROUTES[name]
 
 export function fillsWindow (name: ScreenName) {
-  const route: Presentation = ROUTES[name]
+  const route = ROUTES[name]
   return 'fillsWindow' in route ? route.fillsWindow : true
 }
