@@ -20,22 +20,21 @@ export function createNativeShell (): Shell {
     if (stage.get().some(({ name }) => isModal(name))) await Navigation.dismissAllModals()
   }
 
-  async function show (...[name, routeProps]: Route) {
+  async function show ([name, routeProps]: Route, onId: string | undefined) {
     const layout = screenLayout(name, routeProps)
-    const [base] = stage.get()
     if (isModal(name)) await Navigation.showModal(layout)
-    else if (base) await Promise.all([closeModals(), Navigation.push(base.id, layout)])
+    else if (onId !== undefined) await Promise.all([closeModals(), Navigation.push(onId, layout)])
   }
 
   /** Buttons stay live until the new screen covers them, so a second tap is dropped until then. */
-  function open (...route: Route) {
+  function open (route: Route, onId = stage.get()[0]?.id) {
     if (performance.now() < busyUntil) return
     busyUntil = performance.now() + LONGEST_TRANSITION_MS
-    void show(...route).finally(() => { busyUntil = 0 })
+    void show(route, onId).finally(() => { busyUntil = 0 })
   }
 
   return {
-    open,
+    open: (...route) => open(route),
 
     setRoot (root, tab = 'Discover') {
       stage.set([])
@@ -56,9 +55,9 @@ export function createNativeShell (): Shell {
       stage.subscribe(() => report(stage.get()))
       followStage(stage)
 
-      Navigation.events().registerNavigationButtonPressedListener(({ buttonId }) => {
+      Navigation.events().registerNavigationButtonPressedListener(({ buttonId, componentId }) => {
         const button = HEADER_BUTTONS.find(({ opens }) => opens === buttonId)
-        if (button) open(button.opens)
+        if (button) open([button.opens], componentId)
       })
 
       // Android keeps default options with the Activity, so each new one needs them again.

@@ -1,0 +1,97 @@
+import '@testing-library/react-native/dont-cleanup-after-each'
+import { beforeAll, beforeEach, expect, jest, test } from '@jest/globals'
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils'
+import { Navigation } from 'react-native-navigation'
+import { t } from '@/lang'
+import { front, perform, press, pressNative, see, topCard } from './phone'
+import { launchRelease } from './release'
+
+let sendLaunchEvent
+
+beforeAll(async () => {
+  sendLaunchEvent = await launchRelease()
+  await press('Start listening')
+})
+
+beforeEach(async () => {
+  await sendLaunchEvent()
+  await topCard()
+})
+
+/** Android's Back dismisses a modal on the native side, without asking its screen. */
+const pressSystemBack = () => perform(() => Navigation.dismissModal(front().UNSAFE_getByProps({ componentName: 'NowPlaying' }).props.componentId))
+
+test.each([
+  ['Discover', 'Discover'],
+  ['Liked', 'Liked & Recent'],
+  ['Playlists', 'Playlists'],
+  ['Offline', 'Offline Library'],
+])('the gear on %s pushes Settings, with the mini player and no ad', async (tab, label) => {
+  await pressNative(`tab-${tab}`)
+  expect(within(front().getByTestId(`tab-${tab}`)).getByText(label)).toBeTruthy()
+  expect(front().queryByTestId('header-Search') !== null).toBe(tab === 'Discover')
+  expect(screen.queryByTestId('ad-banner')).toBeNull()
+
+  await pressNative('header-Settings')
+  await see('Settings')
+  expect(front().getByTestId('mini-player')).toBeTruthy()
+
+  await pressNative('header-Back')
+  expect(front().queryByText('Settings')).toBeNull()
+})
+
+test('taps that land before a page has opened are dropped', async () => {
+  const taps = ['header-Settings', 'header-Settings', 'header-Search'].map(id => front().getByTestId(id))
+  await perform(() => taps.forEach(button => fireEvent.press(button)))
+  await see('Settings')
+
+  await pressNative('header-Back')
+  expect(front().getByTestId('top-card')).toBeTruthy()
+})
+
+test('a sheet is a transparent modal, and hides what it covers from screen readers until Back', async () => {
+  const showModal = jest.spyOn(Navigation, 'showModal')
+  await press(/^Now Playing/)
+
+  await waitFor(() => expect(screen.queryByTestId('top-card')).toBeNull())
+  expect(showModal.mock.lastCall[0].component).toMatchObject({ name: 'NowPlaying', options: { modalPresentationStyle: 'overCurrentContext' } })
+
+  await pressSystemBack()
+  expect(screen.getByTestId('top-card')).toBeTruthy()
+})
+
+test('a dialog closes itself once, however often it is asked to', async () => {
+  const dismissModal = jest.spyOn(Navigation, 'dismissModal').mockClear()
+  await pressNative('header-Settings')
+  await press(/^Clear history/)
+
+  const cancel = front().getByRole('button', { name: 'Cancel' })
+  await perform(() => [cancel, cancel].forEach(button => fireEvent.press(button)))
+
+  await see('Settings')
+  expect(dismissModal).toHaveBeenCalledTimes(1)
+})
+
+test("a link to a tab shows that tab's own screen, not a page left open on it", async () => {
+  await pressNative('header-Settings')
+  await pressNative('tab-Liked')
+
+  await press(t.liked.findMusic)
+
+  expect(front().getByTestId('top-card')).toBeTruthy()
+})
+
+test('a pan to the right likes the song', async () => {
+  const card = within(await topCard())
+  const title = card.getByTestId('song-title').props.children
+  const [pan] = card.UNSAFE_getByType(GestureDetector).props.gesture.toGestureArray()
+
+  await perform(() => fireGestureHandler(pan, [{ absoluteX: 0 }, { absoluteX: Dimensions.get('window').width / 2 }]))
+  await waitFor(() => expect(within(front().getByTestId('top-card')).queryByText(title)).toBeNull())
+
+  await pressNative('tab-Liked')
+  expect(within(await front().findByTestId('song-row')).getByText(title)).toBeTruthy()
+})

@@ -1,0 +1,62 @@
+// Runs a real entry under react-native-navigation's own mock. An entry runs once, so the tests of a file share one launch.
+import { afterAll, afterEach, expect, jest } from '@jest/globals'
+import { act, cleanup, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native'
+import { Navigation } from 'react-native-navigation'
+import { engine } from '../../support/native/trackPlayerEngine'
+
+// Waiting moves this clock, so a loaded machine changes nothing, and the app's timers end with the file.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] })
+configure({ asyncUtilTimeout: 3000 })
+
+const warn = jest.spyOn(console, 'warn').mockImplementation(() => {})
+export const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {})
+
+// The mock warns about one of its own dependencies as it loads.
+const { ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID } = require('react-native-navigation/Mock')
+warn.mockClear()
+
+afterEach(() => {
+  expect([...warn.mock.calls.splice(0), ...consoleError.mock.calls.splice(0)]).toEqual([])
+})
+afterAll(cleanup)
+
+/** Does something, and lets the mock send the events that follow from it. */
+export async function perform (action: () => void) {
+  await act(async () => { action() })
+  await act(() => jest.advanceTimersByTimeAsync(0))
+}
+
+export async function launchEntry (entry: () => void) {
+  engine.reset()
+  mockNativeComponents()
+  const register = jest.spyOn(Navigation.events(), 'registerAppLaunchedListener')
+  entry()
+  render(<ApplicationMock entryPoint={() => {}} />)
+  await screen.findByTestId(VISIBLE_SCREEN_TEST_ID)
+
+  /** What Android sends for each new Activity. */
+  return () => perform(() => register.mock.calls.forEach(([listener]) => listener()))
+}
+
+/** The topmost screen, with its header and tabs. */
+export const front = () => within(screen.getByTestId(VISIBLE_SCREEN_TEST_ID))
+
+export const see = (text: string | RegExp) => waitFor(() => front().getAllByText(text))
+
+async function pressElement (find) {
+  const element = await waitFor(find)
+  await perform(() => fireEvent.press(element))
+}
+
+export const press = (name: string | RegExp) => pressElement(() => front().getByRole('button', { name }))
+
+/** Presses a tab or a header button, which the mock knows only by test id. */
+export const pressNative = (testId: string) => pressElement(() => front().getByTestId(testId))
+
+/** Nothing lays views out here, and the deck draws only once it knows its room. */
+export const topCard = () => waitFor(() => {
+  for (const view of screen.getByTestId(VISIBLE_SCREEN_TEST_ID).findAll(node => node.type === 'View' && node.props.onLayout)) {
+    fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } } })
+  }
+  return front().getByTestId('top-card')
+})

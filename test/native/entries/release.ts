@@ -1,0 +1,17 @@
+import { jest } from '@jest/globals'
+import { range } from '@/utils/lists'
+import { launchEntry } from './phone'
+
+export const CATALOG_URL = 'https://catalog.example'
+
+export const previewOf = (place: number) => `${CATALOG_URL}/v1/media/${place}.mp3`
+
+const songs = range(1, 21).map(place =>
+  ({ id: `song-${place}`, title: `Song ${place}`, artist: `Artist ${place}`, previewUrl: `v1/media/${place}.mp3`, source: 'catalog', storefront: 'AU' }))
+
+/** Launches index.js on a catalog that answers every request with the same twenty songs. */
+export function launchRelease () {
+  process.env.EXPO_PUBLIC_CATALOG_URL = CATALOG_URL
+  global.fetch = jest.fn(async () => Response.json({ songs }))
+  return launchEntry(() => require('../../../index'))
+}
