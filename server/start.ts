@@ -17,11 +17,13 @@ export async function startServer (settings: Settings): Promise<RunningServer> {
   const app = await buildApp(reader, settings)
   app.addHook('onClose', reader.close)
   try {
-    await reader.prepare()
-  } catch (err) {
-    if (!(err instanceof DatabaseDownError)) throw err
-    app.log.warn(err.message)
+    await reader.prepare().catch((error: unknown) => {
+      if (!(error instanceof DatabaseDownError)) throw error
+      app.log.warn(error.message)
+    })
+    return { url: await app.listen({ host: settings.host, port: settings.port }), log: app.log, close: () => app.close() }
+  } catch (error) {
+    await app.close()
+    throw error
   }
-  const url = await app.listen({ host: settings.host, port: settings.port })
-  return { url, log: app.log, close: () => app.close() }
 }

@@ -39,7 +39,7 @@ export async function searchSongs (reader: Reader, term: string, storefront: str
   const rows = await reader.read(db => startingWith(db, 'search_title', phrase).unionAll(startingWith(db, 'search_artist', phrase)))
   const found = new Map(rows.map(row => [row.id, row]))
   if (found.size < API_LIMITS.searchResults) {
-    for (const row of await reader.read(db => holdingEvery(db, words))) found.set(row.id, row)
+    for (const row of await reader.read(db => holdingEvery(db, [...new Set(words)]))) found.set(row.id, row)
   }
   return [...found.values()]
     .sort((a, b) => distance(a, phrase) - distance(b, phrase))

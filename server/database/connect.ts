@@ -9,10 +9,10 @@ export class DatabaseDownError extends Error {}
 /** The SQLSTATE classes of a lost connection, exhausted resources, and a shutdown or timeout. */
 const OUTAGE_CODE = /^(08|53|57)/
 
-/** Tells an outage, which passes, from a refusal such as a wrong password, which doesn't. */
-export function markOutage (error: unknown): Error {
-  if (error instanceof DatabaseError && !OUTAGE_CODE.test(error.code ?? '')) return error
-  return new DatabaseDownError(`PostgreSQL can't be reached: ${explain(error)}`)
+/** A refusal, such as a wrong password, is no outage: it won't pass, and is thrown as it is. */
+export function rethrowAsOutage (error: unknown): never {
+  if (error instanceof DatabaseError && !OUTAGE_CODE.test(error.code ?? '')) throw error
+  throw new DatabaseDownError(`PostgreSQL can't be reached: ${explain(error)}`)
 }
 
 // A broken connection fails its query and leaves the pool. With no listener, it would end the process too.
@@ -20,7 +20,7 @@ const ignore = (): void => {}
 
 export function connect (url: string, options: PoolConfig = {}): { db: Database, pool: Pool } {
   // As psql does, where neither the address nor the environment names a user.
-  defaults.user ??= userInfo().username
+  if (!/@|[?&]user=/.test(url)) defaults.user ??= userInfo().username
   const pool = new Pool({ connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true, ...options })
   pool.on('error', ignore).on('connect', client => client.on('error', ignore))
   return { db: new Kysely({ dialect: new PostgresDialect({ pool }) }), pool }

@@ -1,5 +1,5 @@
 import { Migrator } from 'kysely'
-import { connect, markOutage } from './connect'
+import { connect, rethrowAsOutage } from './connect'
 import * as catalog from './migrations/001-catalog'
 import type { Database } from './tables'
 
@@ -9,8 +9,9 @@ const MIGRATIONS = { '001-catalog': catalog }
 export async function withMigratedDatabase<Result> (url: string, work: (db: Database) => Promise<Result>): Promise<Result> {
   const { db, pool } = connect(url)
   try {
+    await pool.query('select').catch(rethrowAsOutage)
     const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest()
-    if (error) throw markOutage(error)
+    if (error) throw error
     return await work(db)
   } finally {
     await pool.end()

@@ -1,6 +1,6 @@
 import type { CompiledQuery } from 'kysely'
 import type { QueryResultRow } from 'pg'
-import { connect, markOutage } from './connect'
+import { connect, rethrowAsOutage } from './connect'
 import { withMigratedDatabase } from './migrate'
 import type { Database } from './tables'
 
@@ -21,11 +21,8 @@ export function openReader (url: string): Reader {
 
   // Kysely would put a connection that timed out back in the pool, still stuck. The pool's own method discards it.
   async function query<Row extends QueryResultRow> (text: string, values: readonly unknown[] = []): Promise<Row[]> {
-    try {
-      return (await pool.query<Row>(text, [...values])).rows
-    } catch (error) {
-      throw markOutage(error)
-    }
+    const { rows } = await pool.query<Row>(text, [...values]).catch(rethrowAsOutage)
+    return rows
   }
 
   function prepare (): Promise<void> {

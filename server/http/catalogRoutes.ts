@@ -19,8 +19,8 @@ export const catalogRoutes: FastifyPluginAsyncZod<{ reader: Reader, settings: Se
 
   app.get(`/${PATHS.feeds}/:kind/:query`, {
     schema: { summary: `Up to ${API_LIMITS.pageSize} songs of a feed, and none past its end`, params: feedParamsSchema, querystring: feedQuerySchema, response },
-  }, async ({ params, query }, reply) => {
-    const { body, etag } = await feedPage({ ...params, ...query })
+  }, async ({ params: { kind, query }, query: { storefront, offset } }, reply) => {
+    const { body, etag } = await feedPage({ kind, query, storefront, offset })
     return shareable(reply).header('etag', etag).type('application/json; charset=utf-8').send(body)
   })
 

@@ -40,8 +40,8 @@ export async function replaceCharts (db: Database): Promise<Array<{ id: string, 
   return charts
 }
 
-/** Each song once for each of the app's genres that it belongs to. */
-async function songsByGenre (db: Database): Promise<RawBuilder<unknown>> {
+/** Fills `songs_by_genre` with each song, once for each of the app's genres that it belongs to. */
+async function sortIntoGenres (db: Database): Promise<void> {
   const { rows } = await sql<{ name: string }>`select distinct unnest(genres) as name from songs`.execute(db)
   const spellings = rows.flatMap(({ name }) => genreIdsOf(name).map(genre => ({ name, genre })))
   await sql`
@@ -50,16 +50,15 @@ async function songsByGenre (db: Database): Promise<RawBuilder<unknown>> {
     from (select key, id, release_date, unnest(genres) as name from songs) named
     join json_to_recordset(${JSON.stringify(spellings)}) as spellings (name text, genre text) using (name)
   `.execute(db)
-  return sql`songs_by_genre`
 }
 
 /** Works out the order of every feed but the charts, so that serving a page never sorts or skips. */
 export async function layOutFeeds (db: Database): Promise<void> {
-  const byGenre = await songsByGenre(db)
+  await sortIntoGenres(db)
   await sql`delete from feed_blocks where not starts_with(feed, ${CHART})`.execute(db)
   await writeBlocks(db, HITS_FIRST, sql`
     select ${feedName('genre', '')} || genre as feed, key, id, chart_place
-    from ${byGenre} left join (
+    from songs_by_genre left join (
       select key, min(start + place) as chart_place
       from feed_blocks, unnest(song_keys) with ordinality as entry (key, place)
       where starts_with(feed, ${CHART})
@@ -69,7 +68,7 @@ export async function layOutFeeds (db: Database): Promise<void> {
   await writeBlocks(db, NEWEST_FIRST, sql`
     select ${feedName('fresh', 'all')}::text as feed, key, release_date from songs
     union all
-    select ${feedName('fresh', 'genre:')} || genre, key, release_date from ${byGenre}
+    select ${feedName('fresh', 'genre:')} || genre, key, release_date from songs_by_genre
     union all
     select ${feedName('fresh', 'tag:')} || unnest(tags), key, release_date from songs
     union all

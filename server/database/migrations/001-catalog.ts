@@ -32,6 +32,7 @@ export async function up (db: Kysely<unknown>): Promise<void> {
       primary key (feed, start)
     );
 
+    -- An import merges the rows of one song with these two aggregates.
     create function list_union (first text[], second text[]) returns text[] language sql immutable strict as $$
       select first || array(select item from unnest(second) item where item <> all (first))
     $$;
