@@ -1,24 +1,16 @@
-import { fileTypeFromTokenizer, type FileTypeResult } from 'file-type'
 import { type IAudioMetadata, parseFromTokenizer } from 'music-metadata'
 import type { AudioFormat } from '@/types/localTrack'
 import type { TagReader } from '@/types/tags'
 import { BudgetTokenizer } from './BudgetTokenizer'
 import { coverOf, textFields } from './fields'
+import { signatureOf } from './signature'
 
 // Recorders and encoders stamp an M4A with any brand of the MP4 family.
 const FORMATS: Partial<Record<string, AudioFormat>> = { mp3: 'mp3', wav: 'wav', m4a: 'm4a', m4b: 'm4a', m4v: 'm4a', mp4: 'm4a', mov: 'm4a', '3gp': 'm4a' }
 const OTHER_AUDIO = /^audio\/|^video\/webm$/
 
-async function signatureOf (tokenizer: BudgetTokenizer): Promise<FileTypeResult | undefined> {
-  const start = new Uint8Array(3)
-  await tokenizer.peekBuffer(start, { mayBeLess: true })
-  const type = await fileTypeFromTokenizer(tokenizer)
-  tokenizer.setPosition(0)
-  // Padding or a wrong size in the tag hides the audio behind it.
-  if (String.fromCharCode(...start) === 'ID3') return type ?? { ext: 'mp3', mime: 'audio/mpeg' }
-  // UTF-16 text starts with the same two bytes as MPEG layer 1.
-  return type?.ext === 'mp1' ? undefined : type
-}
+/** Only an MP3 can lack a signature. Any bytes hold a few seeming frames by chance, so it has to show this much. */
+const MIN_UNSIGNED_MS = 1000
 
 /** If the parser gives up, this keeps what it had found by then. */
 async function parse (tokenizer: BudgetTokenizer): Promise<IAudioMetadata | undefined> {
@@ -29,7 +21,6 @@ async function parse (tokenizer: BudgetTokenizer): Promise<IAudioMetadata | unde
 export const readTags: TagReader = async source => {
   const tokenizer = new BudgetTokenizer(source)
   const type = await signatureOf(tokenizer)
-  // Only an MP3 can lack a signature, and it then has to show frames of audio.
   const format = FORMATS[type?.ext ?? 'mp3']
   if (type && !format && !OTHER_AUDIO.test(type.mime)) return undefined
 
@@ -37,14 +28,13 @@ export const readTags: TagReader = async source => {
   tokenizer.fileInfo.path = `audio.${format ?? type?.ext}`
   const metadata = await parse(tokenizer)
   const durationMs = Math.round((metadata?.format.duration ?? 0) * 1000)
-  const hasLength = Number.isFinite(durationMs) && durationMs > 0
-  if (!type && !hasLength) return undefined
+  if (!type && !(durationMs >= MIN_UNSIGNED_MS)) return undefined
   if (!metadata) return { format }
 
   return {
     format,
     ...textFields(metadata.common),
-    durationMs: hasLength && !tokenizer.endedEarly ? durationMs : undefined,
+    durationMs: Number.isFinite(durationMs) && durationMs > 0 && !tokenizer.endedEarly ? durationMs : undefined,
     cover: tokenizer.hasGap ? undefined : await coverOf(metadata.common),
   }
 }

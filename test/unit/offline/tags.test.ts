@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto'
+import { gzipSync } from 'node:zlib'
 import fc from 'fast-check'
 import { readTags } from '@/plugins/tags'
 import { COVER, id3, m4a, mp3, mpegFrames, PDF, pictureFrame, wav } from '../../support/audioFiles'
@@ -21,6 +23,7 @@ async function tagsOf (...parts) {
 }
 
 const id3v1 = title => Buffer.from(`TAG${title}`.padEnd(128, '\0'), 'latin1')
+const noise = seed => createHash('shake128', { outputLength: 300_000 }).update(`${seed}`).digest()
 const coverOfSize = size => Buffer.concat([COVER, Buffer.alloc(size - COVER.length, 1)])
 
 describe.each([['mp3', mp3], ['wav', wav], ['m4a', m4a]])('%s', (format, build) => {
@@ -84,6 +87,7 @@ test.each([
   ['an MP3 with padding after its tag', [id3([['TIT2', 'Gap']]), Buffer.alloc(5000), mpegFrames(1.2)], { title: 'Gap', durationMs: 1200 }],
   ['Latin-1 in a WAV', [wav({ title: 'Déjà vu', encoding: 'latin1' })], { title: 'Déjà vu' }],
   ['a WAV whose last chunk is damaged', [Buffer.from(wav({ title: 'Kept', cover: COVER }).toString('latin1').replace('ID3', 'XXX'), 'latin1')], { title: 'Kept', durationMs: 3000 }],
+  ['a 64-bit WAV', [Buffer.from('RF64'), wav().subarray(4)], { format: 'wav' }],
   ['an M4A whose track has a meta box', [m4a({ trackMeta: true })], { durationMs: 3200 }],
   ["an M4A with a recorder's brand", [m4a({ brand: '3gp4', title: 'Memo' })], { format: 'm4a', title: 'Memo' }],
   ['an M4A with megabytes of tables before its tags', [m4a({ seconds: 96_000, title: 'Book', cover: COVER })], { title: 'Book', durationMs: 96_000_000, cover: { extension: 'png' } }],
@@ -106,6 +110,17 @@ test.each([
   ['a web page', Buffer.from('<!doctype html><p>Not found</p>'.repeat(50))],
   ['UTF-16 text', Buffer.from(`\ufeff${'Track list '.repeat(200)}`, 'utf16le')],
   ['20 MB of zeros', Buffer.alloc(20 * MB)],
+  ...[1, 2, 3, 4, 5].map(seed => [`noise ${seed}`, noise(seed)]),
 ])('%s is not audio', async (_, file) => {
   expect(await tagsOf(file)).toBeUndefined()
+})
+
+test('an archive is not audio where, as on Hermes, it cannot be opened', async () => {
+  const { DecompressionStream } = globalThis
+  delete globalThis.DecompressionStream
+  try {
+    expect(await tagsOf(gzipSync(mp3()))).toBeUndefined()
+  } finally {
+    globalThis.DecompressionStream = DecompressionStream
+  }
 })
