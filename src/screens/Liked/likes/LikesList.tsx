@@ -1,0 +1,56 @@
+import { type ReactNode, useCallback } from 'react'
+import { StyleSheet } from 'react-native'
+import { SearchField } from '@/components/common/SearchField'
+import { SkeletonRows } from '@/components/common/Skeleton'
+import { StateMessage, StateView } from '@/components/common/StateView'
+import { SongList } from '@/components/song/SongList'
+import type { SongRowProps } from '@/components/song/SongRow'
+import { useDispatch } from '@/components/useDispatch'
+import { unlike } from '@/core/reactions/react'
+import { t } from '@/lang'
+import { spacing } from '@/theme'
+import type { Song } from '@/types/song'
+import { NothingYet } from '../NothingYet'
+import { SwipeRow } from '../SwipeRow'
+import { LIKED, type Likes } from './useLikes'
+
+const UNLIKE = { icon: 'heart-dislike-outline', label: t.common.unlike } as const
+const UNREADABLE = { icon: 'alert-circle-outline', isError: true, ...t.liked.likesUnreadable } as const
+
+const keyById = (song: Song) => song.id
+
+export function LikesList ({ likes, header }: { likes: Likes, header: ReactNode }) {
+  const { songs, total, hasAny, isComplete, query, setQuery, play, retry } = likes
+  const dispatch = useDispatch()
+
+  const renderRow = useCallback((row: SongRowProps, index: number) => (
+    <SwipeRow {...row} entryKey={row.song.id} removal={UNLIKE} onPress={() => play(index)} onRemove={() => dispatch(unlike(row.song))} />
+  ), [dispatch, play])
+
+  if (!hasAny) {
+    if (retry) return <StateView {...UNREADABLE} action={retry} />
+    return isComplete ? <NothingYet icon='heart' {...t.liked.noLikes} /> : <SkeletonRows />
+  }
+
+  return (
+    <SongList
+      songs={songs}
+      origin={LIKED}
+      keyExtractor={keyById}
+      renderRow={renderRow}
+      ListHeaderComponent={
+        <>
+          <SearchField placeholder={t.liked.search(total)} value={query} onChangeText={setQuery} style={styles.search} />
+          {header}
+          {retry && <StateMessage {...UNREADABLE} action={retry} />}
+        </>
+      }
+      ListEmptyComponent={isComplete ? <StateMessage icon='search' {...t.liked.noMatches} /> : null}
+      ListFooterComponent={isComplete || retry ? null : <SkeletonRows count={2} />}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+})

@@ -1,0 +1,26 @@
+import { readFile } from 'node:fs/promises'
+import { expect } from '@playwright/test'
+import { backupText, likesOf } from '../../support/backups'
+import { goBack, openSettings, screen } from './app'
+
+export const restoreButton = page => screen(page).getByRole('button', { name: /^Restore from a file/ })
+
+/** Settings must be open. */
+export async function restoreFile (page, content) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), restoreButton(page).click()])
+  await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(content) })
+}
+
+/** Fills Liked as a listener could, from a backup. The last song is the newest. */
+export async function restoreLikes (page, songs) {
+  const whole = songs.map((song, index) => ({ id: `restored-${index}`, artist: 'Marlo Finch', source: 'catalog', storefront: 'AU', ...song }))
+  await openSettings(page)
+  await restoreFile(page, backupText({ reactions: likesOf(whole) }))
+  await expect(restoreButton(page)).toContainText('Added', { timeout: 150_000 })
+  await goBack(page)
+}
+
+export async function downloadFrom (button) {
+  const [download] = await Promise.all([button.page().waitForEvent('download'), button.click()])
+  return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') }
+}
