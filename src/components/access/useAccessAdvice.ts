@@ -1,7 +1,6 @@
-import { useTransition } from 'react'
+import { useState, useTransition } from 'react'
 import { useDispatch } from '@/components/useDispatch'
 import { connect, openSystemSettings } from '@/core/auth'
-import { checkSubscription } from '@/core/library/checkSubscription'
 import { t } from '@/lang'
 import { useAccess } from '@/store/auth/hooks'
 import type { IconName } from '@/types/icon'
@@ -18,13 +17,19 @@ export function useAccessAdvice (): AccessAdvice | undefined {
   const dispatch = useDispatch()
   const access = useAccess()
   const [isBusy, startConnecting] = useTransition()
+  const [hasTried, setHasTried] = useState(false)
   if (access === 'subscriber') return undefined
 
+  const onPress = () => startConnecting(async () => {
+    await dispatch(connect())
+    setHasTried(true)
+  })
+  const action = { label: t.playlists.connect, isBusy, onPress }
   const words = t.playlists.access[access]
-  const connectBy = (thunk: typeof connect) => ({ label: t.playlists.connect, isBusy, onPress: () => startConnecting(() => dispatch(thunk())) })
+
   switch (access) {
-    case 'notDetermined': return { ...words, icon: 'musical-notes', action: connectBy(connect) }
-    case 'noSubscription': return { ...words, icon: 'sparkles', action: connectBy(checkSubscription) }
+    case 'notDetermined': return { ...words, icon: 'musical-notes', action }
+    case 'noSubscription': return { ...words, ...hasTried && { message: t.playlists.noSubscriptionFound }, icon: 'sparkles', action }
     case 'denied': return { ...words, icon: 'lock-closed', action: { label: t.playlists.openSystemSettings, onPress: () => dispatch(openSystemSettings()) } }
     case 'restricted': return { ...words, icon: 'headset' }
   }

@@ -16,7 +16,7 @@ export const playlists = {
   },
   connect: 'Connect',
   openSystemSettings: 'Open system settings',
-  stillNoSubscription: 'No active subscription was found',
+  noSubscriptionFound: 'Your music service reports no active subscription. Start one there for full songs, playlists and your library.',
   syncHint: 'Library sync is off. Turn it on in your device settings to change playlists.',
   openSettings: 'Settings',
 

@@ -1,0 +1,70 @@
+import { drag, expect, expectAccessible, openApp, screen, test } from './support'
+import { openPlaylist, recordWrites, titlesShown } from './support/playlists'
+
+const ROW = 64
+
+const handle = (page, title) => screen(page).getByRole('button', { name: `Reorder ${title}`, exact: true })
+const expectFirst = (page, titles) => expect.poll(async () => (await titlesShown(page)).slice(0, titles.length)).toEqual(titles)
+
+async function openTracks (page) {
+  await openPlaylist(page, 'Late Night Drive')
+  await expect(screen(page).getByRole('button', { name: /^Reorder/ }).nth(3)).toBeVisible()
+  return titlesShown(page)
+}
+
+test.beforeEach(({ page }) => openApp(page, { subscriber: true, tracks: 2000 }))
+
+test('a dragged track keeps its new place after a relaunch, and that is the play order', async ({ page }) => {
+  const writes = recordWrites(page)
+  const [a, b, c, d] = await openTracks(page)
+
+  await drag(handle(page, a), { y: ROW * 2 })
+  await expectFirst(page, [b, c, a, d])
+  await drag(handle(page, d), { y: ROW * -3 })
+  await expectFirst(page, [d, b, c, a])
+  await expectAccessible(page)
+
+  await page.reload()
+  await openTracks(page)
+  await expectFirst(page, [d, b, c, a])
+  await screen(page).getByRole('button', { name: 'Play all' }).click()
+  for (const title of [d, b, c, a]) {
+    await expect(page.getByTestId('mini-player')).toContainText(title)
+    await page.getByTestId('mini-player').getByRole('button', { name: 'Next' }).click()
+  }
+  expect(writes).toEqual([])
+})
+
+test('held at the edge, a track is carried far down 2,000 with only the visible rows mounted', async ({ page }) => {
+  const before = await openTracks(page)
+  const [carried] = before
+  const rows = screen(page).getByTestId('song-row')
+
+  await drag(handle(page, carried), { y: ROW * 7 }, async () => {
+    await expect.poll(async () => (await titlesShown(page)).filter(title => before.includes(title))).toEqual([])
+    await expect(page.getByTestId('lifted-row')).toContainText(carried)
+  })
+
+  await expect(page.getByTestId('lifted-row')).toBeHidden()
+  await expect(rows.getByText(carried, { exact: true })).toBeVisible()
+  expect(await titlesShown(page)).not.toContain(before[1])
+  expect(await rows.count()).toBeLessThan(40)
+})
+
+test('a track moves with no gesture, from its handle or its menu', async ({ page }) => {
+  const [a, b, c, d] = await openTracks(page)
+  const choose = name => page.getByRole('dialog').getByRole('button', { name }).click()
+
+  await handle(page, a).click()
+  await expect(page.getByRole('dialog').getByRole('button', { name: /^Move/ })).toHaveText([/Move down/, /Move to bottom/])
+  await choose('Move down')
+  await expectFirst(page, [b, a, c, d])
+
+  await screen(page).getByRole('button', { name: `More options for ${d}`, exact: true }).click()
+  await choose('Move up')
+  await expectFirst(page, [b, a, d, c])
+
+  await handle(page, b).press('Enter')
+  await choose('Move to bottom')
+  await expectFirst(page, [a, d, c])
+})
