@@ -1,7 +1,7 @@
 /** The time that many minutes into 2020, which is before anything that a test does. */
 export const minute = count => new Date(Date.UTC(2020, 0, 1, 0, count)).toISOString()
 
-export const reaction = (kind, song, at = minute(0), order = undefined) => ({ songId: song.id, kind, at, feedId: '', snapshot: song, order })
+export const reaction = (kind, song, at = minute(0), order = 0) => ({ songId: song.id, kind, at, feedId: '', snapshot: song, ...kind === 'like' && { order } })
 
 /** The last song is the newest like. */
 export const likesOf = songs => songs.map((song, order) => reaction('like', song, minute(order), order))

@@ -16,6 +16,7 @@ export const common = {
   offline: "You're offline",
   offlineLibrary: 'Offline Library',
   songCount: (count: number) => formatCount(count, 'song'),
+  matchCount: (count: number) => formatCount(count, 'match', 'matches'),
   songBy: (title: string, artist: string) => `${title} by ${artist}`,
   moreFor: (name: string) => `More options for ${name}`,
 }

@@ -11,7 +11,6 @@ export const liked = {
   likesUnreadable: { title: "Couldn't load your likes", message: 'Nothing has been lost.' },
   playsUnreadable: { title: "Couldn't load your history", message: 'Nothing has been lost.' },
   likeCount: (count: number) => formatCount(count, 'liked song'),
-  matchCount: (count: number) => formatCount(count, 'match', 'matches'),
   playCount: (count: number) => formatCount(count, 'recent play'),
   remove: 'Remove from Recent',
   addAll: 'Add all to a playlist',

@@ -1,10 +1,8 @@
 import { useState } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
-import { OfflineBanner } from '@/components/common/OfflineBanner'
-import { Segments } from '@/components/common/Segments'
+import { ScrollView } from 'react-native'
+import { SegmentedPanes } from '@/components/common/SegmentedPanes'
 import { useLayout } from '@/components/common/useLayout'
 import { t } from '@/lang'
-import { sizes, spacing } from '@/theme'
 import { LikesList } from './likes/LikesList'
 import { LikesOverview } from './likes/LikesOverview'
 import { useLikes } from './likes/useLikes'
@@ -18,26 +16,12 @@ export function LikedScreen () {
   const { isWide, isShort } = useLayout()
   const likes = useLikes()
 
-  const hasSidebar = isWide || isShort
   const overview = segment === 'liked' ? <LikesOverview likes={likes} /> : <RecentOverview />
-  const header = !hasSidebar && overview
+  const sidebar = (isWide || isShort) && <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='handled'>{overview}</ScrollView>
+  const header = sidebar ? null : overview
   return (
-    <View style={[styles.fill, hasSidebar && styles.columns]}>
-      <View style={hasSidebar && styles.sidebar}>
-        <Segments options={SEGMENTS} value={segment} onChange={setSegment} style={styles.segments} />
-        {hasSidebar && <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='handled'>{overview}</ScrollView>}
-      </View>
-      <View style={styles.fill}>
-        <OfflineBanner />
-        {segment === 'liked' ? <LikesList likes={likes} header={header} /> : <RecentList header={header} />}
-      </View>
-    </View>
+    <SegmentedPanes options={SEGMENTS} value={segment} onChange={setSegment} sidebar={sidebar}>
+      {segment === 'liked' ? <LikesList likes={likes} header={header} /> : <RecentList header={header} />}
+    </SegmentedPanes>
   )
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  columns: { flexDirection: 'row' },
-  sidebar: { width: sizes.sidebar },
-  segments: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-})

@@ -70,7 +70,7 @@ describe('a file is refused with its cause, and changes nothing,', () => {
 
 describe('the reader', () => {
   it('knows a backup that is cut off at any byte after its mark', async () => {
-    const bytes = Buffer.from(TEXT.trimEnd())
+    const bytes = Buffer.from(backupText({ reactions: likesOf([song(1, { title: '밤 "🌙"' })]) }))
     for (const length of range(bytes.indexOf(','), bytes.length)) {
       await expect(read(sourceOf(bytes.subarray(0, length)))).rejects.toThrow(/cut off/)
     }

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react'
+import { type ReactElement, useCallback } from 'react'
 import { StyleSheet } from 'react-native'
 import { SearchField } from '@/components/common/SearchField'
 import { SkeletonRows } from '@/components/common/Skeleton'
@@ -19,7 +19,7 @@ const UNREADABLE = { icon: 'alert-circle-outline', isError: true, ...t.liked.lik
 
 const keyById = (song: Song) => song.id
 
-export function LikesList ({ likes, header }: { likes: Likes, header: ReactNode }) {
+export function LikesList ({ likes, header }: { likes: Likes, header: ReactElement | null }) {
   const { songs, total, hasAny, isComplete, query, setQuery, play, retry } = likes
   const dispatch = useDispatch()
 

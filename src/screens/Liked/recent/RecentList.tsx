@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react'
+import { type ReactElement, useCallback } from 'react'
 import { SkeletonRows } from '@/components/common/Skeleton'
 import { StateView } from '@/components/common/StateView'
 import { SongList } from '@/components/song/SongList'
@@ -6,19 +6,17 @@ import type { SongRowProps } from '@/components/song/SongRow'
 import { useDispatch } from '@/components/useDispatch'
 import { loadHistory, removePlay } from '@/core/history'
 import { t } from '@/lang'
-import { useHistory } from '@/store/history/hooks'
 import type { Song } from '@/types/song'
 import { NothingYet } from '../NothingYet'
 import { SwipeRow } from '../SwipeRow'
 import { useRead } from '../useRead'
-import { RECENT, useRecentSongs } from './useRecentSongs'
+import { RECENT, useRecent } from './useRecent'
 
 const REMOVE = { icon: 'trash-outline', label: t.liked.remove } as const
 
-export function RecentList ({ header }: { header: ReactNode }) {
+export function RecentList ({ header }: { header: ReactElement | null }) {
   const dispatch = useDispatch()
-  const plays = useHistory()
-  const songs = useRecentSongs()
+  const { plays, songs } = useRecent()
   const retry = useRead(loadHistory, plays === undefined)
 
   const keyAt = useCallback((_: Song, index: number) => String(plays?.[index]?.order), [plays])
@@ -34,5 +32,5 @@ export function RecentList ({ header }: { header: ReactNode }) {
   if (retry) return <StateView icon='alert-circle-outline' isError {...t.liked.playsUnreadable} action={retry} />
   if (!plays) return <SkeletonRows />
   if (plays.length === 0) return <NothingYet icon='time' {...t.liked.noPlays} />
-  return <SongList songs={songs} origin={RECENT} keyExtractor={keyAt} menuItems={menuItems} renderRow={renderRow} ListHeaderComponent={<>{header}</>} />
+  return <SongList songs={songs} origin={RECENT} keyExtractor={keyAt} menuItems={menuItems} renderRow={renderRow} ListHeaderComponent={header} />
 }

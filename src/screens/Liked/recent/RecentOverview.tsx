@@ -1,8 +1,8 @@
+import { Overview } from '@/components/song/Overview'
 import { t } from '@/lang'
-import { Overview } from '../Overview'
-import { RECENT, useRecentSongs } from './useRecentSongs'
+import { RECENT, useRecent } from './useRecent'
 
 export function RecentOverview () {
-  const songs = useRecentSongs()
-  return songs.length > 0 && <Overview songs={songs} origin={RECENT} caption={t.liked.playCount(songs.length)} />
+  const { plays, songs } = useRecent()
+  return <Overview songs={songs} origin={RECENT} caption={plays && t.liked.playCount(plays.length)} />
 }

@@ -3,7 +3,8 @@ import { useHistory } from '@/store/history/hooks'
 
 export const RECENT = { kind: 'recent' } as const
 
-export function useRecentSongs () {
+export function useRecent () {
   const plays = useHistory()
-  return useMemo(() => plays?.map(play => play.snapshot) ?? [], [plays])
+  const songs = useMemo(() => plays?.map(play => play.snapshot) ?? [], [plays])
+  return { plays, songs }
 }
