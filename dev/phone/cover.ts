@@ -11,9 +11,9 @@ interface CoverRootProps {
 }
 
 function CoverRoot ({ componentId, render, onClosed }: CoverRootProps) {
-  // Back and a new Activity close it too, and all of them unmount it.
+  // Android's Back and a new Activity close it without asking.
   useEffect(() => onClosed, [onClosed])
-  return render(() => Navigation.dismissModal(componentId))
+  return render(() => Navigation.dismissModal(componentId).then(() => onClosed()))
 }
 
 export function createCover (): Cover {

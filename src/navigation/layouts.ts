@@ -7,13 +7,18 @@ export const TABS_ID = 'Tabs'
 
 export const stackId = (tab: TabName) => `${tab}Stack`
 
-export const screenLayout = (name: ScreenName, routeProps?: object): Layout =>
-  ({ component: { name, passProps: { routeProps }, options: screenOptions(name) } })
+/** The tab whose stack holds a screen, read from the screen's id. */
+export const tabOf = (id: string) => TABS.find(tab => id.startsWith(`${tab}/`))
+
+let serial = 0
+
+export const screenLayout = (name: ScreenName, { tab, routeProps }: { tab?: TabName, routeProps?: object } = {}): Layout =>
+  ({ component: { id: [tab, name, ++serial].join('/'), name, passProps: { routeProps }, options: screenOptions(name) } })
 
 export const tabsLayout = (selected: TabName): Layout => ({
   bottomTabs: {
     id: TABS_ID,
     options: { bottomTabs: { currentTabIndex: TABS.indexOf(selected) } },
-    children: TABS.map(tab => ({ stack: { id: stackId(tab), options: tabOptions(tab), children: [screenLayout(tab)] } })),
+    children: TABS.map(tab => ({ stack: { id: stackId(tab), options: tabOptions(tab), children: [screenLayout(tab, { tab })] } })),
   },
 })

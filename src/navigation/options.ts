@@ -10,9 +10,10 @@ const image = (name: IconName) => Ionicons.getImageSourceSync(name, { size: size
 
 /** It names no orientation, so that the native projects and the listener's rotation lock decide. */
 export const DEFAULT_OPTIONS: Options = {
-  layout: { backgroundColor: colors.page, componentBackgroundColor: colors.page },
+  layout: { backgroundColor: colors.surface, componentBackgroundColor: colors.page },
   statusBar: { style: 'light', backgroundColor: colors.page },
-  navigationBar: { backgroundColor: colors.surface },
+  // Android doesn't restore this bar's colour after a modal, so it is always clear and shows the layout behind it.
+  navigationBar: { drawBehind: false, backgroundColor: colors.clear },
   topBar: {
     background: { color: colors.page },
     title: { color: colors.text, fontFamily: type.title.fontFamily, fontSize: type.title.fontSize },
@@ -42,7 +43,7 @@ export const DEFAULT_OPTIONS: Options = {
 
 const EDGE_TO_EDGE: Options = {
   statusBar: { drawBehind: true, backgroundColor: colors.clear },
-  navigationBar: { drawBehind: true, backgroundColor: colors.clear },
+  navigationBar: { drawBehind: true },
 }
 
 /** Sheets and dialogs animate themselves. */

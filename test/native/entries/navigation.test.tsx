@@ -5,14 +5,13 @@ import { Dimensions } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils'
 import { Navigation } from 'react-native-navigation'
+import { Toast } from '@/components/common/Toast'
 import { t } from '@/lang'
-import { front, perform, press, pressNative, see, topCard } from './phone'
+import { front, idOf, perform, press, pressNative, see, sendAppearEvent, sendLaunchEvent, topCard } from './phone'
 import { launchRelease } from './release'
 
-let sendLaunchEvent
-
 beforeAll(async () => {
-  sendLaunchEvent = await launchRelease()
+  await launchRelease()
   await press('Start listening')
 })
 
@@ -22,7 +21,7 @@ beforeEach(async () => {
 })
 
 /** Android's Back dismisses a modal on the native side, without asking its screen. */
-const pressSystemBack = () => perform(() => Navigation.dismissModal(front().UNSAFE_getByProps({ componentName: 'NowPlaying' }).props.componentId))
+const pressSystemBack = () => perform(() => Navigation.dismissModal(idOf('NowPlaying')))
 
 test.each([
   ['Discover', 'Discover'],
@@ -82,6 +81,14 @@ test("a link to a tab shows that tab's own screen, not a page left open on it", 
   await press(t.liked.findMusic)
 
   expect(front().getByTestId('top-card')).toBeTruthy()
+})
+
+test('a tab that mounts after it was left is not taken for the one on show', async () => {
+  await sendAppearEvent('Offline')
+
+  expect(front().UNSAFE_queryAllByType(Toast)).toHaveLength(1)
+  await pressNative('header-Settings')
+  await see('Settings')
 })
 
 test('a pan to the right likes the song', async () => {

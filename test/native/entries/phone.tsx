@@ -29,14 +29,22 @@ export async function perform (action: () => void) {
 export async function launchEntry (entry: () => void) {
   engine.reset()
   mockNativeComponents()
-  const register = jest.spyOn(Navigation.events(), 'registerAppLaunchedListener')
+  jest.spyOn(Navigation.events(), 'registerAppLaunchedListener')
+  jest.spyOn(Navigation.events(), 'registerComponentDidAppearListener')
   entry()
   render(<ApplicationMock entryPoint={() => {}} />)
   await screen.findByTestId(VISIBLE_SCREEN_TEST_ID)
-
-  /** What Android sends for each new Activity. */
-  return () => perform(() => register.mock.calls.forEach(([listener]) => listener()))
 }
+
+const send = (register, event?) => perform(() => register.mock.calls.forEach(([listener]) => listener(event)))
+
+/** Android sends this for each new Activity. */
+export const sendLaunchEvent = () => send(Navigation.events().registerAppLaunchedListener)
+
+export const idOf = (componentName: string) => screen.UNSAFE_getByProps({ componentName }).props.componentId
+
+export const sendAppearEvent = (componentName: string) =>
+  send(Navigation.events().registerComponentDidAppearListener, { componentName, componentId: idOf(componentName) })
 
 /** The topmost screen, with its header and tabs. */
 export const front = () => within(screen.getByTestId(VISIBLE_SCREEN_TEST_ID))
