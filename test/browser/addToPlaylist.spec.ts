@@ -56,6 +56,21 @@ test('a long press offers the editable playlists, and a song is added only once'
   expect(writes).toEqual(['addToPlaylist'])
 })
 
+test('the sheet keeps its song when the deck moves on', async ({ page }) => {
+  await openApp(page, { subscriber: true })
+  const title = await topTitle(page)
+  await openSheet(page)
+
+  // The sheet covers it, so this stands for Next on a headset.
+  await page.getByTestId('mini-player').getByLabel('Next').dispatchEvent('click')
+  await expect(topCard(page).getByTestId('song-title')).not.toHaveText(title)
+  await field(page).fill('Road Trip')
+  await press(page, 'Create')
+
+  await openPlaylist(page, 'Road Trip')
+  await expect.poll(() => titlesShown(page)).toEqual([title])
+})
+
 test('a bad name or a failed write is explained, what was typed stays, and only the add is tried again', async ({ page, allowConsole }) => {
   allowConsole(/status of 500/)
   const writes = recordWrites(page)

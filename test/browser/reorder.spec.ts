@@ -49,6 +49,7 @@ test('held at the edge, a track is carried far down 2,000 with only the visible 
   await expect(rows.getByText(carried, { exact: true })).toBeVisible()
   expect(await titlesShown(page)).not.toContain(before[1])
   expect(await rows.count()).toBeLessThan(40)
+  await expect(screen(page).getByRole('heading').first()).toHaveText('Late Night Drive')
 })
 
 test('a track moves with no gesture, from its handle or its menu', async ({ page }) => {
@@ -67,4 +68,29 @@ test('a track moves with no gesture, from its handle or its menu', async ({ page
   await handle(page, b).press('Enter')
   await choose('Move to bottom')
   await expectFirst(page, [a, d, c])
+})
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true })
+
+  test('the handle drags its track and not the list, and a cancelled touch moves nothing', async ({ page, context }) => {
+    const [a, b, c] = await openTracks(page)
+    const input = await context.newCDPSession(page)
+
+    async function slide (title, distance, ending) {
+      const { x, y } = await handle(page, title).boundingBox()
+      const touch = (type, share) => input.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: x + 20, y: y + 20 + distance * share }] })
+      await touch('touchStart', 0)
+      for (const share of [0.25, 0.5, 0.75, 1]) await touch('touchMove', share)
+      await expect(page.getByTestId('lifted-row')).toContainText(title)
+      await input.send('Input.dispatchTouchEvent', { type: ending, touchPoints: [] })
+      await expect(page.getByTestId('lifted-row')).toBeHidden()
+    }
+
+    await slide(a, ROW * 2, 'touchCancel')
+    await slide(c, ROW * -2, 'touchEnd')
+
+    await expectFirst(page, [c, a, b])
+    await expect(screen(page).getByRole('heading', { name: 'Playlist', exact: true })).toBeVisible()
+  })
 })

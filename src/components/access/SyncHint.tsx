@@ -11,7 +11,7 @@ export function SyncHint () {
   if (useIsSyncOn()) return null
   return (
     <Callout icon='sync-outline' message={t.playlists.syncHint}>
-      <TextButton label={t.playlists.openSettings} onPress={() => dispatch(openSystemSettings())} />
+      <TextButton label={t.playlists.turnOn} onPress={() => dispatch(openSystemSettings())} />
     </Callout>
   )
 }

@@ -5,23 +5,22 @@ import { t } from '@/lang'
 import type { RemoteList } from '@/store/library/remoteList'
 import { useIsOffline } from '@/store/network/hooks'
 
-const INLINE_ROWS = 3
+const ROWS_IN_SHEET = 3
 
 interface ListStateProps {
   list: RemoteList<unknown>
   subject: keyof typeof t.playlists.couldNotLoad
   empty?: ComponentProps<typeof StateView>
-  /** For a sheet or a list that already scrolls. */
-  isInline?: boolean
+  isInSheet?: boolean
   onRetry: () => void
 }
 
 /** Stands in place of a list that has no rows to show, and says why. */
-export function ListState ({ list: { status, error = 'failed', isWhole }, subject, empty, isInline, onRetry }: ListStateProps) {
+export function ListState ({ list: { status, error = 'failed', isWhole }, subject, empty, isInSheet, onRetry }: ListStateProps) {
   const isOffline = useIsOffline()
-  const State = isInline ? StateMessage : StateView
+  const State = isInSheet ? StateMessage : StateView
 
-  if (status !== 'failed') return isWhole ? empty && <State {...empty} /> : <SkeletonRows count={isInline ? INLINE_ROWS : undefined} />
+  if (status !== 'failed') return isWhole ? empty && <State {...empty} /> : <SkeletonRows count={isInSheet ? ROWS_IN_SHEET : undefined} />
   // The offline banner holds the Retry.
   if (isOffline) return <State icon='cloud-offline' {...t.playlists.waiting} />
   return (

@@ -1,5 +1,13 @@
 import { formatCount, formatNumber } from '@/utils/format'
 
+const QUOTED_CHARACTERS = 32
+
+/** A long name is cut short, so that a toast has room for what follows it. */
+function quote (name: string): string {
+  const characters = Array.from(name)
+  return characters.length > QUOTED_CHARACTERS ? `“${characters.slice(0, QUOTED_CHARACTERS).join('').trimEnd()}…”` : `“${name}”`
+}
+
 const serviceProblems = {
   unreachable: "Couldn't reach the music service. Check your connection and try again.",
   timeout: 'The music service took too long to answer. Try again.',
@@ -18,7 +26,7 @@ export const playlists = {
   openSystemSettings: 'Open system settings',
   noSubscriptionFound: 'Your music service reports no active subscription. Start one there for full songs, playlists and your library.',
   syncHint: 'Library sync is off. Turn it on in your device settings to change playlists.',
-  openSettings: 'Settings',
+  turnOn: 'Turn on',
 
   segments: { playlists: 'Playlists', songs: 'Songs' },
   summary: ({ trackCount, canEdit }: { trackCount: number, canEdit: boolean }) => `${formatCount(trackCount, 'track')}${canEdit ? '' : ' · Read-only'}`,
@@ -34,7 +42,6 @@ export const playlists = {
   waiting: { title: 'Waiting for a connection', message: "This will load as soon as you're back online." },
   readProblems: { ...serviceProblems, failed: 'Something went wrong. Try again in a moment.' },
 
-  yourLibrary: 'Your library',
   searchSongs: (count: number) => `Search ${formatCount(count, 'song')}`,
   noSongs: { title: 'No songs in your library', message: 'Songs that you save in your music service show up here.' },
   noMatches: { title: 'No songs match', message: 'Try another title or artist.' },
@@ -42,7 +49,7 @@ export const playlists = {
   newPlaylist: 'New playlist',
   name: 'Playlist name',
   create: 'Create',
-  created: (name: string) => `Created “${name}”`,
+  created: (name: string) => `Created ${quote(name)}`,
   rename: 'Rename',
   renameTitle: 'Rename playlist',
   save: 'Save',
@@ -57,12 +64,12 @@ export const playlists = {
   movedTo: (place: string) => `Moved to ${place}`,
 
   createdOnly: (problem: string) => `The playlist was created, but adding didn't finish. ${problem}`,
-  addingTo: (name: string) => `Adding to “${name}”`,
+  addingTo: (name: string) => `Adding to ${quote(name)}`,
   checkingPlaylist: "Checking what's already there",
   alreadyThere: (count: number) => count === 1 ? 'Already in playlist' : `Already in playlist: all ${formatCount(count, 'song')}`,
-  addedOne: (name: string) => `Added to “${name}”`,
+  addedOne: (name: string) => `Added to ${quote(name)}`,
   addedMany: (name: string, { added, alreadyThere, notAdded }: Record<'added' | 'alreadyThere' | 'notAdded', number>) => [
-    `Added ${formatCount(added, 'song')} to “${name}”.`,
+    `Added ${formatCount(added, 'song')} to ${quote(name)}.`,
     alreadyThere > 0 && `${formatCount(alreadyThere, 'was', 'were')} already there.`,
     notAdded > 0 && `${formatCount(notAdded, 'was', 'were')} not added.`,
   ].filter(Boolean).join(' '),

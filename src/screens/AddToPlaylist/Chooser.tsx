@@ -40,7 +40,7 @@ export function Chooser ({ name, attempt, isBusy, isCreated, editName, submit }:
         style={styles.field}
       />
       <ReadProblem list={list} onRetry={retry} />
-      {list.items.length === 0 && <ListState isInline list={list} subject='playlists' onRetry={retry} />}
+      {list.items.length === 0 && <ListState isInSheet list={list} subject='playlists' onRetry={retry} />}
       {list.items.filter(playlist => playlist.canEdit).map(playlist => (
         <Choice key={playlist.id} playlist={playlist} onPress={() => choose(playlist)} {...stateOf(playlist.id)} />
       ))}

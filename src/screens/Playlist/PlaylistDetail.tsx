@@ -1,7 +1,8 @@
 import { useCallback, useMemo } from 'react'
-import { StyleSheet } from 'react-native'
+import { type ScrollViewProps, StyleSheet } from 'react-native'
 import { useNavigator } from '@/components/AppProviders'
 import { SkeletonRows } from '@/components/common/Skeleton'
+import { useLayout } from '@/components/common/useLayout'
 import { ListState } from '@/components/library/ListState'
 import { ReadProblem } from '@/components/library/ReadProblem'
 import { useReading } from '@/components/library/useReading'
@@ -13,35 +14,46 @@ import { usePlaylistTracks } from '@/store/playlists/hooks'
 import { sizes, spacing } from '@/theme'
 import type { PlaylistRef } from '@/types/music'
 import { Heading } from './Heading'
+import { RenameButton } from './RenameButton'
 import { ReorderList } from './reorder/ReorderList'
 
-export function PlaylistDetail ({ playlist }: { playlist: PlaylistRef }) {
-  const { id, name, canEdit } = playlist
+export function PlaylistDetail ({ playlist, onScroll }: Pick<ScrollViewProps, 'onScroll'> & { playlist: PlaylistRef }) {
+  const { id, name } = playlist
   const navigator = useNavigator()
+  const { isShort } = useLayout()
   const tracks = usePlaylistTracks(id)
   const retry = useReading(tracks, useCallback(() => loadTracks(id), [id]))
   const origin = useMemo(() => ({ kind: 'playlist' as const, id, name }), [id, name])
+  const rename = playlist.createdByApp && <RenameButton playlist={playlist} />
 
-  const empty = canEdit
-    ? { ...t.playlists.noTracks, action: { label: t.playlists.findSongs, onPress: () => navigator.selectTab('Discover') } }
-    : t.playlists.noTracksReadOnly
-  const header = (
-    <>
-      <Heading playlist={playlist} />
-      {/* Play all waits for the last page, or it would play only some. */}
-      {playlist.trackCount > 0 && <PlayAllBar songs={isArriving(tracks) ? [] : tracks.items} origin={origin} style={styles.bar} />}
-      <ReadProblem list={tracks} onRetry={retry} />
-    </>
-  )
+  const expectsRows = tracks.items.length > 0 || (isArriving(tracks) && playlist.trackCount > 0)
+  if (!expectsRows) {
+    const empty = playlist.canEdit
+      ? { ...t.playlists.noTracks, action: { label: t.playlists.findSongs, onPress: () => navigator.selectTab('Discover') } }
+      : t.playlists.noTracksReadOnly
+    return (
+      <>
+        <Heading playlist={playlist} isCompact>{rename}</Heading>
+        <ListState list={tracks} subject='tracks' empty={{ icon: 'musical-notes', ...empty }} onRetry={retry} />
+      </>
+    )
+  }
 
   return (
     <ReorderList
       playlistId={id}
       songs={tracks.items}
       origin={origin}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<ListState isInline list={tracks} subject='tracks' empty={{ icon: 'musical-notes', ...empty }} onRetry={retry} />}
-      ListFooterComponent={isArriving(tracks) && tracks.items.length > 0 ? <SkeletonRows count={1} /> : null}
+      onScroll={onScroll}
+      ListHeaderComponent={
+        <>
+          <Heading playlist={playlist} isCompact={isShort} />
+          {/* Play all waits for the last page, or it would play only some. */}
+          <PlayAllBar songs={isArriving(tracks) ? [] : tracks.items} origin={origin} style={styles.bar}>{rename}</PlayAllBar>
+          <ReadProblem list={tracks} onRetry={retry} />
+        </>
+      }
+      ListFooterComponent={isArriving(tracks) ? <SkeletonRows count={3} /> : null}
     />
   )
 }

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react'
 import { useAccessAdvice } from '@/components/access/useAccessAdvice'
 import { OfflineBanner } from '@/components/common/OfflineBanner'
 import { StateView } from '@/components/common/StateView'
@@ -10,23 +11,32 @@ import { usePlaylists } from '@/store/playlists/hooks'
 import type { RouteProps } from '@/types/navigation'
 import { PlaylistDetail } from './PlaylistDetail'
 
-function ListedPlaylist ({ playlistId }: RouteProps['Playlist']) {
-  const { close } = useScreen()
+/** Scrolled this far, the name is leaving the page, and the header takes it over. */
+const NAME_OFFSET = 80
+
+function Content ({ playlistId }: RouteProps['Playlist']) {
+  const { close, setTitle } = useScreen()
+  const advice = useAccessAdvice()
   const list = usePlaylists()
   const retry = useReading(list, loadPlaylists)
+  const [isScrolled, setIsScrolled] = useState(false)
   const playlist = list.items.find(({ id }) => id === playlistId)
-  if (playlist) return <PlaylistDetail playlist={playlist} />
+
+  const title = playlist && isScrolled ? playlist.name : t.navigation.titles.Playlist
+  useEffect(() => { setTitle(title) }, [setTitle, title])
+
+  if (advice) return <StateView {...advice} />
+  if (playlist) return <PlaylistDetail playlist={playlist} onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > NAME_OFFSET)} />
 
   const action = { label: t.playlists.backToPlaylists, onPress: close }
   return <ListState list={list} subject='tracks' empty={{ icon: 'musical-notes', ...t.playlists.gone, action }} onRetry={retry} />
 }
 
-export function PlaylistScreen ({ playlistId }: RouteProps['Playlist']) {
-  const advice = useAccessAdvice()
+export function PlaylistScreen (props: RouteProps['Playlist']) {
   return (
     <>
       <OfflineBanner />
-      {advice ? <StateView {...advice} /> : <ListedPlaylist playlistId={playlistId} />}
+      <Content {...props} />
     </>
   )
 }

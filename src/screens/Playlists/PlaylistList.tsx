@@ -1,12 +1,10 @@
 import { FlashList } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
+import { SyncHint } from '@/components/access/SyncHint'
 import { Icon } from '@/components/common/Icon'
 import { Row } from '@/components/common/Row'
-import { ListState } from '@/components/library/ListState'
+import { useLayout } from '@/components/common/useLayout'
 import { PlaylistRow } from '@/components/library/PlaylistRow'
-import { ReadProblem } from '@/components/library/ReadProblem'
-import { useReading } from '@/components/library/useReading'
-import { loadPlaylists } from '@/core/playlists/list'
 import { t } from '@/lang'
 import { usePlaylists } from '@/store/playlists/hooks'
 import { colors, radii, sizes, spacing } from '@/theme'
@@ -21,14 +19,10 @@ interface PlaylistListProps {
 }
 
 export function PlaylistList ({ chosenId, onOpen, onCreated }: PlaylistListProps) {
-  const list = usePlaylists()
-  const retry = useReading(list, loadPlaylists)
+  const { isShort } = useLayout()
+  const playlists = usePlaylists().items
   const askForName = useNewPlaylist(onCreated)
-
-  if (list.items.length === 0) {
-    const action = { icon: 'add', label: t.playlists.newPlaylist, onPress: askForName } as const
-    return <ListState list={list} subject='playlists' empty={{ icon: 'musical-notes', ...t.playlists.noPlaylists, action }} onRetry={retry} />
-  }
+  if (playlists.length === 0) return null
 
   function renderItem ({ item }: { item: PlaylistRef }) {
     const isChosen = item.id === chosenId
@@ -38,18 +32,13 @@ export function PlaylistList ({ chosenId, onOpen, onCreated }: PlaylistListProps
     return <PlaylistRow playlist={item} onPress={() => onOpen(item.id)} {...look} />
   }
 
-  const plus = <View style={styles.plus}><Icon name='add' tone='cyan' /></View>
-  return (
+  const header = (
     <>
-      <ReadProblem list={list} onRetry={retry} />
-      <FlashList
-        data={list.items}
-        renderItem={renderItem}
-        keyExtractor={({ id }) => id}
-        ListHeaderComponent={<Row title={t.playlists.newPlaylist} leading={plus} onPress={askForName} />}
-      />
+      {!isShort && <SyncHint />}
+      <Row title={t.playlists.newPlaylist} leading={<View style={styles.plus}><Icon name='add' tone='cyan' /></View>} onPress={askForName} />
     </>
   )
+  return <FlashList data={playlists} renderItem={renderItem} keyExtractor={({ id }) => id} ListHeaderComponent={header} />
 }
 
 const styles = StyleSheet.create({

@@ -19,29 +19,29 @@ interface HandleProps {
 /** The list may give this view to another row in mid-drag. The gesture lives on, so it measures from the window and not from the view. */
 export function Handle ({ drag: { travel, pickUp, drop, cancel }, index, label, onPress }: HandleProps) {
   const downAt = useSharedValue(0)
-  const wasDragged = useSharedValue(false)
+  const isDragging = useSharedValue(false)
 
   const pan = useMemo(() => Gesture.Pan()
     .minDistance(SLOP)
     .maxPointers(1)
-    .onBegin(({ absoluteY }) => {
-      downAt.set(absoluteY)
-      wasDragged.set(false)
-    })
+    .onBegin(({ absoluteY }) => downAt.set(absoluteY))
     .onStart(({ absoluteY }) => {
-      wasDragged.set(true)
+      isDragging.set(true)
       travel.set(absoluteY - downAt.get())
       scheduleOnRN(pickUp, index)
     })
     .onUpdate(({ absoluteY }) => travel.set(absoluteY - downAt.get()))
-    .onEnd((_, isComplete) => scheduleOnRN(isComplete ? drop : cancel)),
-  [index, downAt, wasDragged, travel, pickUp, drop, cancel])
+    .onEnd((_, isComplete) => {
+      scheduleOnRN(isComplete ? drop : cancel)
+      // A mouse also clicks as it lets go, and that is no press.
+      requestAnimationFrame(() => isDragging.set(false))
+    }),
+  [index, downAt, isDragging, travel, pickUp, drop, cancel])
 
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false}>
-        {/* A mouse clicks at the end of a drag too. */}
-        <IconButton icon='reorder-three' tone='secondary' label={label} onPress={() => wasDragged.get() ? wasDragged.set(false) : onPress()} />
+        <IconButton icon='reorder-three' tone='secondary' label={label} onPress={() => !isDragging.get() && onPress()} />
       </View>
     </GestureDetector>
   )

@@ -1,0 +1,35 @@
+import type { ComponentProps, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { sizes, spacing } from '@/theme'
+import { OfflineBanner } from './OfflineBanner'
+import { Segments } from './Segments'
+
+interface SegmentedPanesProps<Value extends string> extends ComponentProps<typeof Segments<Value>> {
+  /** With one, the segments head a column beside the content. Without, they lie above it. */
+  sidebar?: ReactNode
+  children: ReactNode
+}
+
+/** A tab whose segments choose its content. The content keeps its state as the sidebar comes and goes. */
+export function SegmentedPanes<Value extends string> ({ sidebar, children, ...segments }: SegmentedPanesProps<Value>) {
+  const hasSidebar = Boolean(sidebar)
+  return (
+    <View style={[styles.fill, hasSidebar && styles.columns]}>
+      <View style={hasSidebar && styles.sidebar}>
+        <Segments style={styles.segments} {...segments} />
+        {sidebar}
+      </View>
+      <View style={styles.fill}>
+        <OfflineBanner />
+        {children}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  sidebar: { width: sizes.sidebar },
+  segments: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+})
