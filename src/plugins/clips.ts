@@ -30,7 +30,7 @@ const download = (fromUrl: string, toFile: string, maxBytes: number, signal: Abo
   function giveUp () {
     stopDownload(jobId)
     reject(new Error(`Gave up on the clip at ${fromUrl}`))
-    // By then the download may have begun its file anew.
+    // A download that is slow to stop can still create its file.
     void promise.catch(() => {}).then(() => remove(toFile))
   }
 
