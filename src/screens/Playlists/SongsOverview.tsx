@@ -3,6 +3,6 @@ import { t } from '@/lang'
 import { LIBRARY, type SongSearch } from './useSongSearch'
 
 export function SongsOverview ({ library, matches, isSearched }: SongSearch) {
-  if (library.items.length === 0) return null
-  return <Overview songs={matches} origin={LIBRARY} caption={isSearched ? t.common.matchCount(matches.length) : t.common.songCount(matches.length)} />
+  const count = isSearched ? t.common.matchCount : t.common.songCount
+  return <Overview songs={matches} origin={LIBRARY} caption={library.items.length > 0 ? count(matches.length) : undefined} />
 }
