@@ -64,6 +64,7 @@ test.each([
   ['is UTF-16', Buffer.from('\ufefftitle,artist\nA,B', 'utf16le'), 'not UTF-8'],
   ['is UTF-16 with no mark', Buffer.from('title,artist\nHarbour,Kai', 'utf16le'), 'UTF-8'],
   ['has an unquoted comma', 'title,artist,album\nA,B,\nHello, Goodbye,Kai,', 'line 3: there are more cells than headings'],
+  ['lacks a comma', 'title,artist,album\nHarbour Kai,Tides', 'line 2: the row ends before the column album'],
   ['has a quote that never closes', 'title,artist\nA,B\n"C,D\nE,F', 'line 3: a quotation mark is never closed'],
   ['has a quote that swallows rows', 'title,artist\n"A,B\nC,D\n"E, F",G', 'line 2: a quotation mark is never closed'],
   ['has an endless row', `title,artist\nA,${'b'.repeat(1_100_000)}`, 'larger than 1 MB'],

@@ -21,9 +21,9 @@ function describe (column: Column, cell: string | undefined, cause: string): str
 }
 
 /** The row as a song. Each thing that is wrong with it goes to `refuse`. */
-export async function readRow ({ cells, overflows }: TableRow, context: RowContext, refuse: (cause: string) => void): Promise<ImportRow | undefined> {
-  if (overflows) {
-    refuse('there are more cells than headings; put quotation marks around a cell that holds the separator')
+export async function readRow ({ cells, misfit }: TableRow, context: RowContext, refuse: (cause: string) => void): Promise<ImportRow | undefined> {
+  if (misfit) {
+    refuse(misfit)
     return undefined
   }
 

@@ -7,12 +7,20 @@ export interface TableRow {
   line: number
   /** The cells that aren't empty. */
   cells: Partial<Record<Column, string>>
-  /** The row has more cells than the header, so they may have slipped. */
-  overflows: boolean
+  /** Why the cells don't line up with the headings. */
+  misfit: string | undefined
 }
 
 /** A file's name may well hold two spaces in a row. */
 const clean = (cell: string, column: Column): string => column === 'preview' || column === 'artwork' ? cell.trim() : tidy(cell)
+
+function misfitOf (cells: string[], { headings, width }: Header): string | undefined {
+  if (cells.length > width || cells.slice(headings.length).some(tidy)) {
+    return 'there are more cells than headings; put quotation marks around a cell that holds the separator'
+  }
+  const unreached = headings.slice(cells.length).find(Boolean)
+  return unreached && `the row ends before the column ${unreached}; it is cut off, or a separator is missing`
+}
 
 /** Streams the rows below the header, without the empty ones and the repeated header of files that were joined. */
 export async function * readTable (path: string, header: Header): AsyncGenerator<TableRow> {
@@ -25,7 +33,6 @@ export async function * readTable (path: string, header: Header): AsyncGenerator
       const cell = column && clean(record.cells[place] ?? '', column)
       if (cell) cells[column] = cell
     })
-    const overflows = record.cells.length > header.width || record.cells.slice(header.columns.length).some(tidy)
-    yield { line: record.line, cells, overflows }
+    yield { line: record.line, cells, misfit: misfitOf(record.cells, header) }
   }
 }
