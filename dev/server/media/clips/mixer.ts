@@ -3,6 +3,8 @@ import { DRUMS, INSTRUMENTS } from './instruments'
 import type { Score, Track } from './score'
 import { silence, toSamples } from './signal'
 
+const { min, sqrt } = Math
+
 /** Each part is brought to this average level, whatever its instrument. A drum hit peaks at about 1. */
 const LEVELS = { bass: 0.2, chords: 0.15, tune: 0.21 }
 const MASTER_LEVEL = 0.16
@@ -11,7 +13,7 @@ const ROOM_ECHOES = [0.037, 0.059]
 
 /** What runs past the loop's end comes round to its start, so that the join can't be heard. */
 function add (loop: Float32Array, sound: Float32Array, start: number, gain: number): void {
-  const fits = Math.min(sound.length, loop.length - start)
+  const fits = min(sound.length, loop.length - start)
   for (let index = 0; index < fits; index++) loop[start + index] = (loop[start + index] ?? 0) + gain * (sound[index] ?? 0)
   if (fits < sound.length) add(loop, sound.subarray(fits), 0, gain)
 }
@@ -26,7 +28,7 @@ function energyOf (sound: Float32Array): number {
 function addTrack (loop: Float32Array, { instrument, notes }: Track, level: number): void {
   const takes = new Map<string, { sound: Float32Array, energy: number }>()
   const played = notes.map(({ at, hertz, seconds }) => {
-    const key = `${Math.round(hertz)} ${toSamples(seconds)}`
+    const key = `${round(hertz)} ${toSamples(seconds)}`
     let take = takes.get(key)
     if (!take) {
       const sound = INSTRUMENTS[instrument](hertz, seconds)
@@ -35,7 +37,7 @@ function addTrack (loop: Float32Array, { instrument, notes }: Track, level: numb
     }
     return { at, ...take }
   })
-  const gain = level / Math.sqrt(played.reduce((sum, { energy }) => sum + energy, 0) / loop.length)
+  const gain = level / sqrt(played.reduce((sum, { energy }) => sum + energy, 0) / loop.length)
   for (const { at, sound } of played) add(loop, sound, toSamples(at), gain)
 }
 
@@ -46,11 +48,11 @@ function addEcho (loop: Float32Array, seconds: number, feedback: number): void {
 
 /** Gives every song the same loudness, and rounds peaks off below the ceiling. */
 function master (loop: Float32Array): Int16Array {
-  const gain = MASTER_LEVEL / Math.sqrt(energyOf(loop) / loop.length)
+  const gain = MASTER_LEVEL / sqrt(energyOf(loop) / loop.length)
   const samples = new Int16Array(loop.length)
   for (let index = 0; index < loop.length; index++) {
     const value = gain * (loop[index] ?? 0)
-    samples[index] = CEILING * value / Math.sqrt(1 + value * value)
+    samples[index] = CEILING * value / sqrt(1 + value * value)
   }
   return samples
 }

@@ -3,13 +3,15 @@ import { fade, falloff, RATE, silence, smoothing } from './signal'
 
 export type Instrument = (hertz: number, seconds: number) => Float32Array
 
+const { abs, exp, floor, max, min, PI, sign, sin } = Math
+
 const RELEASE = 0.07
 /** One sample, in seconds. */
 const TICK = 1 / RATE
 const TABLE_SIZE = 1 << 14
 
 const random = createRandom(1)
-const SINE = Float32Array.from({ length: TABLE_SIZE }, (_, index) => Math.sin(2 * Math.PI * index / TABLE_SIZE))
+const SINE = Float32Array.from({ length: TABLE_SIZE }, (_, index) => sin(2 * PI * index / TABLE_SIZE))
 const NOISE = Float32Array.from({ length: TABLE_SIZE }, () => random.between(-1, 1))
 
 const sine = (turns: number): number => SINE[(turns * TABLE_SIZE) & (TABLE_SIZE - 1)] ?? 0
@@ -24,7 +26,7 @@ interface Shape {
   vibrato?: number
 }
 
-const waver = (depth: number, index: number): number => depth === 0 ? 1 : 1 + depth * Math.min(1, 3 * index * TICK) * sine(5.5 * index * TICK)
+const waver = (depth: number, index: number): number => depth === 0 ? 1 : 1 + depth * min(1, 3 * index * TICK) * sine(5.5 * index * TICK)
 
 /** One sine wave bends another: keys, bells, flutes and horns. The bend falls from `strike + body` to `body`. */
 export const fm = ({ ratio, strike, body, attack = 0.004, decay, vibrato = 0 }: Shape & { ratio: number, strike: number, body: number }): Instrument =>
@@ -41,10 +43,10 @@ export const fm = ({ ratio, strike, body, attack = 0.004, decay, vibrato = 0 }: 
 
 /** A sawtooth whose jump is rounded off, which keeps it from aliasing. */
 function saw (phase: number, step: number): number {
-  const place = phase - Math.floor(phase)
+  const place = phase - floor(phase)
   const ramp = 2 * place - 1
-  const nearness = Math.max(0, 1 - Math.min(place, 1 - place) / step)
-  return ramp - Math.sign(ramp) * nearness * nearness
+  const nearness = max(0, 1 - min(place, 1 - place) / step)
+  return ramp - sign(ramp) * nearness * nearness
 }
 
 /** Two detuned saws through a closing filter: pads, strings, reeds and synth leads. `open` and `closed` are in hertz. */
@@ -70,9 +72,9 @@ export const plucked = ({ pick, decay, drive = 1 }: { pick: number, decay: numbe
   (hertz, seconds) => {
     const sound = silence(seconds + RELEASE)
     const period = RATE / hertz
-    const whole = Math.floor(period - 0.25)
+    const whole = floor(period - 0.25)
     const part = period - 0.25 - whole
-    const feedback = Math.exp(-1 / (decay * hertz))
+    const feedback = exp(-1 / (decay * hertz))
     const burst = whole + 2
     for (let index = 0; index < burst; index++) sound[index] = 0.8 * sine(index / period) + 0.4 * sine(2 * index / period) + pick * (noise(index) - noise(index + 3))
     for (let index = burst, before = 0; index < sound.length; index++) {
@@ -82,7 +84,7 @@ export const plucked = ({ pick, decay, drive = 1 }: { pick: number, decay: numbe
     }
     for (let index = 0; index < sound.length; index++) {
       const value = sound[index] ?? 0
-      sound[index] = value * drive / (1 + Math.abs(value) * (drive - 1) * 1.4)
+      sound[index] = value * drive / (1 + abs(value) * (drive - 1) * 1.4)
     }
     return fade(sound, 0.001, RELEASE)
   }
@@ -97,12 +99,12 @@ interface Drum {
 export function strike ({ skin = { from: 0, to: 0, decay: 0, level: 0 }, rattle = { low: 0, high: 0, decay: 0, level: 0 } }: Drum): Float32Array {
   const [low, high] = [smoothing(rattle.low), smoothing(rattle.high)]
   let [phase, belowLow, belowHigh] = [0, 0, 0]
-  const sound = silence(5 * Math.max(skin.decay, rattle.decay)).map((_, index) => {
+  const sound = silence(5 * max(skin.decay, rattle.decay)).map((_, index) => {
     const time = (index + 1) * TICK
-    phase += (skin.to + (skin.from - skin.to) * Math.exp(-4 * time / skin.decay)) * TICK
+    phase += (skin.to + (skin.from - skin.to) * exp(-4 * time / skin.decay)) * TICK
     belowHigh += high * (noise(index) - belowHigh)
     belowLow += low * (belowHigh - belowLow)
-    return skin.level * sine(phase) * Math.exp(-time / skin.decay) + rattle.level * (belowHigh - belowLow) * Math.exp(-time / rattle.decay)
+    return skin.level * sine(phase) * exp(-time / skin.decay) + rattle.level * (belowHigh - belowLow) * exp(-time / rattle.decay)
   })
   return fade(sound, 0.0005, 0.01)
 }

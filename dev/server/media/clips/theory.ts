@@ -24,10 +24,10 @@ export const MODES = {
 /** Degrees carry on into the octaves above and below. */
 export const toSemitones = (scale: number[], degree: number): number => cycle(scale, degree) + 12 * Math.floor(degree / scale.length)
 
-/** The note of the triad on `root` that is nearest to `degree`. */
-export function nearestChordTone (degree: number, root: number): number {
-  const isInChord = (candidate: number): boolean => [0, 2, 4].some(interval => (candidate - root - interval) % 7 === 0)
-  return [degree, degree - 1].find(isInChord) ?? degree + 1
+/** The note of the triad on `root` that is nearest to `degree`, other than `avoided`. */
+export function nearestChordTone (degree: number, root: number, avoided?: number): number {
+  const fits = (candidate: number): boolean => candidate !== avoided && [0, 2, 4].some(interval => (candidate - root - interval) % 7 === 0)
+  return [0, -1, 1, -2, 2].map(move => degree + move).find(fits) ?? degree
 }
 
 /** Reads a bar of sixteenths such as `x--.x-..`: a symbol starts a note, `-` holds it and `.` is a rest. */

@@ -8,16 +8,20 @@ export interface Note {
   degree: number
 }
 
-const MOVES = [-2, -1, -1, -1, 0, 1, 1, 1, 2]
+const STRIDES = [1, 1, 1, 2]
+const TURNING_CHANCE = 0.25
 const REACH = 4
 const CADENCES = ['x-x-x---------..', 'x---x---------..', 'x-----x-------..']
 
 /** A bar's rhythm, with a line that mostly moves by step and turns back at the edge of its range. */
 function inventMotif (rhythm: string, centre: number, random: Random): Note[] {
   let degree = centre + random.int(-2, 2)
+  let direction = random.pick([-1, 1])
   return readBar(rhythm).map(({ step, length }) => {
-    const move = random.pick(MOVES)
-    degree += Math.abs(degree + move - centre) > REACH ? -move : move
+    const stride = random.pick(STRIDES)
+    if (random.chance(TURNING_CHANCE)) direction = -direction
+    if (Math.abs(degree + direction * stride - centre) > REACH) direction = -direction
+    degree += direction * stride
     return { step, length, degree }
   })
 }
@@ -29,14 +33,22 @@ function resolve (motif: Note[], root: number): Note[] {
   return motif.map(note => ({ ...note, degree: note.degree + shift }))
 }
 
+/** Puts stressed notes on the chord, without flattening the line into one repeated note. */
+function harmonise (motif: Note[], root: number): Note[] {
+  let last: number | undefined
+  return motif.map(({ step, length, degree }) => {
+    const isStressed = step % 8 === 0 || length > 2
+    const isCadence = length >= 8
+    last = isStressed ? nearestChordTone(degree, root, isCadence ? undefined : last) : degree
+    return { step, length, degree: last }
+  })
+}
+
 /** Eight bars around one hook: a phrase that is left open, then one that closes it. */
 export function writeTune (rhythms: string[], progression: number[], centre: number, random: Random): Note[] {
   const motif = (choices: string[], lift = 0): Note[] => inventMotif(random.pick(choices), centre + lift, random)
   const hook = motif(rhythms)
   const bars = [hook, motif(rhythms), hook, motif(CADENCES), hook, motif(rhythms, 1), hook, resolve(motif(CADENCES), cycle(progression, -1))]
 
-  return bars.flatMap((notes, bar) => notes.map(({ step, length, degree }) => {
-    const isStressed = step % 8 === 0 || length > 2
-    return { step: bar * STEPS_PER_BAR + step, length, degree: isStressed ? nearestChordTone(degree, cycle(progression, bar)) : degree }
-  }))
+  return bars.flatMap((notes, bar) => harmonise(notes, cycle(progression, bar)).map(note => ({ ...note, step: bar * STEPS_PER_BAR + note.step })))
 }

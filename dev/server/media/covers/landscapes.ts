@@ -1,5 +1,10 @@
-import { shade } from './palettes'
+import type { Random } from '../../../catalog/random'
+import { type Palette, shade } from './palettes'
 import { backdrop, circle, grid, group, HALO, type Motif, outline, path, polygon, rect, repeat, SKY, stars, SUN, swell, terrain } from './svg'
+
+const nightSky = ({ glow, light }: Palette, horizon: number, random: Random): string => backdrop(glow) + rect(0, 0, 100, horizon, SKY) + stars(light, 34, random)
+
+const glowingDisc = (x: number, y: number, radius: number): string => circle(x, y, radius + 22, HALO) + circle(x, y, radius, SUN)
 
 export const peaks: Motif = (palette, random) => {
   const sunX = random.between(42, 58)
@@ -9,11 +14,8 @@ export const peaks: Motif = (palette, random) => {
       polygon([[x, top], [x - 2, top + 9], [x + 3, top + 16], [x - 1, 100], [x + (x < sunX ? spread : -spread), 100]], shade(palette, tone + 0.1))
   }
   return [
-    backdrop(palette.glow),
-    rect(0, 0, 100, 76, SKY),
-    stars(palette.light, 34, random),
-    circle(sunX, 46, 48, HALO),
-    circle(sunX, 46, 26, SUN),
+    nightSky(palette, 76, random),
+    glowingDisc(sunX, 46, 26),
     repeat(5, band => rect(0, 49 + band * 4.6, 100, 0.7 + band * 0.55, shade(palette, 0.52 + band * 0.045))),
     repeat(4, place => mountain(place * 30 + random.between(-2, 12), random.between(63, 70), 0.28)),
     repeat(3, place => mountain(place * 40 + random.between(2, 18), random.between(66, 80), 0.02)),
@@ -27,11 +29,8 @@ export const skyline: Motif = (palette, random) => {
     (random.chance(0.4) ? rect(x + 3, top - 3, 5.4, 4, shade(palette, tone)) + rect(x + 5.5, top - 9, 0.4, 7, shade(palette, tone)) : '') +
     grid(4, 14, (column, row) => random.chance(lit) ? rect(x + 1.5 + column * 2.4, top + 2.5 + row * 3.4, 1.2, 1.6, random.pick([palette.light, palette.glow, palette.accent])) : '')
   return [
-    backdrop(palette.glow),
-    rect(0, 0, 100, 74, SKY),
-    stars(palette.light, 40, random),
-    circle(moonX, 33, 38, HALO),
-    circle(moonX, 33, random.between(14, 20), SUN),
+    nightSky(palette, 74, random),
+    glowingDisc(moonX, 33, random.between(14, 20)),
     repeat(10, place => tower(place * 11 - 6, random.between(44, 62), 0.42, 0)),
     repeat(9, place => tower(place * 12 - 1, random.between(54, 72), 0.22, 0.1)),
     repeat(9, place => tower(place * 12.5 - 7, random.between(66, 86), 0, 0.35)),
@@ -61,11 +60,8 @@ export const moonlitSea: Motif = (palette, random) => {
   const moonX = random.between(34, 66)
   const boatX = moonX + random.pick([-16, 12])
   return [
-    backdrop(palette.night),
-    rect(0, 0, 100, 60, SKY),
-    stars(palette.light, 44, random),
-    circle(moonX, 40, 40, HALO),
-    circle(moonX, 40, random.between(13, 18), SUN),
+    nightSky(palette, 60, random),
+    glowingDisc(moonX, 40, random.between(13, 18)),
     repeat(10, band => rect(0, 60 + band * 4, 100, 5, shade(palette, 0.3 - band * 0.033))),
     repeat(30, () => rect(random.between(-5, 95), random.between(61, 99), random.between(4, 14), 0.35, palette.mid, { opacity: 0.5 })),
     repeat(15, row => {

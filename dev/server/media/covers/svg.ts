@@ -8,7 +8,7 @@ export type Motif = (palette: Palette, random: Random) => string[]
 type Attributes = Record<string, string | number>
 export type Point = [x: number, y: number]
 
-export const element = (name: string, attributes: Attributes, children: string[] = []): string =>
+const element = (name: string, attributes: Attributes, children: string[] = []): string =>
   `<${name} ${Object.entries(attributes).map(([key, value]) => `${key}="${value}"`).join(' ')}>${children.join('')}</${name}>`
 
 export const group = (attributes: Attributes, children: string[]): string => element('g', attributes, children)
