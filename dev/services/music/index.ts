@@ -11,7 +11,7 @@ import { buildCollection, type Playlist, type Sizes } from './collection'
 import { createPlaylists } from './playlists'
 import { createRequest } from './request'
 
-const FEED_PAGE = 25
+export const FEED_PAGE = 25
 const LIBRARY_PAGE = 250
 const SEARCH_RESULTS = 50
 const PLAYLIST_COVERS = 4

@@ -1,12 +1,14 @@
+import { shallowEqual } from 'react-redux'
 import { FOR_YOU, FOR_YOU_SOURCES } from '@/config/feeds'
 import { CARDS_ON_SCREEN } from '@/config/limits'
 import { selectCursor } from '@/store/feeds/selectors'
 import { fetchSettled, fetchStarted, picksChanged } from '@/store/feeds/slice'
+import { selectLastSwipe } from '@/store/reactions/selectors'
 import type { RootState } from '@/store/reducer'
 import { isSameRecording } from '@/utils/songKeys'
 import type { Thunk } from '../context'
 import { fillFeed } from './fillFeed'
-import { type Candidate, evidenceKeys, pickNext } from './ranker'
+import { type Candidate, evidenceKeys, pickNext, withTrueReason } from './ranker'
 
 function selectCandidates (state: RootState): Candidate[] {
   return FOR_YOU_SOURCES
@@ -14,28 +16,41 @@ function selectCandidates (state: RootState): Candidate[] {
     .filter(({ song }) => !state.feeds.picks.some(pick => isSameRecording(pick.song, song)))
 }
 
-/** Picks cards from the songs that the other feeds have queued, until the deck is full. */
+const selectIsFull = (state: RootState): boolean => state.feeds.picks.length >= CARDS_ON_SCREEN
+
+/** Keeps the reasons on screen true, and picks from the songs that the other feeds have queued until the deck is full. */
 const deal = (): Thunk<Promise<void>> => async (dispatch, getState, { ledger }) => {
-  const isFull = () => getState().feeds.picks.length >= CARDS_ON_SCREEN
-  if (isFull()) return
+  const dealt = getState().feeds.picks
+  const keys = new Set([...dealt, ...selectCandidates(getState())].flatMap(({ song }) => evidenceKeys(song)))
+  const tallies = await ledger.readTallies([...keys])
 
-  dispatch(fetchStarted(FOR_YOU.id))
-  const keys = new Set(selectCandidates(getState()).flatMap(({ song }) => evidenceKeys(song)))
-  const tallies = await ledger.readTallies([...keys]).catch(() => undefined)
+  const checked = getState().feeds.picks.map(card => dealt.includes(card) ? withTrueReason(card, tallies) : card)
+  if (!shallowEqual(checked, getState().feeds.picks)) dispatch(picksChanged(checked))
 
-  while (tallies && !isFull()) {
+  while (!selectIsFull(getState())) {
     const { picks } = getState().feeds
-    const card = pickNext({ candidates: selectCandidates(getState()), tallies, previous: picks.at(-1)?.song, random: Math.random })
+    const previous = picks.at(-1) ?? selectLastSwipe(getState())?.card
+    const card = pickNext({ candidates: selectCandidates(getState()), tallies, previous: previous?.song, random: Math.random })
     if (!card) break
     dispatch(picksChanged([...picks, card]))
   }
-  dispatch(fetchSettled({ feedId: FOR_YOU.id, error: tallies ? undefined : 'failed' }))
+}
+
+/** Shows in the deck's status as a fetch does. */
+const runDeal = (): Thunk<Promise<void>> => async dispatch => {
+  dispatch(fetchStarted(FOR_YOU.id))
+  try {
+    await dispatch(deal())
+    dispatch(fetchSettled({ feedId: FOR_YOU.id }))
+  } catch {
+    dispatch(fetchSettled({ feedId: FOR_YOU.id, error: 'failed' }))
+  }
 }
 
 /** Deals from what is at hand, and again once the feeds have fetched what they need. */
-export const fillForYou = (): Thunk<Promise<void>> => async dispatch => {
+export const fillForYou = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   for (const isStoredOnly of [true, false]) {
     await Promise.all(FOR_YOU_SOURCES.map(feed => dispatch(fillFeed(feed, { isStoredOnly }))))
-    await dispatch(deal())
+    if (isStoredOnly || !selectIsFull(getState())) await dispatch(runDeal())
   }
 }
