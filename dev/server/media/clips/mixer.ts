@@ -3,7 +3,7 @@ import { DRUMS, INSTRUMENTS } from './instruments'
 import type { Score, Track } from './score'
 import { silence, toSamples } from './signal'
 
-const { min, sqrt } = Math
+const { min, round, sqrt } = Math
 
 /** Each part is brought to this average level, whatever its instrument. A drum hit peaks at about 1. */
 const LEVELS = { bass: 0.2, chords: 0.15, tune: 0.21 }
