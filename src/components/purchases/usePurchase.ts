@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useLayoutEffect } from 'react'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
 import { useDispatch } from '@/components/useDispatch'
 import { buy } from '@/core/purchases/buy'
@@ -18,7 +18,8 @@ export function usePurchase (id: ProductId) {
   const note = NOTES[status]
   const isProblem = status === 'failed' || status === 'unreachable'
 
-  useEffect(() => { void dispatch(loadProducts()) }, [dispatch])
+  // Before the first paint, so that Buy never flashes where there is no store.
+  useLayoutEffect(() => { void dispatch(loadProducts()) }, [dispatch])
   useAnnouncement(isProblem || status === 'pending' ? note : undefined)
 
   // Buy stays while a purchase is pending, because a store says nothing when approval is refused.

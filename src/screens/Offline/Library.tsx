@@ -1,15 +1,12 @@
 import { useEffect } from 'react'
-import { StyleSheet } from 'react-native'
 import { SkeletonRows } from '@/components/common/Skeleton'
 import { StateView } from '@/components/common/StateView'
 import { useDispatch } from '@/components/useDispatch'
 import { loadOfflineLibrary } from '@/core/offline/load'
 import { t } from '@/lang'
 import { useOfflineStatus, useSortedTracks } from '@/store/offline/hooks'
-import { spacing } from '@/theme'
 import { Collection } from './Collection'
-import { ImportButton } from './ImportButton'
-import { ImportPanel } from './ImportPanel'
+import { Empty } from './Empty'
 
 export function Library () {
   const dispatch = useDispatch()
@@ -22,17 +19,5 @@ export function Library () {
     return <StateView isError icon='warning' {...t.offline.unreadable} action={{ label: t.common.retry, onPress: () => dispatch(loadOfflineLibrary()) }} />
   }
   if (tracks.length > 0) return <Collection tracks={tracks} />
-  if (status === 'loading') return <SkeletonRows />
-  return (
-    <>
-      <ImportPanel />
-      <StateView icon='download' {...t.offline.empty}>
-        <ImportButton variant='primary' style={styles.import} />
-      </StateView>
-    </>
-  )
+  return status === 'loading' ? <SkeletonRows /> : <Empty />
 }
-
-const styles = StyleSheet.create({
-  import: { paddingHorizontal: spacing.xxxl },
-})

@@ -7,7 +7,7 @@ import { t } from '@/lang'
 import { colors, radii, spacing } from '@/theme'
 
 export function PurchaseActions ({ style }: { style?: StyleProp<ViewStyle> }) {
-  const { note, isProblem, action } = usePurchase('offline_library')
+  const { status, note, isProblem, action } = usePurchase('offline_library')
   const restore = useRestore()
 
   return (
@@ -17,7 +17,7 @@ export function PurchaseActions ({ style }: { style?: StyleProp<ViewStyle> }) {
           <Text role={isProblem ? 'alert' : 'status'} variant='note' weight='medium' isCentered>{note}</Text>
         </View>
       )}
-      {action && <Button {...action} />}
+      {action && <Button variant={status === 'pending' ? 'secondary' : 'primary'} {...action} />}
       {restore && <Button variant='plain' label={t.purchases.restore} {...restore} />}
     </View>
   )
