@@ -5,7 +5,7 @@ import { isSameRecording, songKeys } from '@/utils/songKeys'
 import type { Storage } from '../storage'
 import { pageOf, readPages } from './likedPages'
 import { mergeRows } from './merge'
-import { rebuild } from './rebuild'
+import { rebuild, recoverLikes } from './rebuild'
 import { replaceReaction } from './replace'
 import { type Head, scanRows } from './rows'
 import { TallySheet } from './tallies'
@@ -91,7 +91,8 @@ export function createLedger (storage: Storage, onTrouble: () => void): Ledger {
     }),
 
     scan: visit => turns.take(async () => {
-      await scanRows(storage, 'like', visit)
+      const recovered = await recoverLikes(storage, await scanRows(storage, 'like', visit))
+      if (recovered.length > 0) await visit(recovered)
       await scanRows(storage, 'skip', visit)
     }),
 

@@ -23,5 +23,9 @@ export function removeFromPages (pages: LikedPages, { order, songId }: Reaction)
   pages[pageOf(order)] = pages[pageOf(order)]?.filter(({ song }) => song.id !== songId) ?? []
 }
 
-export const pageChanges = (pages: LikedPages): Change[] => Object.entries(pages)
-  .map(([number, page]) => page.length > 0 ? put(records.likedPage.at(number), page) : drop(records.likedPage.at(number)))
+export const pageNumbers = (pages: LikedPages): number[] => Object.keys(pages).map(Number)
+
+export function pageChange (pages: LikedPages, number: number): Change {
+  const page = pages[number]
+  return page?.length ? put(records.likedPage.at(number), page) : drop(records.likedPage.at(number))
+}

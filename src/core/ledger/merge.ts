@@ -31,7 +31,7 @@ export async function mergeRows (storage: Storage, head: Head, incoming: readonl
     if (isLater(reaction, winners.get(reaction.songId) ?? stored.get(reaction.songId))) winners.set(reaction.songId, reaction)
   }
   const likes = [...winners.values()].filter(isLike)
-  const skips = [...winners.values()].filter(reaction => !isLike(reaction)).map(skip => ({ ...skip, order: undefined }))
+  const skips = [...winners.values()].filter(reaction => !isLike(reaction))
 
   // New orders lie above all old ones and are written from the top down, so a kill midway leaves Liked in order.
   const ownLikes = [...stored.values()].filter(reaction => isLike(reaction) && !winners.has(reaction.songId))

@@ -1,15 +1,15 @@
 import { records } from '@/config/records'
 import type { LikedPages, Reaction } from '@/types/reaction'
-import { isPresent } from '@/utils/lists'
+import { chunk, isPresent } from '@/utils/lists'
 import { nowIso } from '@/utils/time'
 import { type Change, drop, put, type Storage } from '../storage'
-import { addToPages, pageChanges } from './likedPages'
+import { addToPages, pageChange, pageNumbers } from './likedPages'
 import { headWith } from './replace'
 import { EMPTY_HEAD, type Head, scanRows } from './rows'
 import { TallySheet } from './tallies'
 
 /** A page of Liked holds enough to stand in for a like whose own row is damaged. */
-async function recoverLikes (storage: Storage, songIds: string[]): Promise<Reaction[]> {
+export async function recoverLikes (storage: Storage, songIds: string[]): Promise<Reaction[]> {
   if (songIds.length === 0) return []
   const pages = await storage.readMany((await storage.listIds(records.likedPage)).map(records.likedPage.at))
   const likes = pages.flat().filter(isPresent)
@@ -19,8 +19,17 @@ async function recoverLikes (storage: Storage, songIds: string[]): Promise<React
   return likes
 }
 
-async function dropAll (storage: Storage, family: typeof records['skip' | 'tallies' | 'likedPage']): Promise<Change[]> {
-  return (await storage.listIds(family)).map(id => drop(family.at(id)))
+/** Waiting for each step lets the screen draw between them. On a full disk the step joins the writes that are retried. */
+async function writeInSteps<Item> (storage: Storage, items: Item[], changeOf: (item: Item) => Change): Promise<void> {
+  for (const step of chunk(items, ROWS_PER_STEP)) {
+    const changes = step.map(changeOf)
+    await storage.writeOrFail(changes).catch(() => storage.write(changes))
+  }
+}
+
+/** The numbers that must be written: those in use now, and those stored before. */
+async function withStored (storage: Storage, family: { prefix: string }, numbers: number[]): Promise<number[]> {
+  return [...new Set([...numbers, ...(await storage.listIds(family)).map(Number)])]
 }
 
 /**
@@ -40,12 +49,11 @@ export async function rebuild (storage: Storage, work: NonNullable<Head['unfinis
   })
 
   index(await recoverLikes(storage, await scanRows(storage, 'like', index)))
-  const goneSkips = work === 'clearSkips'
-    ? await dropAll(storage, records.skip)
-    : (await scanRows(storage, 'skip', index)).map(id => drop(records.skip.at(id)))
+  const goneSkips = work === 'clearSkips' ? await storage.listIds(records.skip) : await scanRows(storage, 'skip', index)
 
-  const oldIndex = [...await dropAll(storage, records.tallies), ...await dropAll(storage, records.likedPage)]
-  storage.write([...goneSkips, ...new Map([...oldIndex, ...sheet.toChanges(), ...pageChanges(pages)])])
+  await writeInSteps(storage, goneSkips, id => drop(records.skip.at(id)))
+  await writeInSteps(storage, await withStored(storage, records.tallies, sheet.numbers), number => sheet.changeOf(number))
+  await writeInSteps(storage, await withStored(storage, records.likedPage, pageNumbers(pages)), number => pageChange(pages, number))
   storage.write([put(records.ledger, head)])
   return head
 }

@@ -2,7 +2,7 @@ import { records } from '@/config/records'
 import type { LikedPages, Reaction } from '@/types/reaction'
 import { isPresent } from '@/utils/lists'
 import { put, type Storage } from '../storage'
-import { addToPages, pageChanges, pageOf, readPages, removeFromPages } from './likedPages'
+import { addToPages, pageChange, pageNumbers, pageOf, readPages, removeFromPages } from './likedPages'
 import { type Head, readReaction, rowChanges } from './rows'
 import { counted, tallyKeys, TallySheet } from './tallies'
 
@@ -47,6 +47,11 @@ export async function replaceReaction (storage: Storage, before: Head, songId: s
     head = headWith(head, next)
   }
 
-  storage.write([...rowChanges(previous, next), ...sheet.toChanges(), ...pageChanges(pages), put(records.ledger, head)])
+  storage.write([
+    ...rowChanges(previous, next),
+    ...sheet.numbers.map(number => sheet.changeOf(number)),
+    ...pageNumbers(pages).map(number => pageChange(pages, number)),
+    put(records.ledger, head),
+  ])
   return { head, previous, pages, keys }
 }

@@ -21,7 +21,7 @@ export async function readReaction (storage: Storage, songId: string): Promise<R
 export function rowChanges (previous: Reaction | undefined, next: Reaction | undefined): Change[] {
   return [
     ...(previous && previous.kind !== next?.kind ? [drop(rowOf(previous))] : []),
-    ...(next ? [put(rowOf(next), next)] : []),
+    ...(next ? [put(rowOf(next), next.kind === 'like' ? next : { ...next, order: undefined })] : []),
   ]
 }
 

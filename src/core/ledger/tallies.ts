@@ -58,9 +58,14 @@ export class TallySheet {
     }
   }
 
-  toChanges (): Change[] {
-    return Array.from(this.buckets, ([number, bucket]) => bucket.size === 0
-      ? drop(records.tallies.at(number))
-      : put(records.tallies.at(number), Array.from(bucket, ([key, { likes, skips }]) => [key, likes, skips])))
+  get numbers (): number[] {
+    return [...this.buckets.keys()]
+  }
+
+  /** What saves one bucket as it is here. */
+  changeOf (number: number): Change {
+    const bucket = this.buckets.get(number)
+    const record = records.tallies.at(number)
+    return bucket?.size ? put(record, Array.from(bucket, ([key, { likes, skips }]) => [key, likes, skips])) : drop(record)
   }
 }
