@@ -8,6 +8,8 @@ export const colors = {
   /** The unfilled part of a progress bar. */
   track: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(3, 3, 8, 0.66)',
+  /** The ground of a label or a button that lies on a cover. */
+  overArt: 'rgba(7, 7, 15, 0.8)',
   clear: 'rgba(7, 7, 15, 0)',
 
   text: '#F4F4FA',

@@ -1,17 +1,15 @@
 import { StyleSheet, View } from 'react-native'
-import { colors, radii, sizes, spacing } from '@/theme'
+import { type Accent, colors, radii, sizes, spacing } from '@/theme'
 import { Text } from './Text'
-
-const BORDERS = { cyan: colors.cyanLine, pink: colors.pink, secondary: colors.track }
 
 interface BadgeProps {
   label: string
-  tone?: keyof typeof BORDERS
+  tone?: Accent | 'secondary'
 }
 
 export function Badge ({ label, tone = 'cyan' }: BadgeProps) {
   return (
-    <View style={[styles.badge, { borderColor: BORDERS[tone] }]}>
+    <View style={[styles.badge, styles[tone]]}>
       <Text variant='label' tone={tone} isTight numberOfLines={1}>{label}</Text>
     </View>
   )
@@ -19,4 +17,8 @@ export function Badge ({ label, tone = 'cyan' }: BadgeProps) {
 
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: spacing.sm, paddingVertical: sizes.border, borderRadius: radii.pill, borderWidth: sizes.border },
+  cyan: { borderColor: colors.cyanLine },
+  // Pink needs a dark ground to be read over a cover.
+  pink: { borderColor: colors.pink, backgroundColor: colors.overArt },
+  secondary: { borderColor: colors.track },
 })

@@ -15,7 +15,7 @@ export function PlaceholderArt ({ seed, size }: { seed: string, size: number }) 
   const { Gradient } = useHost()
   const circle = (share: number) => ({ width: size * share, height: size * share })
   return (
-    <View style={styles.art}>
+    <View testID='placeholder-art' style={styles.art}>
       <Gradient colors={groundFor(seed)} {...diagonal} style={StyleSheet.absoluteFill} />
       {GROOVES.map(share => <View key={share} style={[styles.groove, circle(share)]} />)}
       <View style={[styles.label, circle(0.5)]}>

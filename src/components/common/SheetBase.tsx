@@ -48,8 +48,9 @@ export function SheetBase ({ label, isGuarded, children, ...rest }: SheetBasePro
   }, [screen])
 
   // The keyboard shrinks the stage and the sheet follows its foot, so any input inside stays in view.
+  // It isn't `aria-modal`, which would hide a toast over it too. The shell hides the screens below.
   return (
-    <KeyboardAvoidingView role='dialog' aria-modal aria-label={label} behavior='padding' onAccessibilityEscape={() => dismiss()} style={styles.stage}>
+    <KeyboardAvoidingView role='dialog' aria-label={label} behavior='padding' onAccessibilityEscape={() => dismiss()} style={styles.stage}>
       <Animated.View style={[StyleSheet.absoluteFill, fade]}>
         <Scrim onPress={isGuarded ? undefined : () => dismiss()} />
       </Animated.View>

@@ -22,8 +22,8 @@ interface SongListProps extends Omit<FlashListProps<Song>, 'data' | 'renderItem'
 
 const plainRow = (props: SongRowProps) => <SongRow {...props} />
 
-// A list may hold a song twice.
-const keyByPlace = (song: Song, index: number) => `${index}:${song.id}`
+// A list may hold a song twice. And FlashList never reorders its cells, so keys that move would spoil the reading order.
+const keyByPlace = (_: Song, index: number) => String(index)
 
 // New songs arrive at the top, and should be seen there.
 const NO_ANCHOR = { disabled: true }

@@ -7,8 +7,8 @@ import { t } from '@/lang'
 import type { MenuItem } from '@/types/navigation'
 import type { Song } from '@/types/song'
 
-/** Opens a song's menu: what any catalog song offers, then the caller's own items. */
-export function useSongMenu () {
+/** Opens a song's menu: what any catalog song offers, then the caller's own items. `onLike` takes the place of a plain like. */
+export function useSongMenu (onLike?: () => void) {
   const dispatch = useDispatch()
   const navigator = useNavigator()
 
@@ -20,9 +20,9 @@ export function useSongMenu () {
     void dispatch(readIsLiked(song)).catch(() => false).then(isLiked => open([
       isLiked
         ? { icon: 'heart-dislike-outline', label: t.common.unlike, onPress: () => dispatch(unlike(song)) }
-        : { icon: 'heart-outline', label: t.common.like, onPress: () => dispatch(like(song)) },
+        : { icon: 'heart-outline', label: t.common.like, onPress: onLike ?? (() => dispatch(like(song))) },
       { icon: 'add-circle-outline', label: t.common.addToPlaylist, onPress: () => navigator.open('AddToPlaylist', { songs: [song] }) },
       { icon: 'eye-off-outline', label: t.common.hideArtist, onPress: () => dispatch(hideArtist(song)) },
     ]))
-  }, [dispatch, navigator])
+  }, [dispatch, navigator, onLike])
 }

@@ -21,7 +21,7 @@ export const discover = {
       case 'similar': return `Because you liked ${reason.artist}`
       case 'genre': return `Because you liked ${reason.genre}`
       case 'explore': return 'Something different'
-      case 'popular': return 'Popular right now'
+      case 'popular': return 'New or popular right now'
     }
   },
 }

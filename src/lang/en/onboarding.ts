@@ -7,6 +7,6 @@ export const onboarding = {
   permission: 'Allow access to your music service for full songs and playlists, or go on with previews.',
   allow: 'Allow',
   notNow: 'Not now',
-  previewsOnly: 'You hear a preview of each song. Your likes and skips stay on this device.',
+  previewsOnly: "Full playback isn't available, so you'll hear previews. Your likes and skips stay on this device.",
   start: 'Start listening',
 }

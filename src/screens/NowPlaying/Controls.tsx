@@ -25,14 +25,15 @@ function Source ({ song }: { song: Song }) {
 /** Everything from the title down. An imported song can't be liked or added to a playlist. */
 export function Controls ({ song, queueButton }: { song: Song, queueButton?: ReactNode }) {
   const navigator = useNavigator()
-  const gap = useLayout().isTall ? spacing.xl : spacing.sm
+  const { isShort, isTall } = useLayout()
+  const gap = isTall ? spacing.xl : spacing.sm
   const isCatalog = song.source === 'catalog'
   return (
     <View style={[styles.controls, { gap, paddingBottom: gap }]}>
       <View>
         <View style={styles.heading}>
           <View style={styles.words}>
-            <Text role='heading' variant='title' numberOfLines={2}>{song.title}</Text>
+            <Text role='heading' variant='title' numberOfLines={isShort ? 1 : 2}>{song.title}</Text>
             <Text tone='soft' isTight numberOfLines={1}>{song.artist}</Text>
           </View>
           {isCatalog && <Heart song={song} size='lg' />}

@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list'
-import { useCallback } from 'react'
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list'
+import { useCallback, useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ScrollView } from 'react-native-gesture-handler'
 import { SectionTitle } from '@/components/common/SectionTitle'
@@ -8,30 +8,37 @@ import { SongRow } from '@/components/song/SongRow'
 import { useDispatch } from '@/components/useDispatch'
 import { jumpInQueue } from '@/core/playback/transport'
 import { t } from '@/lang'
-import { useIsShuffled, useQueueIndex, useQueueOrigin, useQueueSongs } from '@/store/queue/hooks'
+import { useQueueIndex, useQueueOrigin, useQueueSongs } from '@/store/queue/hooks'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
 
 const NO_ANCHOR = { disabled: true }
 
-/** The songs in play order, opened at the current one. */
+/** The songs in play order, with the current one kept in view. */
 export function Queue () {
   const dispatch = useDispatch()
   const songs = useQueueSongs()
   const current = useQueueIndex()
   const isList = useQueueOrigin() !== undefined
+  const isLaidOut = useRef(false)
   const { fontScale } = useLayout()
-  const isShuffled = useIsShuffled()
+  const list = useRef<FlashListRef<Song>>(null)
   const renderItem = useCallback<ListRenderItem<Song>>(({ item, index }) => <SongRow song={item} onPress={() => dispatch(jumpInQueue(index))} />, [dispatch])
+
+  useEffect(() => {
+    const inView = isLaidOut.current && list.current?.computeVisibleIndices()
+    if (inView && (current <= inView.startIndex || current >= inView.endIndex)) void list.current?.scrollToIndex({ index: current })
+  }, [current])
 
   return (
     <View testID='queue' style={[styles.queue, { maxHeight: (songs.length * sizes.row + sizes.rowArtwork) * Math.max(1, fontScale) }]}>
       <SectionTitle>{isList ? t.player.queuePlace(current + 1, songs.length) : t.player.queue}</SectionTitle>
       <FlashList
-        key={String(isShuffled)}
+        ref={list}
         data={songs}
         renderItem={renderItem}
         initialScrollIndex={current}
+        onLoad={() => { isLaidOut.current = true }}
         maintainVisibleContentPosition={NO_ANCHOR}
         // This scroll view keeps its drags from the sheet, which would take them as a wish to close.
         renderScrollComponent={ScrollView}

@@ -62,7 +62,7 @@ export function SeekBar ({ children }: PropsWithChildren) {
       <View style={styles.times}>
         <Text testID='elapsed' variant='note' isTight style={styles.time}>{formatDuration(elapsedMs)}</Text>
         {children}
-        <Text variant='note' isTight style={[styles.time, styles.remaining]}>{t.player.remaining(formatDuration(durationMs - elapsedMs))}</Text>
+        <Text variant='note' isTight style={[styles.time, styles.remaining]}>{hasLength && t.player.remaining(formatDuration(durationMs - elapsedMs))}</Text>
       </View>
     </View>
   )

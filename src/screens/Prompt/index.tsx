@@ -1,14 +1,23 @@
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { Dialog } from '@/components/common/Dialog'
 import { TextField } from '@/components/common/TextField'
 import { useScreen } from '@/components/screen/ScreenContext'
+import { useDispatch } from '@/components/useDispatch'
+import { notify } from '@/core/notices'
 import type { RouteProps } from '@/types/navigation'
 
 export function PromptScreen ({ title, label, initialValue = '', submitLabel, onSubmit }: RouteProps['Prompt']) {
+  const dispatch = useDispatch()
   const { close } = useScreen()
   const [value, setValue] = useState(initialValue)
   const [error, setError] = useState<string>()
   const [isBusy, setIsBusy] = useState(false)
+  const isOpen = useRef(false)
+
+  useEffect(() => {
+    isOpen.current = true
+    return () => { isOpen.current = false }
+  }, [])
 
   function edit (text: string) {
     setValue(text)
@@ -20,6 +29,7 @@ export function PromptScreen ({ title, label, initialValue = '', submitLabel, on
     setIsBusy(true)
     const problem = await onSubmit(value)
     if (problem === undefined) return close()
+    if (!isOpen.current) return dispatch(notify(problem))
     setError(problem)
     setIsBusy(false)
   }

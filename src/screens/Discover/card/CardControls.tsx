@@ -16,8 +16,8 @@ interface CardControlsProps {
 }
 
 /** "+" and the song's menu. They lie over the card's touch area, not in it, so pressing one never pauses. */
-export const CardControls = memo(function CardControls ({ song, handlers: { onTouch, onHold }, isTop, isRoomy }: CardControlsProps) {
-  const openMenu = useSongMenu()
+export const CardControls = memo(function CardControls ({ song, handlers: { onTouch, onHold, onSwipe }, isTop, isRoomy }: CardControlsProps) {
+  const openMenu = useSongMenu(() => onSwipe('like'))
   const shared = { tabIndex: isTop ? 0 : -1, onPressIn: onTouch } as const
   const inset = { padding: isRoomy ? spacing.md : spacing.sm }
   return (
@@ -35,7 +35,7 @@ export const CardControls = memo(function CardControls ({ song, handlers: { onTo
 const styles = StyleSheet.create({
   more: { position: 'absolute', top: 0, right: 0 },
   add: { position: 'absolute', right: 0, bottom: 0 },
-  dot: { width: sizes.card.dot, height: sizes.card.dot, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.scrim },
+  dot: { width: sizes.card.dot, height: sizes.card.dot, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.overArt },
   light: { backgroundColor: colors.fill },
   large: { width: sizes.touch, height: sizes.touch },
 })

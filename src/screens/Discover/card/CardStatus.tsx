@@ -11,35 +11,57 @@ import { t } from '@/lang'
 import { useSongMode, useSongStatus } from '@/store/player/hooks'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
+import type { CardFit } from '../deck/fitDeck'
 
-/** Over the top card's cover, whenever it is silent: why, or else a hint that a tap plays it. */
-export function CardStatus ({ song }: { song: Song }) {
+function Problem ({ message, canRetry }: { message: string, canRetry: boolean }) {
   const dispatch = useDispatch()
-  const status = useSongStatus(song.id)
-  const problem = problemOf(useSongMode(song) ? status : 'unavailable')
-  useAnnouncement(problem)
-
-  if (status === 'playing') return null
-  if (!problem) return <Appear testID='card-paused' style={styles.hint}><Icon name='play' size='lg' /></Appear>
+  useAnnouncement(message)
   return (
     <View style={styles.problem}>
-      <Text variant='note' weight='medium' isTight isCentered style={styles.words}>{problem}</Text>
-      {status === 'failed' && <TextButton label={t.common.retry} onPress={() => dispatch(tapCard())} />}
+      <Text variant='note' weight='medium' isTight isCentered style={styles.words}>{message}</Text>
+      {canRetry && <TextButton label={t.common.retry} onPress={() => dispatch(tapCard())} />}
     </View>
   )
 }
 
+/** Over the top card's cover, whenever it is silent: why, or else a hint that a tap plays it. */
+export function CardStatus ({ song, fit: { shape, artwork } }: { song: Song, fit: CardFit }) {
+  const songStatus = useSongStatus(song.id)
+  const status = useSongMode(song) ? songStatus : 'unavailable'
+  if (status === 'playing') return null
+
+  // The offline banner already says what a song is waiting for.
+  const problem = status === 'waiting' ? undefined : problemOf(status)
+  return (
+    <View style={[styles.cover, { width: artwork, height: artwork }, shape === 'poster' && styles.aboveWords]}>
+      {problem
+        ? <Problem message={problem} canRetry={status === 'failed'} />
+        : <Appear testID='card-paused' style={styles.hint}><Icon name={status === 'waiting' ? 'cloud-offline-outline' : 'play'} size='lg' /></Appear>}
+    </View>
+  )
+}
+
+// Touches pass through all but Retry, to the card below.
 const styles = StyleSheet.create({
+  cover: { position: 'absolute', alignItems: 'center', justifyContent: 'center', padding: spacing.sm, pointerEvents: 'box-none' },
+  aboveWords: { paddingBottom: sizes.card.words / 2 },
   hint: {
     width: sizes.verdict,
     height: sizes.verdict,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingLeft: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.overArt,
     pointerEvents: 'none',
   },
-  problem: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.input, backgroundColor: colors.surface, pointerEvents: 'box-none' },
+  problem: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+    pointerEvents: 'box-none',
+  },
   words: { flexShrink: 1, padding: spacing.sm, pointerEvents: 'none' },
 })

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.input,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.overArt,
   },
   text: { flexShrink: 1 },
 })

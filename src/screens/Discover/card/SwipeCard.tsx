@@ -1,10 +1,10 @@
 import { memo, useCallback, useEffect, useMemo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { useNavigator } from '@/components/AppProviders'
 import { useDispatch } from '@/components/useDispatch'
 import { tapCard, touchCard } from '@/core/deck/play'
-import { colors, radii, shadows, spacing } from '@/theme'
+import { colors, radii, shadows } from '@/theme'
 import type { CardFit } from '../deck/fitDeck'
 import type { DeckActions, PlacedCard } from '../deck/useDeck'
 import { CardControls } from './CardControls'
@@ -42,11 +42,10 @@ export const SwipeCard = memo(function SwipeCard ({ card, depth, leavesAs, retur
   }), [dispatch, navigator, actions, card])
 
   const iconSize = Math.round(fit.artwork * 0.38)
-  const clearArtwork = { width: fit.artwork, height: fit.shape === 'poster' ? fit.artwork - spacing.xxl : fit.artwork }
   return (
     <Animated.View testID={isTop ? 'top-card' : undefined} aria-hidden={!isTop} style={[StyleSheet.absoluteFill, isTop ? styles.top : styles.other, position]}>
       <CardSurface card={card} fit={fit} motion={motion} handlers={handlers} isTop={isTop} />
-      {isTop && <View style={[styles.status, clearArtwork]}><CardStatus song={card.song} /></View>}
+      {isTop && <CardStatus song={card.song} fit={fit} />}
       <CardControls song={card.song} handlers={handlers} isTop={isTop} isRoomy={fit.shape === 'upright'} />
       <Animated.View style={[StyleSheet.absoluteFill, styles.shade, shade]} />
       <Verdict kind='like' motion={motion} iconSize={iconSize} />
@@ -58,6 +57,5 @@ export const SwipeCard = memo(function SwipeCard ({ card, depth, leavesAs, retur
 const styles = StyleSheet.create({
   top: { borderRadius: radii.card, boxShadow: shadows.card },
   other: { pointerEvents: 'none' },
-  status: { position: 'absolute', alignItems: 'center', justifyContent: 'center', padding: spacing.xs, pointerEvents: 'box-none' },
   shade: { borderRadius: radii.card, backgroundColor: colors.page, pointerEvents: 'none' },
 })

@@ -25,7 +25,7 @@ interface Finger {
   movedAt: SharedValue<number>
 }
 
-function createDrag ({ x, y, flyOff, settle }: CardMotion, { onTouch, onSwipe }: CardHandlers, { origin, movedAt }: Finger, windowWidth: number) {
+function createDrag ({ x, y, exit, flyOff, settle }: CardMotion, { onTouch, onSwipe }: CardHandlers, { origin, movedAt }: Finger, windowWidth: number) {
   return Gesture.Pan()
     .minDistance(SLOP)
     .maxPointers(1)
@@ -40,6 +40,8 @@ function createDrag ({ x, y, flyOff, settle }: CardMotion, { onTouch, onSwipe }:
       movedAt.set(performance.now())
     })
     .onEnd(({ absoluteX, velocityX }, isComplete) => {
+      // Another finger pressed Like or Skip meanwhile.
+      if (exit.get() !== 0) return
       const kind = judgeSwipe({
         distance: absoluteX - origin.get().x,
         velocity: velocityX,

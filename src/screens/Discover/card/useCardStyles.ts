@@ -8,7 +8,7 @@ import type { CardMotion } from './useCardMotion'
 
 const PEEK = sizes.card.peek
 const SHRINK_PER_PLACE = 0.06
-const SHADES = [0, 0.4, 0.7]
+const SHADES = [0, 0.48, 0.7]
 /** The tilt after a drag across the whole window. */
 const TILT_DEGREES = 26
 /** Cards mean to go sideways, so they follow a finger up and down only a little. */

@@ -14,7 +14,7 @@ export function FeedPicker ({ isSidebar }: { isSidebar: boolean }) {
 
   /** A remembered feed may be far down the line. */
   function reveal ({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    scroller.current?.scrollTo({ x: Math.max(0, layout.x - sizes.touch * 2), y: Math.max(0, layout.y - sizes.touch), animated: false })
+    scroller.current?.scrollTo({ x: Math.max(0, layout.x - sizes.touch * 3), y: Math.max(0, layout.y - sizes.touch), animated: false })
   }
 
   return (

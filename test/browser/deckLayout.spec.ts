@@ -1,0 +1,42 @@
+import { address, expect, expectAccessible, passOnboarding, test, topCard } from './support'
+import { button, openNowPlaying } from './support/deck'
+import { relaunchWithCards } from './support/stored'
+
+const WORDY = {
+  title: 'बारिश की रात में तुम्हारा इंतज़ार (Live at the Old Wool Store with the Southern Lights Chamber Orchestra)',
+  artist: '별빛 소녀단, ਜਸ ਵਿਰਕ & The Extraordinarily Long-Winded Brass Ensemble',
+  genre: 'Contemporary Regional Indian Film Music',
+}
+
+/** The buttons that are smaller than a thumb, lie outside the area, or can't be pressed in their middle. */
+const faultyButtons = (scope, area) => scope.getByRole('button', { disabled: false }).evaluateAll((buttons, { top, bottom }) => buttons.filter(element => {
+  const box = element.getBoundingClientRect()
+  const isInside = box.left >= 0 && box.right <= innerWidth && box.top >= top && box.bottom <= bottom
+  const isUncovered = element.contains(document.elementFromPoint(box.x + box.width / 2, box.y + box.height / 2))
+  return !isInside || !isUncovered || Math.round(Math.min(box.width, box.height)) < 44
+}).map(element => element.ariaLabel ?? element.textContent), area)
+
+for (const [width, height] of [[320, 568], [390, 844], [844, 390], [820, 1180], [1180, 820]]) {
+  test(`at ${width} x ${height}, with the banner and long names, nothing is cut off or inaccessible`, async ({ page }) => {
+    const whole = { top: 0, bottom: height }
+    await page.setViewportSize({ width, height })
+    await page.goto(address())
+    await expect(button(page, 'Not now')).toBeInViewport({ ratio: 1 })
+    await passOnboarding(page)
+    await relaunchWithCards(page, WORDY)
+
+    for (const id of ['song-title', 'song-genre']) await expect(topCard(page).getByTestId(id)).toBeInViewport({ ratio: 0.99 })
+    const segments = await button(page, 'Charts').boundingBox()
+    const banner = await page.getByTestId('ad-banner').boundingBox()
+    await expect.poll(() => faultyButtons(page.getByTestId('deck'), { top: segments.y, bottom: banner.y })).toEqual([])
+    const cover = await topCard(page).locator('img').boundingBox()
+    expect(cover.width).toBeCloseTo(cover.height)
+    await button(page.getByTestId('mini-player'), 'Pause').click()
+    await expectAccessible(page)
+
+    const panel = await openNowPlaying(page)
+    await expect(panel.getByRole('heading', { name: WORDY.title })).toBeInViewport({ ratio: 0.99 })
+    await expect.poll(() => faultyButtons(panel, whole)).toEqual([])
+    await expectAccessible(page)
+  })
+}

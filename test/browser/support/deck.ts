@@ -1,0 +1,23 @@
+import { expect, type Locator, type Page } from '@playwright/test'
+import { buildCatalog } from '../../../dev/catalog'
+import { topCard } from './app'
+import { expectSong } from './sound'
+
+/** The first feed's songs in the order of its cards. */
+export const FIRST_SONGS = buildCatalog(30)
+export const FIRST_TITLES = FIRST_SONGS.map(song => song.title)
+
+export const button = (scope: Page | Locator, name: string) => scope.getByRole('button', { name, exact: true })
+
+export const deckButton = (page: Page, name: string) => button(page.getByTestId('deck'), name)
+
+/** The card seen and the song heard are this one. */
+export async function expectCard (page: Page, title: string) {
+  await expect(topCard(page).getByTestId('song-title')).toHaveText(title)
+  await expectSong(page, title)
+}
+
+export async function openNowPlaying (page: Page) {
+  await page.getByTestId('mini-player').getByRole('button', { name: 'Now Playing' }).click()
+  return page.getByRole('dialog', { name: 'Now Playing' })
+}

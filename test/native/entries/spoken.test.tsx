@@ -1,0 +1,43 @@
+// What only a phone's screen reader can reach: a browser has no custom actions or announcements.
+import '@testing-library/react-native/dont-cleanup-after-each'
+import { beforeAll, expect, test } from '@jest/globals'
+import { fireEvent, within } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
+import { front, perform, press, see, topCard } from './phone'
+import { launchRelease } from './release'
+
+const cardButton = async () => within(await topCard()).getByRole('button', { name: / by / })
+
+async function choose (label) {
+  const card = await cardButton()
+  const { name } = card.props.accessibilityActions.find(action => action.label === label)
+  await perform(() => fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName: name } }))
+}
+
+beforeAll(async () => {
+  await launchRelease()
+  await press('Start listening')
+})
+
+test('only the top card is read, and the current feed is said to be selected', async () => {
+  expect(await cardButton()).toHaveAccessibleName('Song 1 by Artist 1, Preview')
+  expect(front().getAllByRole('button', { name: 'Add to Playlist' })).toHaveLength(1)
+  expect(front().getByRole('button', { name: 'All New' })).toBeSelected()
+})
+
+test('Like, Skip and Undo are actions of the card, and each swipe is announced', async () => {
+  await choose('Like')
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Liked Song 1')
+  await choose('Skip')
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Skipped Song 2')
+  await choose('Undo')
+  expect(await cardButton()).toHaveAccessibleName(/^Song 2 /)
+})
+
+test('a toast is announced', async () => {
+  await press(/^Now Playing/)
+  await press('Like')
+  await press('Unlike')
+  await see('Removed from Liked')
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Removed from Liked')
+})
