@@ -28,7 +28,7 @@ export const CATALOG_FEEDS: readonly FeedDefinition[] = [
 /** Mixed on the device from the catalog's feeds, so it has no query of its own. */
 export const FOR_YOU = define('fresh', 'for-you', labels.forYou, '')
 
-/** The same for every listener, so that the requests for them say nothing about taste. */
+/** The feeds that For You draws on, which are the same for every listener. */
 export const FOR_YOU_SOURCES = CATALOG_FEEDS.filter(feed => feed === FIRST_FEED || feed.kind === 'genre' || feed.query === 'global')
 
 /** Every feed that Discover offers, in the order of its chips. */

@@ -5,7 +5,7 @@ import { nowIso } from '@/utils/time'
 import { type Change, drop, put, type Storage } from '../storage'
 import { addToPages, pageChange, pageNumbers } from './likedPages'
 import { headWith } from './replace'
-import { EMPTY_HEAD, type Head, scanRows } from './rows'
+import { EMPTY_HEAD, type Head, ROWS_PER_STEP, scanRows } from './rows'
 import { TallySheet } from './tallies'
 
 /** A page of Liked holds enough to stand in for a like whose own row is damaged. */

@@ -44,6 +44,7 @@ export const feedsSlice = createSlice({
       if (state.passed.length > PASSED_CARDS_KEPT) state.passed.shift()
     },
     feedLeft (state) {
+      state.picks = []
       state.passed = []
     },
     feedsReset: state => ({ ...initialState, generation: state.generation + 1 }),
