@@ -64,6 +64,20 @@ test('a swipe to the left unlikes without playing the row, and Undo puts it back
   await expectSong(page, liked[2])
 })
 
+test('a row that changes under the finger is not removed', async ({ page }) => {
+  const { liked, current } = await likeThree(page)
+  await button(page, 'Recent').click()
+
+  await drag(rowOf(page, liked[0]), { x: -150 }, async () => {
+    await page.getByTestId('mini-player').getByRole('button', { name: 'Next' }).press('Enter')
+    await expect(rowTitles(page)).toHaveCount(5)
+  })
+  await drag(rowOf(page, liked[2]), { x: -150 })
+
+  await expect(rowOf(page, liked[2])).toHaveCount(0)
+  for (const title of [current, liked[0], liked[1]]) await expect(rowOf(page, title)).toBeInViewport({ ratio: 1 })
+})
+
 test('a play leaves Recent by a swipe or by its menu, and the like stays', async ({ page }) => {
   const { liked, current } = await likeThree(page)
   await button(page, 'Recent').click()

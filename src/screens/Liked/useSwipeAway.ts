@@ -6,30 +6,26 @@ import { delay } from '@/utils/time'
 /** Props for a Swipeable that removes its entry. They never change, since new ones would rebuild its gesture. */
 export function useSwipeAway (entryKey: string, onRemove: () => Promise<void>) {
   const ref = useRef<SwipeableMethods>(null)
-  const isDragged = useRef(false)
-  const latestRemove = useRef(onRemove)
+  const latest = useRef({ entryKey, onRemove })
+  const draggedKey = useRef<string>(undefined)
 
-  const swipe = useMemo(() => {
-    function settle () {
-      ref.current?.reset()
-      isDragged.current = false
-    }
+  useLayoutEffect(() => { latest.current = { entryKey, onRemove } })
+  useLayoutEffect(() => ref.current?.reset(), [entryKey])
 
-    const props = {
+  return useMemo(() => ({
+    isDragged: () => draggedKey.current !== undefined,
+    props: {
       ref,
-      onSwipeableOpenStartDrag () { isDragged.current = true },
-      onSwipeableClose () { isDragged.current = false },
-      // The release decides, since the slide's end never comes if the row is reused first.
+      onSwipeableOpenStartDrag () { draggedKey.current = latest.current.entryKey },
+      // A drag to the right closes at once, ahead of its own click.
+      onSwipeableClose () { setTimeout(() => { draggedKey.current = undefined }) },
+      // The release decides, since the slide never ends if the row is reused. A row that changed under the finger stays.
       async onSwipeableWillOpen () {
-        await delay(motion.fast).then(latestRemove.current)
-        settle()
+        if (draggedKey.current === latest.current.entryKey) await delay(motion.fast).then(latest.current.onRemove)
+        ref.current?.reset()
+        // Only closing turns off the open row's tap gesture, which would swallow the next entry's presses.
+        ref.current?.close()
       },
-    }
-    return { props, settle, isDragged: () => isDragged.current }
-  }, [])
-
-  useLayoutEffect(() => { latestRemove.current = onRemove })
-  useLayoutEffect(() => swipe.settle(), [swipe, entryKey])
-
-  return swipe
+    },
+  }), [])
 }

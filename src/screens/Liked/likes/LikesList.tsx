@@ -9,15 +9,12 @@ import { useDispatch } from '@/components/useDispatch'
 import { unlike } from '@/core/reactions/react'
 import { t } from '@/lang'
 import { spacing } from '@/theme'
-import type { Song } from '@/types/song'
 import { NothingYet } from '../NothingYet'
 import { SwipeRow } from '../SwipeRow'
 import { LIKED, type Likes } from './useLikes'
 
 const UNLIKE = { icon: 'heart-dislike-outline', label: t.common.unlike } as const
 const UNREADABLE = { icon: 'alert-circle-outline', isError: true, ...t.liked.likesUnreadable } as const
-
-const keyById = (song: Song) => song.id
 
 export function LikesList ({ likes, header }: { likes: Likes, header: ReactElement | null }) {
   const { songs, total, hasAny, isComplete, query, setQuery, play, retry } = likes
@@ -36,7 +33,6 @@ export function LikesList ({ likes, header }: { likes: Likes, header: ReactEleme
     <SongList
       songs={songs}
       origin={LIKED}
-      keyExtractor={keyById}
       renderRow={renderRow}
       ListHeaderComponent={
         <>

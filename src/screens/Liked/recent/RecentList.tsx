@@ -19,18 +19,17 @@ export function RecentList ({ header }: { header: ReactElement | null }) {
   const { plays, songs } = useRecent()
   const retry = useRead(loadHistory, plays === undefined)
 
-  const keyAt = useCallback((_: Song, index: number) => String(plays?.[index]?.order), [plays])
   const removeAt = useCallback(async (index: number) => {
     if (plays?.[index]) await dispatch(removePlay(plays[index]))
   }, [dispatch, plays])
 
   const menuItems = useCallback((_: Song, index: number) => [{ ...REMOVE, isDestructive: true, onPress: () => removeAt(index) }], [removeAt])
   const renderRow = useCallback((row: SongRowProps, index: number) => (
-    <SwipeRow {...row} entryKey={keyAt(row.song, index)} removal={REMOVE} onRemove={() => removeAt(index)} />
-  ), [keyAt, removeAt])
+    <SwipeRow {...row} entryKey={String(plays?.[index]?.order)} removal={REMOVE} onRemove={() => removeAt(index)} />
+  ), [plays, removeAt])
 
   if (retry) return <StateView icon='alert-circle-outline' isError {...t.liked.playsUnreadable} action={retry} />
   if (!plays) return <SkeletonRows />
   if (plays.length === 0) return <NothingYet icon='time' {...t.liked.noPlays} />
-  return <SongList songs={songs} origin={RECENT} keyExtractor={keyAt} menuItems={menuItems} renderRow={renderRow} ListHeaderComponent={header} />
+  return <SongList songs={songs} origin={RECENT} menuItems={menuItems} renderRow={renderRow} ListHeaderComponent={header} />
 }
