@@ -13,7 +13,7 @@ export interface SongKeys {
   genre: string | undefined
 }
 
-const BRACKETED_GUESTS = /[([]\s*(?:feat|ft|featuring)\b[^)\]]*[)\]]/gi
+const BRACKETED_GUESTS = /[([{]\s*(?:feat|ft|featuring)\b[^)\]}]*[)\]}]/gi
 const TRAILING_GUESTS = /\s(?:feat\.|ft\.|featuring)\s.*?(?=\s[-–—]\s|[([]|$)/gi
 const REMASTER = String.raw`(?:\d{4}\s+)?(?:digital(?:ly)?\s+)?re-?master(?:ed)?(?:\s+version)?(?:\s+\d{4})?(?:\s+version)?`
 const REMASTER_NOTE = new RegExp(String.raw`[([]\s*${REMASTER}\s*[)\]]|\s(?:[-–—/]\s+)?${REMASTER}\s*$`, 'gi')
