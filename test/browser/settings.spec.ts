@@ -84,7 +84,7 @@ test.describe('on a device set to India', () => {
 })
 
 test("an artist hidden from a song's menu leaves the deck, until Settings brings them back", async ({ page }) => {
-  await openApp(page, { owned: ['remove_ads'] })
+  await openApp(page)
   const title = await topTitle(page)
   await page.getByTestId('mini-player').getByRole('button', { name: 'Pause' }).click()
   await button(page, 'Search').click()
@@ -101,6 +101,9 @@ test("an artist hidden from a song's menu leaves the deck, until Settings brings
   await expect(screen(page).getByText('No hidden artists')).toBeVisible()
 
   await goBack(page)
+  // The song has rejoined the far end of the deck, and this starts the feed from its top.
+  await button(page, /^Clear skips/).click()
+  await answerDialog(page, 'Clear')
   await goBack(page)
-  await expect(async () => expect(await swipe(page, 'skip')).toBe(title)).toPass({ intervals: [0] })
+  await expect(topCard(page).getByTestId('song-title')).toHaveText(title)
 })

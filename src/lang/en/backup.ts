@@ -38,7 +38,7 @@ export const backup = {
   },
   refusals: {
     empty: refusal('That file is empty.'),
-    notABackup: refusal("That file isn't a Riffdeck backup (JSON in UTF-8)."),
+    notABackup: refusal("That file isn't a Riffdeck backup, or wasn't saved as UTF-8."),
     newer: refusal('That backup is from a newer version of Riffdeck, so update the app first.'),
     cutOff: refusal('That backup is cut off before its end, so try copying it again.'),
     garbled: refusal("That backup is damaged: it isn't valid JSON in UTF-8."),

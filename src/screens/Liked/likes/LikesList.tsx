@@ -37,7 +37,7 @@ export function LikesList ({ likes, header }: { likes: Likes, header: ReactEleme
       ListHeaderComponent={
         <>
           <SearchField placeholder={t.liked.search(total)} value={query} onChangeText={setQuery} style={styles.search} />
-          {header}
+          {songs.length > 0 && header}
           {retry && <StateMessage {...UNREADABLE} action={retry} />}
         </>
       }

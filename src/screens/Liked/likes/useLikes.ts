@@ -13,10 +13,14 @@ export function useLikes () {
   const dispatch = useDispatch()
   const [query, setQuery] = useState('')
   const shownQuery = useDeferredValue(query.trim())
-  const all = useLikedSongs()
   const total = useReactionTotals()?.likes ?? 0
   const isComplete = useHasAllLikes()
   const retry = useRead(loadLikes, !isComplete)
+
+  const read = useLikedSongs()
+  // Older pages arrive in quick succession, and drawing the list for each would hold up the next.
+  const drawn = useDeferredValue(read)
+  const all = isComplete ? read : drawn ?? read
 
   const songs = useMemo(() => songSearch.filter(all ?? [], shownQuery), [all, shownQuery])
   const play = useCallback((from: number | 'shuffle') => dispatch(playLikes(songs, shownQuery, from)), [dispatch, songs, shownQuery])
