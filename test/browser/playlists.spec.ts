@@ -83,6 +83,20 @@ test('20,000 library songs mount only the visible rows, and a search of them is 
   await expect(player).toContainText(second)
 })
 
+test('songs that have arrived stay when a later page fails, and Retry brings the rest', async ({ page, allowConsole }) => {
+  allowConsole(/status of 500/)
+  await openApp(page, { subscriber: true, library: 300 })
+  await failOnce(page, 'fetchLibrarySongs?offset=250')
+  await openTab(page, 'Playlists')
+  await button(screen(page), 'Songs').click()
+  await expect(screen(page).getByText("Couldn't load the rest")).toBeVisible()
+  await expect(screen(page).getByRole('searchbox', { name: 'Search 250 songs' })).toBeVisible()
+
+  await button(screen(page), 'Retry').click()
+
+  await expect(screen(page).getByRole('searchbox', { name: 'Search 300 songs' })).toBeVisible()
+})
+
 test('an empty library says where songs come from', async ({ page }) => {
   await openApp(page, { subscriber: true, library: 0 })
   await openTab(page, 'Playlists')

@@ -1,4 +1,5 @@
 import { useSelector } from '../useSelector'
-import { selectLibrarySongs } from './selectors'
+import { selectLibraryOwner, selectLibrarySongs } from './selectors'
 
 export const useLibrarySongs = () => useSelector(selectLibrarySongs)
+export const useLibraryOwner = () => useSelector(selectLibraryOwner)

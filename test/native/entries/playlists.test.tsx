@@ -1,5 +1,4 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
-import { beforeAll, expect, jest, test } from '@jest/globals'
 import { fireEvent, waitFor } from '@testing-library/react-native'
 import { AccessibilityInfo, NativeModules } from 'react-native'
 import { buildCatalog } from '../../../dev/catalog'
