@@ -6,7 +6,7 @@ import { cover } from './browser/cover'
 import { dialogs } from './browser/dialogs'
 import { files } from './browser/files'
 import { Gradient } from './browser/Gradient'
-import { obeyOfflineControl } from './browser/offline'
+import { obeyAirplaneMode } from './browser/offline'
 import { createBrowserShell } from './browser/shell'
 import { Workbench } from './browser/workbench'
 import { createStandIns } from './services'
@@ -19,7 +19,7 @@ const fillsPage = new URLSearchParams(location.search).get('frame') === '0' ||
   matchMedia('(width < 900px) or (height < 500px) or (pointer: coarse)').matches
 
 if (fillsPage) {
-  if (window.parent !== window) obeyOfflineControl()
+  if (window.frameElement) obeyAirplaneMode(window.frameElement)
   start(
     createStandIns({ switches, origin: location.origin, usesCatalog: document.body.dataset.catalog === 'true', cover }),
     { shell: createBrowserShell(root), Gradient, files, dialogs, clips },

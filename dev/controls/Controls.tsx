@@ -5,6 +5,7 @@ import { Text } from '@/components/common/Text'
 import { spacing } from '@/theme'
 import type { FileStore } from '@/types/files'
 import { createLocalBilling } from '../services/billing'
+import { forgetPermission } from '../services/music/account'
 import { devStore } from '../services/store'
 import type { Switches } from '../switches'
 import { Choice, Group } from './Choice'
@@ -28,6 +29,7 @@ export function Controls ({ switches, onChange, files, relaunch, children }: Con
 
   async function reinstall () {
     await eraseAppData(files)
+    await forgetPermission(devStore)
     await billing.forgetReceipt()
   }
 
@@ -35,7 +37,7 @@ export function Controls ({ switches, onChange, files, relaunch, children }: Con
     <ScrollView contentContainerStyle={styles.panel}>
       <Text role='heading' variant='card'>Dev controls</Text>
       {children}
-      <Group label='Streaming account'>
+      <Group label='Streaming account, once connected'>
         <Chip label='Subscriber' isSelected={subscriber} onPress={() => set({ subscriber: !subscriber })} />
         <Chip label='Library sync' isSelected={sync} onPress={() => set({ sync: !sync })} />
       </Group>

@@ -25,6 +25,14 @@ export function DeviceFrame ({ size, children }: PropsWithChildren<{ size: Size 
 
 const styles = StyleSheet.create({
   room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  bezel: { position: 'absolute', padding: BEZEL, borderRadius: radii.card + BEZEL, backgroundColor: colors.track, boxShadow: shadows.lifted },
-  glass: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.page },
+  bezel: {
+    position: 'absolute',
+    borderRadius: radii.card + BEZEL,
+    borderWidth: BEZEL,
+    borderColor: colors.track,
+    backgroundColor: colors.page,
+    boxShadow: shadows.lifted,
+  },
+  // Less than full opacity has the picture drawn whole before it is scaled, with no seams between its layers.
+  glass: { overflow: 'hidden', borderRadius: radii.card, opacity: 0.999 },
 })

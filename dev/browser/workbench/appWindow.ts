@@ -11,10 +11,3 @@ export function applySwitches (app: Window, switches: Switches) {
   Reflect.deleteProperty(app.document, 'visibilityState')
   app.document.dispatchEvent(new Event('visibilitychange'))
 }
-
-/** netinfo listens to `navigator.connection` in browsers that have it, and to the window in the others. */
-export function announceConnection (app: Window, isOffline: boolean) {
-  const { connection }: Navigator & { connection?: EventTarget } = app.navigator
-  connection?.dispatchEvent(new Event('change'))
-  app.dispatchEvent(new Event(isOffline ? 'offline' : 'online'))
-}

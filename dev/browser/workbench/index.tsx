@@ -2,13 +2,13 @@ import { useEffect, useRef, useState } from 'react'
 import { flushSync } from 'react-dom'
 import { StyleSheet, View } from 'react-native'
 import { Chip } from '@/components/common/Chip'
-import { colors } from '@/theme'
+import { colors, sizes } from '@/theme'
 import { Choice, Group } from '../../controls/Choice'
 import { Controls } from '../../controls/Controls'
 import { formatSwitches, type Switches } from '../../switches'
 import { files } from '../files'
-import { setOffline } from '../offline'
-import { announceConnection, appAddress, applySwitches } from './appWindow'
+import { setOfflineCookie } from '../offline'
+import { appAddress, applySwitches } from './appWindow'
 import { DeviceFrame, type Size } from './DeviceFrame'
 
 const DEVICES = {
@@ -27,7 +27,7 @@ export function Workbench ({ initialSwitches }: { initialSwitches: Switches }) {
   const [isOffline, setIsOffline] = useState(false)
 
   useEffect(() => {
-    const goOnline = () => setOffline(false)
+    const goOnline = () => setOfflineCookie(false)
     window.addEventListener('pagehide', goOnline)
     return () => window.removeEventListener('pagehide', goOnline)
   }, [])
@@ -36,12 +36,6 @@ export function Workbench ({ initialSwitches }: { initialSwitches: Switches }) {
     setSwitches(next)
     history.replaceState(null, '', `?${formatSwitches(next)}`)
     if (frame.current?.contentWindow) applySwitches(frame.current.contentWindow, next)
-  }
-
-  function toggleOffline () {
-    setIsOffline(!isOffline)
-    setOffline(!isOffline)
-    if (frame.current?.contentWindow) announceConnection(frame.current.contentWindow, !isOffline)
   }
 
   async function relaunch (meanwhile?: () => Promise<void>) {
@@ -53,14 +47,14 @@ export function Workbench ({ initialSwitches }: { initialSwitches: Switches }) {
   return (
     <View style={styles.page}>
       <DeviceFrame size={isRotated ? { width: device.height, height: device.width } : device}>
-        {launchAddress !== undefined && <iframe ref={frame} title='Riffdeck' src={launchAddress} allow='autoplay' style={{ flex: 1, border: 0 }} />}
+        {launchAddress !== undefined && <iframe ref={frame} title='Riffdeck' src={launchAddress} data-offline={isOffline} allow='autoplay' style={{ flex: 1, border: 0 }} />}
       </DeviceFrame>
       <View role='complementary' style={styles.panel}>
         <Controls switches={switches} onChange={changeSwitches} files={files} relaunch={relaunch}>
           <Choice label='Screen' options={DEVICES} value={device} onChange={setDevice} />
           <Group label='Device'>
             <Chip label='Landscape' isSelected={isRotated} onPress={() => setIsRotated(!isRotated)} />
-            <Chip label='Airplane mode' isSelected={isOffline} onPress={toggleOffline} />
+            <Chip label='Airplane mode' isSelected={isOffline} onPress={() => setIsOffline(setOfflineCookie(!isOffline))} />
           </Group>
         </Controls>
       </View>
@@ -69,6 +63,6 @@ export function Workbench ({ initialSwitches }: { initialSwitches: Switches }) {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, flexDirection: 'row', backgroundColor: colors.raised },
-  panel: { width: 430, backgroundColor: colors.surface },
+  page: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
+  panel: { width: 440, borderLeftWidth: sizes.border, borderLeftColor: colors.hairline },
 })
