@@ -17,9 +17,10 @@ async function main () {
   await probePort(host, port)
 
   const app = Fastify({ pluginTimeout: 0, forceCloseConnections: true })
-  const { close } = closeWithGrace({ logger: false }, async ({ err }) => {
+  closeWithGrace({ logger: false }, async ({ err }) => {
     if (err) console.error(err)
-    await app.close()
+    // Closing would first wait for a build that is under way.
+    if (app.server.listening) await app.close()
   })
 
   await app.register(page, { usesCatalog })
@@ -30,7 +31,7 @@ async function main () {
   })
 
   console.log('Building the app. The first build can take a minute or two.')
-  await (isProduction ? app.register(productionBundle) : app.register(metro, { usesCatalog, onStopped: close }))
+  await (isProduction ? app.register(productionBundle) : app.register(metro, { usesCatalog }))
 
   const address = new URL(await app.listen({ host, port }))
   address.hostname = EVERY_INTERFACE.includes(host) ? 'localhost' : host

@@ -1,30 +1,24 @@
-import type { ChildProcess } from 'node:child_process'
 import { setTimeout } from 'node:timers/promises'
 import proxy from '@fastify/http-proxy'
 import type { FastifyPluginAsync } from 'fastify'
 import { BROWSER_ENTRY, BUNDLE_PATH, runExpo } from './expo'
+import { mayReachMetro } from './metroAccess'
 import { probePort } from './ports'
 
-/** Metro opens its debugger and the editor for local callers, and behind a proxy every caller looks local. */
-const PHONE_ROUTES = /^\/(?:[\w@./-]+\.(?:bundle|map)|assets\/[\w@./-]*|status|hot|message|symbolicate|inspector\/device)(?:\?|$)/
-const LOOPBACK = /^(?:::1$|(?:::ffff:)?127\.)/
-
-async function untilListening (metro: ChildProcess, upstream: string) {
-  while (!await fetch(`${upstream}/status`).then(response => response.ok, () => false)) {
-    if (metro.exitCode !== null || metro.signalCode !== null) throw new Error('Metro stopped before it was ready.')
-    await setTimeout(100)
-  }
+function stopWithMetro () {
+  console.error('Metro has stopped.')
+  process.exit(1)
 }
 
 /** Runs Metro on a private port, and passes it every request that no other route takes. */
-export const metro: FastifyPluginAsync<{ usesCatalog: boolean, onStopped: () => void }> = async (app, { usesCatalog, onStopped }) => {
+export const metro: FastifyPluginAsync<{ usesCatalog: boolean }> = async (app, { usesCatalog }) => {
   const port = await probePort('127.0.0.1', 0)
   const upstream = `http://127.0.0.1:${port}`
   const child = runExpo(['start', '--localhost', '--port', String(port)], { EXPO_PUBLIC_DEV_CATALOG: String(usesCatalog) })
-  await untilListening(child, upstream)
+  child.once('exit', stopWithMetro)
+  app.addHook('preClose', async () => { child.off('exit', stopWithMetro).kill() })
 
-  child.once('exit', onStopped)
-  app.addHook('preClose', async () => { child.off('exit', onStopped).kill() })
+  while (!await fetch(`${upstream}/status`).then(response => response.ok, () => false)) await setTimeout(100)
 
   // A failed build is no reason to stop: Metro prints the cause, and builds again after the fix.
   const firstBuild = await fetch(`${upstream}${BUNDLE_PATH}?platform=web`)
@@ -38,8 +32,7 @@ export const metro: FastifyPluginAsync<{ usesCatalog: boolean, onStopped: () => 
     // Metro writes this host into source maps and split bundles' addresses.
     replyOptions: { rewriteRequestHeaders: (request, headers) => ({ ...headers, host: request.headers.host }) },
     preHandler: async (request, reply) => {
-      const isAllowed = LOOPBACK.test(request.ip) || (PHONE_ROUTES.test(request.url) && !request.url.includes('/..'))
-      if (!isAllowed) return await reply.code(403).send('Only the machine that runs Metro may use this.')
+      if (!mayReachMetro(request)) return await reply.code(403).send('Only the machine that runs Metro may use this.')
     },
   })
 }
