@@ -1,5 +1,4 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
-import { expect, jest, test } from '@jest/globals'
 import { FORMAT_VERSION, records } from '@/config/records'
 import { createKeyValueStore } from '@/plugins/storage'
 import { press, see } from './phone'

@@ -1,5 +1,4 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
-import { beforeAll, expect, jest, test } from '@jest/globals'
 import { LOADERS } from '@/screens/loaders'
 import { consoleError, front, press, pressNative, see, topCard } from './phone'
 import { launchRelease } from './release'

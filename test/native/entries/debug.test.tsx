@@ -1,5 +1,4 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
-import { beforeAll, expect, jest, test } from '@jest/globals'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { DevSettings, NativeModules } from 'react-native'
 import { devStore } from '../../../dev/services/store'

@@ -1,5 +1,4 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
-import { expect, jest, test } from '@jest/globals'
 import NetInfo from '@react-native-community/netinfo'
 import { waitFor, within } from '@testing-library/react-native'
 import { AppState, DeviceEventEmitter } from 'react-native'

@@ -1,5 +1,4 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
-import { beforeAll, beforeEach, expect, jest, test } from '@jest/globals'
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'

@@ -1,5 +1,4 @@
 // Runs a real entry under react-native-navigation's own mock. An entry runs once, so the tests of a file share one launch.
-import { afterAll, afterEach, expect, jest } from '@jest/globals'
 import { act, cleanup, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native'
 import { Navigation } from 'react-native-navigation'
 import { engine } from '../../support/native/trackPlayerEngine'

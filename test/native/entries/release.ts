@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals'
 import { range } from '@/utils/lists'
 import { launchEntry } from './phone'
 
