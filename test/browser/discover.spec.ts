@@ -1,5 +1,5 @@
 import { drag, expect, expectAccessible, expectSilence, expectSong, openApp, openTab, screen, swipe, test, topCard, topTitle } from './support'
-import { button, deckButton, expectCard, FIRST_SONGS, FIRST_TITLES } from './support/deck'
+import { button, deckButton, expectCard, FIRST_SONGS, FIRST_TITLES, openWithClockStopped } from './support/deck'
 import { rowTitles } from './support/rows'
 import { expectStoredReactions, FIRST_CURSOR, relaunchWith } from './support/stored'
 
@@ -74,12 +74,13 @@ test('a subscriber hears the full song, and the badge says so', async ({ page })
 })
 
 test('Undo brings the card back, plays it and drops its like, until 5 s have passed', async ({ page }) => {
-  await page.clock.install()
-  await openApp(page)
+  await openWithClockStopped(page, () => openApp(page))
   await expect(deckButton(page, 'Undo')).toBeDisabled()
 
   await swipe(page, 'like')
+  await page.clock.runFor(4900)
   await deckButton(page, 'Undo').click()
+  await page.clock.resume()
   await expectCard(page, A)
   await expectStoredReactions(page, { likes: 0, skips: 0 })
 
@@ -89,10 +90,12 @@ test('Undo brings the card back, plays it and drops its like, until 5 s have pas
 })
 
 test("the swipe that took a feed's last card can be undone", async ({ page }) => {
-  await openApp(page, { songs: 1 })
+  await openWithClockStopped(page, () => openApp(page, { songs: 1 }))
   await swipe(page, 'skip')
+  await page.clock.runFor(1000)
   await expect(button(page, 'Check again')).toBeVisible()
   await button(page, 'Undo').click()
+  await page.clock.resume()
   await expectCard(page, A)
 })
 

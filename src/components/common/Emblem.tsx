@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { type Accent, colors, radii, shadows, sizes } from '@/theme'
 import type { IconName } from '@/types/icon'
@@ -10,13 +11,13 @@ interface EmblemProps {
 }
 
 /** An icon in a glowing neon ring. */
-export function Emblem ({ icon, accent = 'cyan', size = sizes.emblem }: EmblemProps) {
+export const Emblem = memo(function Emblem ({ icon, accent = 'cyan', size = sizes.emblem }: EmblemProps) {
   return (
     <View style={[styles.ring, styles[accent], { width: size, height: size }]}>
       <Icon name={icon} tone={accent} size={Math.round(size * 0.48)} />
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, borderWidth: sizes.border },

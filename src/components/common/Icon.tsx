@@ -1,4 +1,5 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static'
+import { memo } from 'react'
 import { colors, sizes, type Tone } from '@/theme'
 import type { IconName } from '@/types/icon'
 
@@ -11,6 +12,6 @@ interface IconProps {
 }
 
 /** Decoration only: the control or the text beside it carries the name. */
-export function Icon ({ name, size = 'md', tone = 'text' }: IconProps) {
+export const Icon = memo(function Icon ({ name, size = 'md', tone = 'text' }: IconProps) {
   return <Ionicons aria-hidden name={name} size={typeof size === 'number' ? size : sizes.icon[size]} color={colors[tone]} />
-}
+})

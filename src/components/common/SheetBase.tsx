@@ -65,6 +65,7 @@ export function SheetBase ({ label, isGuarded, children, ...rest }: SheetBasePro
           backgroundComponent={null}
           handleComponent={null}
           enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose={!isGuarded}
           onClose={closeScreen}
           {...rest}

@@ -15,7 +15,7 @@ function Bubble ({ message, removed }: Notice) {
   useAnnouncement(message)
   return (
     <Appear testID='toast' style={styles.bubble}>
-      <Text variant='note' weight='medium' numberOfLines={4} style={styles.message}>{message}</Text>
+      <View style={styles.message}><Text variant='note' weight='medium' numberOfLines={4}>{message}</Text></View>
       {removed && <TextButton label={t.common.undo} onPress={() => dispatch(undoRemoval())} />}
     </Appear>
   )
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     // It may lie over the deck's buttons, which should keep working.
     pointerEvents: 'box-none',
   },
-  message: { flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.md, pointerEvents: 'none' },
+  message: { flexShrink: 1, padding: spacing.md, pointerEvents: 'none' },
 })

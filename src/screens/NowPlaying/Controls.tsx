@@ -42,9 +42,13 @@ export function Controls ({ song, queueButton }: { song: Song, queueButton?: Rea
       </View>
       <View style={styles.transport}><Transport /></View>
       <View style={styles.extras}>
-        <SleepButton />
-        {isCatalog && <IconButton icon='add-circle-outline' label={t.common.addToPlaylist} onPress={() => navigator.open('AddToPlaylist', { songs: [song] })} />}
-        {queueButton}
+        <View style={styles.slot}><SleepButton /></View>
+        {isCatalog && (
+          <View style={styles.slot}>
+            <IconButton icon='add-circle-outline' label={t.common.addToPlaylist} onPress={() => navigator.open('AddToPlaylist', { songs: [song] })} />
+          </View>
+        )}
+        {queueButton && <View style={styles.slot}>{queueButton}</View>}
       </View>
     </View>
   )
@@ -56,5 +60,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginRight: -spacing.sm },
   transport: { marginHorizontal: -spacing.sm },
   words: { flex: 1 },
-  extras: { flexDirection: 'row', justifyContent: 'space-around' },
+  extras: { flexDirection: 'row' },
+  slot: { flex: 1, alignItems: 'center' },
 })

@@ -23,7 +23,10 @@ export function Queue () {
   const isLaidOut = useRef(false)
   const { fontScale } = useLayout()
   const list = useRef<FlashListRef<Song>>(null)
-  const renderItem = useCallback<ListRenderItem<Song>>(({ item, index }) => <SongRow song={item} onPress={() => dispatch(jumpInQueue(index))} />, [dispatch])
+  const renderItem = useCallback<ListRenderItem<Song>>(
+    ({ item, index }) => <SongRow song={item} onPress={() => dispatch(jumpInQueue(index))} style={styles.row} />,
+    [dispatch],
+  )
 
   useEffect(() => {
     const inView = isLaidOut.current && list.current?.computeVisibleIndices()
@@ -48,5 +51,6 @@ export function Queue () {
 }
 
 const styles = StyleSheet.create({
-  queue: { flex: 1, overflow: 'hidden', marginHorizontal: spacing.lg, marginVertical: spacing.sm, paddingTop: spacing.sm, borderRadius: radii.card, backgroundColor: colors.scrim },
+  queue: { flex: 1, overflow: 'hidden', marginHorizontal: spacing.lg, marginTop: spacing.sm, marginBottom: spacing.md, paddingTop: spacing.sm, borderRadius: radii.card, backgroundColor: colors.scrim },
+  row: { paddingRight: spacing.lg },
 })

@@ -12,9 +12,17 @@ export const button = (scope: Page | Locator, name: string) => scope.getByRole('
 export const deckButton = (page: Page, name: string) => button(page.getByTestId('deck'), name)
 
 /** The card seen and the song heard are this one. */
-export async function expectCard (page: Page, title: string) {
+export async function expectCard (page: Page, title: string, mode?: 'full') {
   await expect(topCard(page).getByTestId('song-title')).toHaveText(title)
-  await expectSong(page, title)
+  await expectSong(page, title, mode)
+}
+
+/** Opens the app and stops its clock, so that a slow machine can't use up a time limit. */
+export async function openWithClockStopped (page: Page, open: () => Promise<void>) {
+  await page.clock.install()
+  await open()
+  await expectCard(page, FIRST_TITLES[0])
+  await page.clock.pauseAt(Date.now() + 60_000)
 }
 
 export async function openNowPlaying (page: Page) {

@@ -1,6 +1,5 @@
 // What only a phone's screen reader can reach: a browser has no custom actions or announcements.
 import '@testing-library/react-native/dont-cleanup-after-each'
-import { beforeAll, expect, test } from '@jest/globals'
 import { fireEvent, within } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import { front, perform, press, see, topCard } from './phone'

@@ -15,15 +15,16 @@ function Track ({ songId }: { songId: string }) {
 }
 
 /** What is printed on a card. It is drawn once, while the card is still at the back. */
-export const CardFace = memo(function CardFace ({ card: { song, reason }, fit: { shape, artwork } }: { card: Card, fit: CardFit }) {
+export const CardFace = memo(function CardFace ({ card: { song, reason }, fit }: { card: Card, fit: CardFit }) {
   const { Gradient } = useHost()
+  const { shape, artwork } = fit
   return (
     <View style={[styles.face, shape === 'sideways' && styles.sideways]}>
       <Artwork song={song} size={artwork} radius={0} />
       <View style={shape === 'poster' ? styles.overFoot : styles.panel}>
         {shape === 'poster' && <Gradient colors={gradients.foot} style={StyleSheet.absoluteFill} />}
         {shape === 'upright' && <Track songId={song.id} />}
-        <CardWords song={song} shape={shape} />
+        <CardWords song={song} fit={fit} />
         {shape !== 'upright' && <View style={styles.betweenCorners}><Track songId={song.id} /></View>}
       </View>
       {reason && <Reason reason={reason} maxWidth={shape === 'sideways' ? artwork : artwork - sizes.touch} />}

@@ -18,7 +18,7 @@ function Problem ({ message, canRetry }: { message: string, canRetry: boolean })
   useAnnouncement(message)
   return (
     <View style={styles.problem}>
-      <Text variant='note' weight='medium' isTight isCentered style={styles.words}>{message}</Text>
+      <View style={styles.words}><Text variant='note' weight='medium' isTight isCentered>{message}</Text></View>
       {canRetry && <TextButton label={t.common.retry} onPress={() => dispatch(tapCard())} />}
     </View>
   )
@@ -44,7 +44,7 @@ export function CardStatus ({ song, fit: { shape, artwork } }: { song: Song, fit
 // Touches pass through all but Retry, to the card below.
 const styles = StyleSheet.create({
   cover: { position: 'absolute', alignItems: 'center', justifyContent: 'center', padding: spacing.sm, pointerEvents: 'box-none' },
-  aboveWords: { paddingBottom: sizes.card.words / 2 },
+  aboveWords: { paddingBottom: sizes.card.words - sizes.card.dot },
   hint: {
     width: sizes.verdict,
     height: sizes.verdict,

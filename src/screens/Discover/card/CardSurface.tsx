@@ -48,6 +48,8 @@ export const CardSurface = memo(function CardSurface ({ card, fit, motion, handl
         accessibilityHint={reason && t.discover.reason(reason)}
         accessibilityActions={SPOKEN_ACTIONS}
         onAccessibilityAction={act}
+        // A browser would follow the touch with a click on whatever a long press has just opened.
+        onTouchEnd={event => event.cancelable && event.preventDefault()}
         style={styles.surface}
       >
         <CardFace card={card} fit={fit} />

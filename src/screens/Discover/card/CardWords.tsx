@@ -7,13 +7,13 @@ import { sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
 import type { CardFit } from '../deck/fitDeck'
 
-export function CardWords ({ song, shape }: { song: Song, shape: CardFit['shape'] }) {
+export function CardWords ({ song, fit: { shape, titleLines } }: { song: Song, fit: CardFit }) {
   const mode = useSongMode(song)
   const isRoomy = shape === 'upright'
   const besideButton = { marginRight: isRoomy ? sizes.touch : sizes.card.dot }
   return (
     <View style={[styles.words, styles[shape]]}>
-      <Text testID='song-title' variant={shape === 'poster' ? 'body' : 'card'} weight='bold' isTight numberOfLines={1} style={shape === 'sideways' && besideButton}>
+      <Text testID='song-title' variant={shape === 'poster' ? 'body' : 'card'} weight='bold' isTight numberOfLines={titleLines} style={shape === 'sideways' && besideButton}>
         {song.title}
       </Text>
       <Text variant={isRoomy ? 'body' : 'note'} tone='secondary' isTight numberOfLines={1} style={besideButton}>{song.artist}</Text>

@@ -5,6 +5,7 @@ export interface CardFit extends Size {
   /** Where the words go: below the artwork, over its foot, or beside it. */
   shape: 'upright' | 'poster' | 'sideways'
   artwork: number
+  titleLines: number
 }
 
 export interface DeckFit {
@@ -19,19 +20,20 @@ const CONTROLS_BELOW = sizes.verdict + spacing.lg + spacing.sm
 const CONTROLS_BESIDE = (sizes.touch + spacing.sm * 2) * 2
 const SIDEWAYS_WORDS = { min: 170, max: 250 }
 
-const poster = (side: number): CardFit => ({ shape: 'poster', width: side, height: side, artwork: side })
+const poster = (side: number): CardFit => ({ shape: 'poster', width: side, height: side, artwork: side, titleLines: 1 })
 
 /** The largest card that fits the room together with the cards behind it and the buttons. */
 export function fitDeck (room: Size, { isTablet, fontScale }: { isTablet: boolean, fontScale: number }): DeckFit {
   const above = { width: room.width - spacing.xxl * 2, height: room.height - HEADROOM - CONTROLS_BELOW }
   const words = Math.ceil(CARD.words * Math.min(Math.max(1, fontScale), maxFontScale.control))
   const artwork = Math.min(above.width, above.height - words - spacing.md, isTablet ? CARD.artwork.maxOnTablet : CARD.artwork.max)
-  if (artwork >= CARD.artwork.min) return { card: { shape: 'upright', width: artwork, height: artwork + words, artwork }, controls: 'below' }
+  if (artwork >= CARD.artwork.min) return { card: { shape: 'upright', width: artwork, height: artwork + words, artwork, titleLines: 1 }, controls: 'below' }
 
   const between = { width: room.width - CONTROLS_BESIDE, height: Math.max(CARD.words, room.height - HEADROOM - spacing.sm) }
   if (between.width >= between.height + SIDEWAYS_WORDS.min) {
     const width = Math.min(between.width, between.height + SIDEWAYS_WORDS.max)
-    return { card: { shape: 'sideways', width, height: between.height, artwork: between.height }, controls: 'beside' }
+    const titleLines = between.height > words * 1.5 ? 2 : 1
+    return { card: { shape: 'sideways', width, height: between.height, artwork: between.height, titleLines }, controls: 'beside' }
   }
 
   const sideAbove = Math.min(above.width, above.height)
