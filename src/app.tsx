@@ -4,6 +4,7 @@ import { launch, showScreen } from '@/core/boot'
 import { createDevice } from '@/plugins/device'
 import { createPlayer } from '@/plugins/player'
 import { createKeyValueStore } from '@/plugins/storage'
+import { batchUpdates } from '@/store/batchUpdates'
 import type { Services } from '@/types/host'
 import type { Platform } from '@/types/platform'
 import type { TagReader } from '@/types/tags'
@@ -23,7 +24,7 @@ export function start (services: Services, { shell, Gradient, ...platform }: Pla
     player: createPlayer(),
     keyValueStore: createKeyValueStore(),
   })
-  const app = { store, navigator: shell, host: { Gradient, AdBanner: services.ads?.Banner, isTablet: device.isTablet } }
+  const app = { store: batchUpdates(store), navigator: shell, host: { Gradient, AdBanner: services.ads?.Banner, isTablet: device.isTablet } }
 
   shell.mount({
     Providers: ({ children }) => <AppProviders app={app}>{children}</AppProviders>,
