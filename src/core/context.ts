@@ -29,9 +29,8 @@ export interface Context extends Omit<Ports, 'keyValueStore' | 'clips'> {
   storage: Storage
   ledger: Ledger
   lookahead: Lookahead
-  /** Lets one load of the Offline Library run at a time. */
-  inOfflineTurn: Serial
-  playlistWrites: Serial
+  /** For work that must not overlap other work on the same thing. */
+  inTurn: Record<'history' | 'offlineLibrary' | 'playlists', Serial>
   timers: Timers<'notice' | 'undo' | 'unavailable' | 'stall' | 'sleep' | 'connection'>
 }
 

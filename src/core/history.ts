@@ -2,30 +2,32 @@ import { HISTORY_LENGTH } from '@/config/limits'
 import { records } from '@/config/records'
 import { t } from '@/lang'
 import { historyChanged } from '@/store/history/slice'
+import { listQueued } from '@/store/queue/slice'
 import type { HistoryEntry, PlayEvent, PlayMode } from '@/types/playback'
 import type { Song } from '@/types/song'
 import { isPresent, range } from '@/utils/lists'
 import { nowIso } from '@/utils/time'
 import type { Thunk } from './context'
 import { notify } from './notices'
-import { drop, put } from './storage'
+import { damagedKey, drop, put } from './storage'
 
 type Edit = (entries: HistoryEntry[]) => HistoryEntry[]
 
+const allSlots = () => range(0, HISTORY_LENGTH).map(records.play.at)
 const slotOf = ({ order }: HistoryEntry) => records.play.at(order % HISTORY_LENGTH)
 const newestFirst = (a: HistoryEntry, b: HistoryEntry) => b.order - a.order
 
 /** Resolves to Recent, newest first. It is read once, when first needed. */
 export const loadHistory = (): Thunk<Promise<HistoryEntry[]>> => async (dispatch, getState, { storage }) => {
   if (!getState().history.entries) {
-    const stored = await storage.readMany(range(0, HISTORY_LENGTH).map(records.play.at))
+    const stored = await storage.readMany(allSlots())
     if (!getState().history.entries) dispatch(historyChanged(stored.filter(isPresent).sort(newestFirst)))
   }
   return getState().history.entries ?? []
 }
 
 /** Applies an edit, keeps the latest plays, and writes only the rows that changed. */
-const editHistory = (edit: Edit, { canWait = false } = {}): Thunk<Promise<void>> => async (dispatch, getState, { storage }) => {
+const editHistory = (edit: Edit, { canWait = false } = {}): Thunk<Promise<void>> => (dispatch, getState, { storage, inTurn }) => inTurn.history(async () => {
   await dispatch(loadHistory())
   const before = getState().history.entries ?? []
   const edited = [...edit(before)].sort(newestFirst)
@@ -40,7 +42,7 @@ const editHistory = (edit: Edit, { canWait = false } = {}): Thunk<Promise<void>>
   if (canWait) storage.withNextWrite(() => storage.write(changes))
   else storage.write(changes)
   dispatch(historyChanged(after))
-}
+})
 
 /** Its row rides with the next swipe, so that swiping costs one write a card. */
 export const recordPlay = (song: Song, mode: PlayMode) => editHistory(entries => {
@@ -64,7 +66,13 @@ export const forgetPlaysOf = (songId: string) => editHistory(entries => entries.
 
 export const renamePlaysOf = (song: Song) => editHistory(entries => entries.map(entry => entry.songId === song.id ? { ...entry, snapshot: song } : entry))
 
-export const clearHistory = () => editHistory(() => [])
+/** Takes every copy too: damaged rows, and a queue that was made from Recent, of which the current song plays on. */
+export const clearHistory = (): Thunk<Promise<void>> => (dispatch, getState, { storage, inTurn }) => inTurn.history(async () => {
+  const { list, index } = getState().queue
+  if (list?.origin.kind === 'recent') dispatch(listQueued({ origin: list.origin, songs: list.songs.slice(index, index + 1), index: 0 }))
+  storage.write(allSlots().flatMap(slot => [drop(slot), drop({ key: damagedKey(slot.key) })]))
+  dispatch(historyChanged([]))
+})
 
 /** Adds the latest plays that Recent lacks and has room for, by time, and resolves to how many. */
 export const mergeHistory = (plays: readonly PlayEvent[]): Thunk<Promise<number>> => async dispatch => {

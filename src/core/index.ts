@@ -27,8 +27,7 @@ export function createCore ({ keyValueStore, clips, ...ports }: Ports) {
     storage,
     ledger: createLedger(storage, onStorageTrouble),
     lookahead: createLookahead(clips, music),
-    inOfflineTurn: createSerial(),
-    playlistWrites: createSerial(),
+    inTurn: { history: createSerial(), offlineLibrary: createSerial(), playlists: createSerial() },
     timers: createTimers(),
   }
 

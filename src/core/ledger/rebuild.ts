@@ -2,7 +2,7 @@ import { records } from '@/config/records'
 import type { LikedPages, Reaction } from '@/types/reaction'
 import { chunk, isPresent } from '@/utils/lists'
 import { nowIso } from '@/utils/time'
-import { type Change, drop, put, type Storage } from '../storage'
+import { type Change, damagedKey, drop, put, type Storage } from '../storage'
 import { addToPages, pageChange, pageNumbers } from './likedPages'
 import { headWith } from './replace'
 import { EMPTY_HEAD, type Head, ROWS_PER_STEP, scanRows } from './rows'
@@ -32,6 +32,12 @@ async function withStored (storage: Storage, family: { prefix: string }, numbers
   return [...new Set([...numbers, ...(await storage.listIds(family)).map(Number)])]
 }
 
+/** The damaged values that were kept aside and can tell of a skip. */
+async function listSkipTraces (storage: Storage): Promise<string[]> {
+  const keys = await storage.listIds({ prefix: damagedKey('') })
+  return keys.filter(key => [records.skip, records.tallies, records.cursor].some(({ prefix }) => key.startsWith(prefix))).map(damagedKey)
+}
+
 /**
  * Makes the index anew from the rows. That takes many writes, so the head names the work until the last one,
  * and after a kill it is simply done again.
@@ -54,6 +60,7 @@ export async function rebuild (storage: Storage, work: NonNullable<Head['unfinis
   await writeInSteps(storage, goneSkips, id => drop(records.skip.at(id)))
   await writeInSteps(storage, await withStored(storage, records.tallies, sheet.numbers), number => sheet.changeOf(number))
   await writeInSteps(storage, await withStored(storage, records.likedPage, pageNumbers(pages)), number => pageChange(pages, number))
+  if (work === 'clearSkips') await writeInSteps(storage, await listSkipTraces(storage), key => drop({ key }))
   storage.write([put(records.ledger, head)])
   return head
 }

@@ -6,7 +6,7 @@ import { readLibrary, readTracks } from './readLibrary'
 import { setTracks } from './tracks'
 
 /** Reads the library once, when it is first needed, with the top of the list ahead of the rest. Resolves to whether it is ready. */
-export const loadOfflineLibrary = (): Thunk<Promise<boolean>> => (dispatch, getState, context) => context.inOfflineTurn(async () => {
+export const loadOfflineLibrary = (): Thunk<Promise<boolean>> => (dispatch, getState, context) => context.inTurn.offlineLibrary(async () => {
   if (selectOfflineStatus(getState()) === 'ready') return true
 
   dispatch(offlineStatusChanged('loading'))

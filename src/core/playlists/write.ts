@@ -13,7 +13,7 @@ interface Turn {
 }
 
 /** Runs a task that writes to the library once earlier ones are done, so that it sees what they wrote. Rejects with a `MusicError`. */
-export const writeInTurn = <Result>(task: (turn: Turn) => Promise<Result>): Thunk<Promise<Result>> => (dispatch, getState, { playlistWrites }) => {
+export const writeInTurn = <Result>(task: (turn: Turn) => Promise<Result>): Thunk<Promise<Result>> => (dispatch, getState, { inTurn }) => {
   const owner = selectLibraryOwner(getState())
   const isSameOwner = () => owner !== undefined && owner === selectLibraryOwner(getState())
 
@@ -22,7 +22,7 @@ export const writeInTurn = <Result>(task: (turn: Turn) => Promise<Result>): Thun
     if (!selectIsSyncOn(getState())) throw new MusicError('syncOff')
   }
 
-  return playlistWrites(async () => {
+  return inTurn.playlists(async () => {
     // Nothing tells the app when the sync setting changes.
     await dispatch(refreshAuth())
     checkAllowed()

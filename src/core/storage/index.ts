@@ -8,10 +8,13 @@ export type Change = readonly [key: string, text: string]
 export const put = <Value>({ key }: StoredRecord<Value>, value: NoInfer<Value>): Change => [key, JSON.stringify(value)]
 export const drop = ({ key }: { key: string }): Change => [key, REMOVED]
 
+/** Where a damaged value is kept aside. It takes a family's prefix too. */
+export const damagedKey = (key: string): string => `damaged:${key}`
+
 /** The one way to what is stored. Reads see every earlier write, saved yet or not, and reject if the disk does. */
 export interface Storage {
   read: <Value>(record: StoredRecord<Value>) => Promise<Value | undefined>
-  /** A damaged value reads as absent. It is copied to `damaged:<key>` first, so that a later write destroys nothing. */
+  /** A damaged value reads as absent. It is copied to its `damagedKey` first, so that a later write destroys nothing. */
   readMany: <Value>(records: Array<StoredRecord<Value>>, onDamaged?: (index: number) => void) => Promise<Array<Value | undefined>>
   /** Walks every key in the store, so keep it off launch and swipes. An id may turn out to have no value. */
   listIds: (family: Pick<RecordFamily<unknown>, 'prefix'>) => Promise<string[]>
@@ -40,8 +43,8 @@ export function createStorage (store: KeyValueStore, onTrouble: () => void): Sto
   }
 
   async function readTexts (keys: string[]) {
-    const texts: Map<string, string | null | undefined> = queue.unsaved()
-    for (const part of chunk(keys.filter(key => !texts.has(key)), KEYS_PER_CALL)) {
+    const texts = new Map<string, string | null | undefined>(keys.map(key => [key, queue.unsaved.get(key)]))
+    for (const part of chunk(keys.filter(key => !queue.unsaved.has(key)), KEYS_PER_CALL)) {
       const found = await store.getMany(part)
       for (const key of part) texts.set(key, found[key])
     }
@@ -56,7 +59,7 @@ export function createStorage (store: KeyValueStore, onTrouble: () => void): Sto
       try {
         return schema.parse(JSON.parse(text))
       } catch {
-        write([[`damaged:${key}`, text]])
+        write([[damagedKey(key), text]])
         onDamaged?.(index)
         return undefined
       }
@@ -70,7 +73,7 @@ export function createStorage (store: KeyValueStore, onTrouble: () => void): Sto
     flush: queue.flushAll,
     read: async record => (await readMany([record]))[0],
     async listIds ({ prefix }) {
-      const unsaved = queue.unsaved()
+      const unsaved = new Map(queue.unsaved)
       const keys = [...unsaved.keys(), ...await store.getAllKeys()].filter(key => key.startsWith(prefix) && unsaved.get(key) !== REMOVED)
       return [...new Set(keys)].map(key => key.slice(prefix.length))
     },

@@ -9,8 +9,10 @@ export const REMOVED = ''
 
 const LONGEST_WAIT_MS = 3000
 
+type Values = Map<string, string>
+
 interface Write {
-  values: Map<string, string>
+  values: Values
   /** It starts no call of its own, and rides with the next write. */
   canWait?: boolean
   onSaved?: () => void
@@ -18,9 +20,14 @@ interface Write {
   onFailed?: (error: unknown) => void
 }
 
+const fitOneCall = (a: Values, b: Values) => a.size + b.size <= KEYS_PER_CALL
+const copy = (from: Values, to: Values) => from.forEach((text, key) => to.set(key, text))
+
 /** Saves writes in order, one call at a time, each write whole. A failed call is retried until it succeeds. */
 export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
-  let waiting: Write[] = []
+  const waiting: Write[] = []
+  /** The latest text of each key in `waiting`. */
+  const unsaved = new Map<string, string>()
   let isFlushing = false
   let failures = 0
   let retry: ReturnType<typeof setTimeout> | undefined
@@ -29,14 +36,14 @@ export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
     const values = new Map<string, string>()
     let count = 0
     for (const write of waiting) {
-      if (values.size + write.values.size > KEYS_PER_CALL) break
-      write.values.forEach((value, key) => values.set(key, value))
+      if (!fitOneCall(values, write.values)) break
+      copy(write.values, values)
       count++
     }
     return { values, count }
   }
 
-  async function save (values: Map<string, string>) {
+  async function save (values: Values) {
     const removed = [...values.keys()].filter(key => values.get(key) === REMOVED)
     if (removed.length < values.size) await store.setMany(Object.fromEntries(values))
     if (removed.length === values.size) await store.removeMany(removed)
@@ -44,9 +51,21 @@ export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
     else if (removed.length > 0) await store.removeMany(removed).catch(() => {})
   }
 
+  /** Call it when writes have left the queue. */
+  function recount () {
+    unsaved.clear()
+    waiting.forEach(write => copy(write.values, unsaved))
+  }
+
+  /** The writes that stay are joined, so that a disk that is full for hours costs one value a key. */
   function fail (error: unknown) {
-    waiting.forEach(write => write.onFailed?.(error))
-    waiting = waiting.filter(write => !write.onFailed)
+    for (const { values, onFailed } of waiting.splice(0)) {
+      const last = waiting.at(-1)
+      if (onFailed) onFailed(error)
+      else if (last && fitOneCall(last.values, values)) copy(values, last.values)
+      else waiting.push({ values })
+    }
+    recount()
     if (waiting.length === 0) return
     if (++failures === 1) onTrouble()
     retry = setTimeout(flush, backoffMs(failures))
@@ -62,6 +81,7 @@ export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
         await save(values)
         failures = 0
         waiting.splice(0, count).forEach(write => write.onSaved?.())
+        recount()
       }
     } catch (error) {
       fail(error)
@@ -79,10 +99,11 @@ export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
     flushAll,
     add (write: Write) {
       waiting.push(write)
+      copy(write.values, unsaved)
       if (!write.canWait) void flush()
       else setTimeout(() => waiting.includes(write) && flushAll(), LONGEST_WAIT_MS)
     },
     /** What is on its way to the disk, which reads must see. */
-    unsaved: () => new Map(waiting.flatMap(write => [...write.values])),
+    unsaved,
   }
 }

@@ -1,10 +1,13 @@
+import { records } from '@/config/records'
 import { launch } from '@/core/boot'
 import { undoSwipe } from '@/core/deck/undo'
 import { clearHistory, loadHistory } from '@/core/history'
 import { clearSkips, mergeReactions } from '@/core/reactions/bulk'
 import { loadLikes } from '@/core/reactions/liked'
 import { unlike } from '@/core/reactions/react'
+import { createStorage, put } from '@/core/storage'
 import { t } from '@/lang'
+import { range } from '@/utils/lists'
 import { delay } from '@/utils/time'
 import { createDisk, createWorld, settle, song, songs, titles } from '../../support/core'
 import { indexAndRebuilt, pastReactions, storedPast } from '../../support/core/history'
@@ -116,6 +119,21 @@ describe.each([['is full', 'isFull'], ['fails its reads', 'failsReads']])('a dis
     expect(await (await world.launch()).likes()).toEqual(titles(songs(1, swipes - 1)).reverse())
     await expectRecordsToAgree()
   })
+})
+
+it('reads the latest value of a key while the disk is full, and saves it in one call', async () => {
+  const storage = createStorage(world.disk.connect(), () => {})
+  const keys = range(0, 400).map(records.playlistOrder.at)
+  world.disk.isFull = true
+  for (const round of range(0, 50)) {
+    storage.write(keys.map(record => put(record, [`song-${round}`])))
+    await settle()
+  }
+  expect(await storage.read(keys[0])).toEqual(['song-49'])
+
+  world.disk.isFull = false
+  await jest.advanceTimersByTimeAsync(30_000)
+  expect([world.disk.calls.length, [...new Set(world.disk.values.values())]]).toEqual([1, ['["song-49"]']])
 })
 
 it('lets the last action win on a disk whose calls finish out of order', async () => {

@@ -1,0 +1,72 @@
+import { clearHistory, loadHistory } from '@/core/history'
+import { playList } from '@/core/playback/list'
+import { clearSkips } from '@/core/reactions/bulk'
+import { selectQueueSongs } from '@/store/queue/selectors'
+import { delay } from '@/utils/time'
+import { createWorld, song, titles } from '../../support/core'
+
+let world
+
+const keysHolding = text => [...world.disk.values].filter(([key, value]) => (key + value).includes(text)).map(([key]) => key)
+
+function cutShort (pattern) {
+  for (const [key, text] of world.disk.values) {
+    if (pattern.test(key)) world.disk.values.set(key, text.slice(0, -1))
+  }
+}
+
+function slowDownNextRead () {
+  world.disk.latency = async method => {
+    if (method !== 'getMany') return
+    world.disk.latency = async () => {}
+    await delay(1000)
+  }
+}
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  world = createWorld()
+})
+
+describe('Clear history', () => {
+  it('also empties a queue that was taken from Recent, while its song plays on', async () => {
+    const app = await world.launch()
+    for (const number of [101, 102]) await app.run(playList({ kind: 'search' }, [song(number)]))
+    await app.run(playList({ kind: 'recent' }, (await app.run(loadHistory())).map(play => play.snapshot)))
+    await app.run(clearHistory())
+
+    expect([app.heard(), titles(selectQueueSongs(app.state()))]).toEqual(['Song 102', ['Song 102']])
+    expect(keysHolding('song-101')).toEqual([])
+  })
+
+  it('leaves nothing of a damaged row', async () => {
+    await (await world.launch()).run(playList({ kind: 'search' }, [song(101)]))
+    await jest.advanceTimersByTimeAsync(3000)
+    cutShort(/^play:/)
+    await (await world.launch()).run(clearHistory())
+
+    expect(keysHolding('song-101')).toEqual([])
+  })
+
+  it('wins over an earlier play that is still waiting for the disk', async () => {
+    world.sources.latency = () => delay(10)
+    const app = await world.launch()
+    slowDownNextRead()
+    await jest.advanceTimersByTimeAsync(10)
+    app.dispatch(clearHistory())
+    await jest.advanceTimersByTimeAsync(5000)
+
+    expect([await app.run(loadHistory()), keysHolding('play:')]).toEqual([[], []])
+  })
+})
+
+it('Clear skips leaves nothing of a damaged skip, and keeps what else was set aside', async () => {
+  world.music.songs[0] = song(101)
+  await (await world.launch()).swipe('skip')
+  world.music.songs.shift()
+  cutShort(/^(skip|tallies|cursor|preferences)/)
+  await (await world.launch()).run(clearSkips())
+
+  expect(keysHolding('song-101').filter(key => !key.startsWith('play:'))).toEqual([])
+  expect(keysHolding('damaged:')).toEqual(['damaged:preferences'])
+})
