@@ -5,7 +5,7 @@ import type { AdState } from '@/types/ads'
 import { msSince, nowIso } from '@/utils/time'
 import type { Thunk } from './context'
 import { runUndoClock, stopUndoClock } from './deck/undo'
-import { holdPlayback, releasePlayback } from './playback/hold'
+import { holdPlayback } from './playback/hold'
 
 const isDue = ({ swipesSinceAd, lastInterstitialAt }: AdState) =>
   swipesSinceAd >= SWIPES_PER_AD && (!lastInterstitialAt || msSince(lastInterstitialAt) >= AD_GAP_MS)
@@ -26,6 +26,5 @@ export const showInterstitialIfDue = (): Thunk<Promise<void>> => async (dispatch
     // The counts stand, so the next swipe asks again.
   }
   dispatch(interstitialSettled())
-  dispatch(releasePlayback())
   if (undoTimeLeft !== undefined) dispatch(runUndoClock(undoTimeLeft))
 }

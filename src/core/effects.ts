@@ -13,13 +13,15 @@ import { refreshAuth } from './auth'
 import { SAVED_STATE } from './boot/saved'
 import type { Dispatch, Thunk } from './context'
 import { reopenFeeds } from './deck/feeds'
-import { playAwaitedCard, touchCard } from './deck/play'
+import { offerTopCard } from './deck/play'
 import { fillDeck } from './feeds/fillDeck'
 import { forgetLibrary, outdateLibrary, retryLibrary } from './library/upkeep'
 import { checkConnection } from './network'
 import { stopLockedTrack } from './offline/lock'
 import { savePosition, saveQueue, selectBookmarkedQueue } from './playback/bookmark'
 import { fetchAhead, selectSongsAhead } from './playback/fetchAhead'
+import { releasePlayback, selectIsHoldOver } from './playback/hold'
+import { stopMovingOn } from './playback/pause'
 import { dropToPreviews, playWaitingSong, retrySource, superviseSong } from './playback/recovery'
 import { refreshEntitlements } from './purchases/entitlements'
 
@@ -42,9 +44,10 @@ export function createEffects () {
   const onStart = (select: Selector<boolean>, ...effects: Effect[]) => listen((now, before) => select(now) && !select(before), effects)
   const onEnd = (select: Selector<boolean>, ...effects: Effect[]) => onStart(state => !select(state), ...effects)
 
-  onChange(selectTopCard, playAwaitedCard)
+  onChange(selectTopCard, offerTopCard)
   onChange(state => [state.player.loadId, selectStatus(state)], superviseSong, savePosition)
   onChange(state => [selectIsSubscriber(state), ...selectSongsAhead(state)], fetchAhead)
+  onStart(selectIsHoldOver, releasePlayback)
   startListening({ actionCreator: sourceFailed, effect: (_, { dispatch }) => dispatch(retrySource()) })
 
   onChange(selectStorefront, reopenFeeds)
@@ -55,7 +58,7 @@ export function createEffects () {
 
   onChange(selectScreen, checkConnection)
   onStart(selectIsDeckOnScreen, fillDeck)
-  onEnd(selectIsDeckOnScreen, touchCard)
+  onEnd(selectIsDeckOnScreen, stopMovingOn)
   onStart(selectIsForeground, refreshAuth, refreshEntitlements, checkConnection, outdateLibrary)
   onEnd(selectIsForeground, savePosition, saveNow)
 

@@ -1,14 +1,14 @@
 import { selectIsDeckOnScreen } from '@/store/app/selectors'
 import { selectTopCard } from '@/store/feeds/selectors'
 import { cardPassed } from '@/store/feeds/slice'
-import { selectWantsSound } from '@/store/player/selectors'
+import { selectStatus, selectWantsSound } from '@/store/player/selectors'
 import { missesForgotten } from '@/store/player/slice'
 import { selectIsTopCardCurrent } from '@/store/queue/selectors'
 import { listLeft } from '@/store/queue/slice'
 import type { Thunk } from '../context'
 import { fillDeck } from '../feeds/fillDeck'
 import { returnCard, saveCursors, withdrawRecording } from '../feeds/queues'
-import { togglePlayback } from '../playback/pause'
+import { stopMovingOn, togglePlayback } from '../playback/pause'
 import { cueSong, startSong, stop } from '../playback/start'
 
 /** Plays the top card, or waits in silence for there to be one. */
@@ -24,16 +24,22 @@ export const takeOverWithDeck = (): Thunk => dispatch => {
   dispatch(playTopCard())
 }
 
-export const playAwaitedCard = (): Thunk => (dispatch, getState) => {
+/** An empty player takes the top card, and plays it only for a listener who is waiting on Discover. */
+export const offerTopCard = (): Thunk => (dispatch, getState) => {
   const card = selectTopCard(getState())
-  if (card && getState().player.isAwaitingCard) dispatch(selectIsDeckOnScreen(getState()) ? startSong(card.song) : cueSong(card.song))
+  const { song, isAwaitingCard } = getState().player
+  if (card && !song) dispatch(isAwaitingCard && selectIsDeckOnScreen(getState()) ? startSong(card.song) : cueSong(card.song))
 }
 
-/** Runs a change that may take the playing card away, and keeps the sound with the card that is then on top. */
+/** Runs a change that may take the playing card away, and keeps the player with the card that is then on top. */
 export const changeDeck = (change: () => void): Thunk => (dispatch, getState) => {
   const wasCurrent = selectIsTopCardCurrent(getState())
   change()
-  if (wasCurrent && !selectIsTopCardCurrent(getState())) dispatch(selectWantsSound(getState()) ? playTopCard() : stop())
+  if (!wasCurrent || selectIsTopCardCurrent(getState())) return
+
+  const card = selectTopCard(getState())
+  if (selectWantsSound(getState()) || selectStatus(getState()) === 'waiting') dispatch(playTopCard())
+  else dispatch(card ? cueSong(card.song) : stop())
 }
 
 export const tapCard = (): Thunk => (dispatch, getState) => {
@@ -41,7 +47,7 @@ export const tapCard = (): Thunk => (dispatch, getState) => {
 }
 
 /** A finger is on the card, so an unavailable one must not slip away under it. */
-export const touchCard = (): Thunk => (_dispatch, _getState, { timers }) => timers.clear('unavailable')
+export const touchCard = (): Thunk => stopMovingOn()
 
 /** Takes the top card away with no reaction. Its song may return after a refresh. */
 export const passTopCard = (): Thunk => (dispatch, getState) => {

@@ -1,5 +1,6 @@
 import { records } from '@/config/records'
 import { selectStatus } from '@/store/player/selectors'
+import { selectHasNext } from '@/store/queue/selectors'
 import { listQueued } from '@/store/queue/slice'
 import type { RootState } from '@/store/reducer'
 import type { TabName } from '@/types/navigation'
@@ -19,7 +20,8 @@ const TAB_OF: Record<ListOrigin['kind'], TabName | undefined> = {
 /** The tab to come back to, if one of its lists is unfinished. */
 export function selectBookmarkedTab (state: RootState): TabName | undefined {
   const { list } = state.queue
-  return list && selectStatus(state) !== 'ended' ? TAB_OF[list.origin.kind] : undefined
+  const isFinished = selectStatus(state) === 'ended' && !selectHasNext(state)
+  return list && !isFinished ? TAB_OF[list.origin.kind] : undefined
 }
 
 export const selectBookmarkedQueue = (state: RootState) => selectBookmarkedTab(state) && state.queue

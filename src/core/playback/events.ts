@@ -16,33 +16,36 @@ type ReportedStatus = Extract<PlayerEvent, { type: 'status' }>['status']
 
 const REMOTE_COMMANDS: Record<RemoteCommand, () => Thunk> = { play: resume, pause, next: playNext, previous: playPrevious }
 
-const afterSongEnded = (): Thunk => (dispatch, getState) => {
+const playOn = (): Thunk => (dispatch, getState) => {
   const state = getState()
-  if (state.player.sleepTimer === 'endOfSong') dispatch(setSleepTimer(undefined))
-  else if (selectList(state)) dispatch(selectRepeat(state) === 'one' ? playListAt(state.queue.index) : stepInList(1))
+  if (selectList(state)) dispatch(selectRepeat(state) === 'one' ? playListAt(state.queue.index) : stepInList(1))
   else if (!selectIsDeckOnScreen(state) || !selectIsTopCardCurrent(state)) dispatch(playNextCard())
 }
 
 const onStatus = (status: ReportedStatus): Thunk => (dispatch, getState) => {
-  const { song, mode, hasSounded, status: before } = getState().player
+  const { song, mode, hasSounded, pausedBy, sleepTimer, status: before } = getState().player
   // Players report a pause around the end of a song, and only a new request leaves the end.
   if (before === 'ended') return
 
   dispatch(statusChanged(status))
   // Recent can do without a play when storage can't be read.
   if (status === 'playing' && !hasSounded && song && mode) dispatch(recordPlay(song, mode)).catch(() => {})
-  if (status === 'ended') dispatch(afterSongEnded())
+  if (status !== 'ended') return
+
+  if (sleepTimer === 'endOfSong') dispatch(setSleepTimer(undefined))
+  // A seek can take a paused song to its end.
+  else if (before !== 'paused' || !pausedBy) dispatch(playOn())
 }
 
 const onProgress = ({ positionMs, durationMs }: Progress): Thunk => (dispatch, getState) => {
   const { song, progress } = getState().player
   dispatch(progressed({ positionMs, durationMs: durationMs || progress.durationMs }))
   if (song?.source === 'local' && durationMs > 0 && durationMs !== progress.durationMs) void dispatch(rememberLength(song, durationMs))
-  dispatch(checkSleepTimer())
 }
 
 export const handlePlayerEvent = (event: PlayerEvent): Thunk => (dispatch, getState) => {
   if ('loadId' in event && event.loadId !== getState().player.loadId) return
+  if (event.type !== 'status') dispatch(checkSleepTimer())
   switch (event.type) {
     case 'status': return dispatch(onStatus(event.status))
     case 'progress': return dispatch(onProgress(event))

@@ -1,5 +1,6 @@
 import { selectIsForeground } from '@/store/app/selectors'
-import { selectCurrentSong, selectStatus, selectWantsSound } from '@/store/player/selectors'
+import { selectWantsSound } from '@/store/player/selectors'
+import type { RootState } from '@/store/reducer'
 import type { Thunk } from '../context'
 import { playTopCard } from '../deck/play'
 import { pause, resume } from './pause'
@@ -7,13 +8,15 @@ import { pause, resume } from './pause'
 /** Silences the app for an ad, along with anything that was about to start by itself. */
 export const holdPlayback = (): Thunk => (dispatch, getState) => {
   const { status, isAwaitingCard } = getState().player
-  if (selectWantsSound(getState()) || isAwaitingCard || status === 'unavailable' || status === 'waiting') dispatch(pause({ isHeld: true }))
+  if (selectWantsSound(getState()) || isAwaitingCard || status === 'unavailable' || status === 'waiting') dispatch(pause('ad'))
 }
 
-/** Goes on after the ad, unless the listener has paused or left meanwhile. */
+/** An ad with a window of its own can close before the app is back in front. */
+export const selectIsHoldOver = (state: RootState) => state.player.pausedBy === 'ad' && !state.ads.isRequested && selectIsForeground(state)
+
 export const releasePlayback = (): Thunk => (dispatch, getState) => {
-  const state = getState()
-  if (!state.player.isHeld) return
+  const { song, status } = getState().player
+  // A late report may say that the song is playing, and `resume` would then do nothing.
   dispatch(pause())
-  if (selectIsForeground(state)) dispatch(selectCurrentSong(state) && selectStatus(state) !== 'unavailable' ? resume() : playTopCard())
+  dispatch(song && status !== 'unavailable' ? resume() : playTopCard())
 }

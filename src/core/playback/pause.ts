@@ -1,12 +1,15 @@
 import { selectModeFor, selectWantsSound } from '@/store/player/selectors'
-import { missesForgotten, paused, progressed, statusChanged } from '@/store/player/slice'
+import { missesForgotten, paused, type Pauser, progressed, resumed } from '@/store/player/slice'
 import type { Thunk } from '../context'
 import { cueSong, startSong } from './start'
 
-export const pause = ({ isHeld = false } = {}): Thunk => (dispatch, _, { player, timers }) => {
+/** An unavailable card stays, where it was about to give way to the next. */
+export const stopMovingOn = (): Thunk => (_dispatch, _getState, { timers }) => timers.clear('unavailable')
+
+export const pause = (by: Pauser = 'listener'): Thunk => (dispatch, _, { player }) => {
   player.pause()
-  timers.clear('unavailable')
-  dispatch(paused({ isHeld }))
+  dispatch(stopMovingOn())
+  dispatch(paused(by))
 }
 
 /** Also Retry for a song that failed, and replay for one that ended. */
@@ -17,7 +20,7 @@ export const resume = (): Thunk => (dispatch, getState, { player }) => {
 
   dispatch(missesForgotten())
   if (status === 'paused' && isLoaded) {
-    dispatch(statusChanged('loading'))
+    dispatch(resumed())
     player.play()
   } else {
     dispatch(startSong(song, { progress: status === 'ended' ? undefined : progress }))

@@ -19,7 +19,7 @@ export const setSleepTimer = (minutes: number | 'endOfSong' | undefined): Thunk 
   timers.set('sleep', delayMs, () => dispatch(fallAsleep()))
 }
 
-/** Android stops timers in the background, where progress events still come. */
+/** Android stops timers in the background, where the player's events still come. */
 export const checkSleepTimer = (): Thunk => (dispatch, getState) => {
   const { sleepTimer } = getState().player
   if (typeof sleepTimer === 'object' && Date.now() >= sleepTimer.endsAt) dispatch(fallAsleep())

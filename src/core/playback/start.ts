@@ -32,7 +32,7 @@ const handToPlayer = (song: Song, source: AudioSource): Thunk => (dispatch, getS
 
 /** For a source that takes time to find. The old song is silenced first, and a newer request makes this one void. */
 const openAndPlay = (song: Song, mode: PlayMode): Thunk<Promise<void>> => async (dispatch, getState, { music, player }) => {
-  const { loadId } = getState().player
+  const { loadId, isRetry } = getState().player
   const isCurrent = () => getState().player.loadId === loadId
   player.pause()
   try {
@@ -41,7 +41,7 @@ const openAndPlay = (song: Song, mode: PlayMode): Thunk<Promise<void>> => async 
   } catch (error) {
     if (!isCurrent()) return
     if (MusicError.kindOf(error) !== 'refused') dispatch(sourceFailed())
-    else if (selectWantsSound(getState())) dispatch(startSong(song, { isPreviewOnly: true }))
+    else if (selectWantsSound(getState())) dispatch(startSong(song, { isPreviewOnly: true, isRetry }))
   }
 }
 

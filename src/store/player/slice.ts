@@ -2,6 +2,8 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { PlaybackStatus, PlayMode, Progress, SleepTimer } from '@/types/playback'
 import type { Song } from '@/types/song'
 
+export type Pauser = 'listener' | 'ad'
+
 interface Request {
   song: Song
   mode: PlayMode | undefined
@@ -25,13 +27,13 @@ interface PlayerState {
   misses: number
   /** The deck was asked to play while it had no card. */
   isAwaitingCard: boolean
-  /** Paused by the app, which will resume it, and not by the listener. */
-  isHeld: boolean
+  /** It stands until sound is asked for again. A pause of the player's own, as for a call, has none. */
+  pausedBy?: Pauser
   sleepTimer?: SleepTimer
 }
 
 const START: Progress = { positionMs: 0, durationMs: 0 }
-const UNLOADED = { progress: START, isLoaded: false, isRetry: false, hasSounded: false, isAwaitingCard: false, isHeld: false }
+const UNLOADED = { progress: START, isLoaded: false, isRetry: false, hasSounded: false, isAwaitingCard: false }
 
 const initialState: PlayerState = { ...UNLOADED, status: 'paused', loadId: 0, misses: 0 }
 
@@ -42,6 +44,7 @@ export const playerSlice = createSlice({
     songRequested (state, { payload: { progress = START, isRetry = false, ...request } }: PayloadAction<Request>) {
       Object.assign(state, UNLOADED, request, { progress, isRetry })
       state.loadId++
+      if (request.status !== 'paused') state.pausedBy = undefined
     },
     songRenamed (state, { payload }: PayloadAction<Song>) {
       if (state.song?.id === payload.id) state.song = payload
@@ -55,14 +58,19 @@ export const playerSlice = createSlice({
       state.hasSounded = true
       state.misses = 0
     },
-    paused (state, { payload }: PayloadAction<{ isHeld: boolean }>) {
+    paused (state, { payload }: PayloadAction<Pauser>) {
       if (state.status === 'loading' || state.status === 'playing' || state.status === 'waiting') state.status = 'paused'
       state.isAwaitingCard = false
-      state.isHeld = payload.isHeld
+      state.pausedBy = payload
+    },
+    resumed (state) {
+      state.status = 'loading'
+      state.pausedBy = undefined
     },
     stopped (state, { payload }: PayloadAction<{ isAwaitingCard: boolean }>) {
       Object.assign(state, UNLOADED, payload, { song: undefined, mode: undefined, status: 'paused' })
       state.loadId++
+      if (payload.isAwaitingCard) state.pausedBy = undefined
     },
     progressed (state, { payload }: PayloadAction<Partial<Progress>>) {
       Object.assign(state.progress, payload)
@@ -80,7 +88,7 @@ export const playerSlice = createSlice({
 })
 
 export const {
-  songRequested, songRenamed, songLoaded, statusChanged, paused, stopped, progressed, songMissed, missesForgotten, sleepTimerChanged,
+  songRequested, songRenamed, songLoaded, statusChanged, paused, resumed, stopped, progressed, songMissed, missesForgotten, sleepTimerChanged,
 } = playerSlice.actions
 
 /** The current song's source could not be opened, broke off or stalled. */

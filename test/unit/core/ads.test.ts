@@ -1,7 +1,8 @@
+import { chooseFeed } from '@/core/deck/feeds'
 import { undoSwipe } from '@/core/deck/undo'
 import { selectShowsAds } from '@/store/ads/selectors'
 import { delay } from '@/utils/time'
-import { createWorld, settle, songs } from '../../support/core'
+import { createWorld, PAGE_SIZE, settle, song, songs } from '../../support/core'
 
 const MINUTE = 60_000
 
@@ -95,6 +96,34 @@ it('does not let an unavailable card move on behind the ad', async () => {
   await ads.close()
   await jest.advanceTimersByTimeAsync(2000)
   expect(app.heard()).toBe('Song 27')
+})
+
+it.each([
+  ['its source broke behind the ad', app => app.player.emit({ type: 'error' })],
+  ['the ad had a window of its own, which closed before the app was back in front', app => app.device.setForeground(false)],
+])('resumes the song although %s', async (_, happen) => {
+  const app = await world.launch()
+  await app.swipe('skip', 25)
+  happen(app)
+  await ads.close()
+  expect(app.heard()).toBe(app.device.isForeground() ? 'Song 26' : undefined)
+
+  app.device.setForeground(true)
+  expect(app.heard()).toBe('Song 26')
+})
+
+it('holds back a card that arrives behind the ad, and plays it afterwards', async () => {
+  const app = await world.launch()
+  await app.swipe('skip', 24)
+  world.music.feeds['chart-global'] = [song(101), ...Array(PAGE_SIZE - 1).fill(null), ...songs(102, 120)]
+  world.music.beforeAnswer = async (_method, _feed, offset) => offset > 0 && delay(1000)
+  await app.run(chooseFeed('chart-global'))
+  await app.swipe('skip')
+  await jest.advanceTimersByTimeAsync(1000)
+  expect([ads.shown, app.cards().length, app.heard()]).toEqual([1, 3, undefined])
+
+  await ads.close()
+  expect(app.heard()).toBe('Song 102')
 })
 
 it('goes on playing when an ad fails, and keeps the count', async () => {

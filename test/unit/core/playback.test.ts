@@ -244,11 +244,23 @@ describe('the sleep timer', () => {
     expect(app.heard()).toBeUndefined()
   })
 
-  it('can wait for the end of the song', async () => {
+  it('does not stop a listener who presses Play after it ran out unnoticed', async () => {
+    await app.run(setSleepTimer(15))
+    await app.run(togglePlayback())
+    jest.setSystemTime(Date.now() + 8 * 3_600_000)
+    app.player.emit({ type: 'remote', command: 'play' })
+    await settle()
+    expect(app.heard()).toBe('Song 1')
+  })
+
+  it('can wait for the end of the song, and the rest of the list outlives a relaunch', async () => {
     await app.run(playList(LIKED, songs(101, 102)))
     await app.run(setSleepTimer('endOfSong'))
     await finishSong()
     expect(app.heard()).toBeUndefined()
+
+    app = await world.launch()
+    expect([app.navigator.roots, app.heard(), titles(selectQueueSongs(app.state()))]).toEqual([['Liked'], undefined, ['Song 101', 'Song 102']])
   })
 })
 

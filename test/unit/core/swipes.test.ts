@@ -3,7 +3,8 @@ import { chooseFeed } from '@/core/deck/feeds'
 import { touchCard } from '@/core/deck/play'
 import { swipe } from '@/core/deck/swipe'
 import { undoSwipe } from '@/core/deck/undo'
-import { like, readIsLiked, unlike } from '@/core/reactions/react'
+import { mergeReactions } from '@/core/reactions/bulk'
+import { like, reactionTo, readIsLiked, unlike } from '@/core/reactions/react'
 import { undoRemoval } from '@/core/undoRemoval'
 import { delay } from '@/utils/time'
 import { createWorld, song, songs, titles } from '../../support/core'
@@ -95,6 +96,18 @@ describe('undo', () => {
 
     expect(app.cards()[0].title).toBe('Song 2')
     expect(await app.likes()).toEqual(['Song 1'])
+  })
+
+  it('puts back an earlier reaction, in its place', async () => {
+    const app = await world.launch()
+    const earlier = [101, 1, 102].map((number, order) => ({ ...reactionTo(song(number), 'like'), order }))
+    // A card has a reaction only while a restore that brings one is under way.
+    app.dispatch(mergeReactions(earlier))
+    app.dispatch(swipe('song-1', 'skip'))
+    await app.run(undoSwipe())
+
+    expect(await app.likes()).toEqual(['Song 102', 'Song 1', 'Song 101'])
+    expect([JSON.parse(world.disk.values.get('like:song-1')), world.disk.values.has('skip:song-1')]).toEqual([earlier[1], false])
   })
 
   it('takes back only the last swipe', async () => {
