@@ -11,12 +11,12 @@ export const retryConnection = (): Thunk<Promise<void>> => async (dispatch, getS
   await music.fetchFeed({ ...FIRST_FEED, storefront: selectStorefront(getState()) }, 0).catch(() => {})
 }
 
-/** Settles any doubt about the connection with one request, now or once the last check is old enough. */
-export const checkConnection = (): Thunk => (dispatch, getState, { timers }) => {
+/** Settles any doubt about the connection with up to `tries` requests, each once the last check is old enough. */
+export const checkConnection = (tries = 1): Thunk => (dispatch, getState, { timers }) => {
   const { isOffline, seemsDisconnected, checkedAt } = getState().network
-  if (!isOffline && !seemsDisconnected) return
+  if (tries === 0 || (!isOffline && !seemsDisconnected)) return
 
   const wait = CONNECTION_CHECK_GAP_MS - msSince(checkedAt)
-  if (wait > 0) timers.set('connection', wait, () => dispatch(checkConnection()))
-  else void dispatch(retryConnection())
+  if (wait > 0) timers.set('connection', wait, () => dispatch(checkConnection(tries)))
+  else void dispatch(retryConnection()).then(() => dispatch(checkConnection(tries - 1)))
 }

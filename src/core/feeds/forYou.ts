@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux'
 import { FOR_YOU, FOR_YOU_SOURCES } from '@/config/feeds'
 import { CARDS_ON_SCREEN } from '@/config/limits'
-import { selectCursor } from '@/store/feeds/selectors'
+import { selectActiveFeed, selectCursor } from '@/store/feeds/selectors'
 import { fetchSettled, fetchStarted, picksChanged } from '@/store/feeds/slice'
 import { selectLastSwipe } from '@/store/reactions/selectors'
 import type { RootState } from '@/store/reducer'
@@ -16,7 +16,7 @@ function selectCandidates (state: RootState): Candidate[] {
     .filter(({ song }) => !state.feeds.picks.some(pick => isSameRecording(pick.song, song)))
 }
 
-const selectIsFull = (state: RootState): boolean => state.feeds.picks.length >= CARDS_ON_SCREEN
+const selectNeedsPicks = (state: RootState): boolean => selectActiveFeed(state) === FOR_YOU && state.feeds.picks.length < CARDS_ON_SCREEN
 
 /** Keeps the reasons on screen true, and picks from the songs that the other feeds have queued until the deck is full. */
 const deal = (): Thunk<Promise<void>> => async (dispatch, getState, { ledger }) => {
@@ -27,7 +27,7 @@ const deal = (): Thunk<Promise<void>> => async (dispatch, getState, { ledger }) 
   const checked = getState().feeds.picks.map(card => dealt.includes(card) ? withTrueReason(card, tallies) : card)
   if (!shallowEqual(checked, getState().feeds.picks)) dispatch(picksChanged(checked))
 
-  while (!selectIsFull(getState())) {
+  while (selectNeedsPicks(getState())) {
     const { picks } = getState().feeds
     const previous = picks.at(-1) ?? selectLastSwipe(getState())?.card
     const card = pickNext({ candidates: selectCandidates(getState()), tallies, previous: previous?.song, random: Math.random })
@@ -47,10 +47,13 @@ const runDeal = (): Thunk<Promise<void>> => async dispatch => {
   }
 }
 
-/** Deals from what is at hand, and again once the feeds have fetched what they need. */
-export const fillForYou = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-  for (const isStoredOnly of [true, false]) {
-    await Promise.all(FOR_YOU_SOURCES.map(feed => dispatch(fillFeed(feed, { isStoredOnly }))))
-    if (isStoredOnly || !selectIsFull(getState())) await dispatch(runDeal())
-  }
+export const dealIfShort = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  if (selectNeedsPicks(getState())) await dispatch(runDeal())
+}
+
+/** Deals from what is at hand, and then has the feeds fetch what they need. */
+export const fillForYou = (): Thunk<Promise<void>> => async dispatch => {
+  await Promise.all(FOR_YOU_SOURCES.map(feed => dispatch(fillFeed(feed, { isStoredOnly: true }))))
+  await dispatch(runDeal())
+  await Promise.all(FOR_YOU_SOURCES.map(feed => dispatch(fillFeed(feed))))
 }

@@ -7,6 +7,7 @@ import { hideArtist } from '@/core/hiddenArtists'
 import { clearSkips } from '@/core/reactions/bulk'
 import { like, unlike } from '@/core/reactions/react'
 import { selectCards, selectDeckStatus } from '@/store/feeds/selectors'
+import { delay } from '@/utils/time'
 import { createWorld, settle, song, songs, titles } from '../../support/core'
 
 const POP = songs(1, 12)
@@ -115,6 +116,17 @@ describe('For You', () => {
 
     expect(app.cards()).toHaveLength(3)
     expect(titles(await swipeAll(app))).not.toContain('Song 1')
+  })
+
+  it('deals from a page that the feed before it had asked for', async () => {
+    jest.restoreAllMocks()
+    Object.assign(world.music, { songs: [], feeds: { 'fresh-all': songs(1, 20) } })
+    world.music.beforeAnswer = async (_, feed) => feed.id === 'fresh-all' && delay(1000)
+    const app = await world.launch()
+    await app.run(chooseFeed(FOR_YOU.id))
+    await jest.advanceTimersByTimeAsync(1000)
+
+    expect([selectDeckStatus(app.state()), app.cards().length]).toEqual(['ready', 3])
   })
 
   it('deals from the feeds that answer, and offers Retry when none does', async () => {

@@ -61,6 +61,19 @@ it.each([[true, 'Song 101'], [false, undefined]])('holds a song until the connec
   expect([selectIsOffline(app.state()), app.heard()]).toEqual([false, heard])
 })
 
+it.each([[4000, false], [60_000, true]])('tries a new connection three times, in case it needs %d ms to carry requests', async (ms, staysOffline) => {
+  setReachable(false)
+  const app = await world.launch()
+  world.music.calls.length = 0
+  app.device.setConnected(true)
+  await jest.advanceTimersByTimeAsync(ms)
+  expect(world.music.calls.length).toBeLessThanOrEqual(3)
+
+  setReachable(true)
+  await jest.advanceTimersByTimeAsync(60_000)
+  expect(selectIsOffline(app.state())).toBe(staysOffline)
+})
+
 it('makes few requests while the connection flaps, and ends on the truth', async () => {
   const app = await world.launch()
   world.music.calls.length = 0

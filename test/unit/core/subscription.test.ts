@@ -1,8 +1,10 @@
 import { connect } from '@/core/auth'
+import { finishOnboarding } from '@/core/boot'
 import { playList } from '@/core/playback/list'
 import { pause } from '@/core/playback/pause'
 import { t } from '@/lang'
 import { selectAccess } from '@/store/auth/selectors'
+import { MusicError } from '@/types/music'
 import { delay } from '@/utils/time'
 import { createWorld, settle, song, SUBSCRIBER } from '../../support/core'
 
@@ -69,6 +71,28 @@ it('drops to previews with one notice when a stream is refused', async () => {
 
   await app.swipe('like', 3)
   expect(app.notices).toEqual([t.notices.subscriptionLapsed])
+})
+
+it('gives up on a song whose stream is refused and whose preview is broken', async () => {
+  const app = await world.launch()
+  world.music.play = () => delay(100).then(() => { throw new MusicError('refused') })
+  world.sources.isBroken = () => true
+  await app.run(playOne(101))
+  await jest.advanceTimersByTimeAsync(5000)
+
+  expect([app.state().player.status, world.music.callsTo('fetchSongs').length]).toEqual(['failed', 1])
+})
+
+it('is not disconnected by a slow answer from before the listener allowed it', async () => {
+  world.music.auth = { ...SUBSCRIBER, status: 'notDetermined' }
+  world.music.readAuth = (auth = world.music.auth) => delay(5000).then(() => auth)
+  const app = await world.launch()
+  await jest.advanceTimersByTimeAsync(1000)
+  world.music.auth = SUBSCRIBER
+  await app.run(finishOnboarding('allow'))
+  await jest.advanceTimersByTimeAsync(15_000)
+
+  expect([selectAccess(app.state()), app.notices]).toEqual(['subscriber', []])
 })
 
 it('notices a lapse on return to the foreground', async () => {
