@@ -11,8 +11,7 @@ import { JustLiked } from './JustLiked'
 const ROOM_FOR_LIKES = sizes.sidebar * 2 + sizes.dialog
 
 export function DiscoverScreen () {
-  const { width, height, isWide, isShort } = useLayout()
-  const hasSidebar = isWide || isShort
+  const { width, height, isWide, hasSidebar } = useLayout()
   const hasLikesBeside = width >= ROOM_FOR_LIKES
   return (
     <View style={[styles.screen, hasSidebar && styles.columns]}>

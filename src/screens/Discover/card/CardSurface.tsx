@@ -11,7 +11,7 @@ import { type CardHandlers, useCardGesture } from './useCardGesture'
 import type { CardMotion } from './useCardMotion'
 
 const SPOKEN_ACTIONS = [
-  { name: 'activate' },
+  { name: 'activate', label: t.player.playOrPause },
   { name: 'like', label: t.common.like },
   { name: 'skip', label: t.discover.skip },
   { name: 'undo', label: t.common.undo },

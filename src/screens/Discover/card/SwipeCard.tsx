@@ -15,6 +15,8 @@ import { useCardMotion } from './useCardMotion'
 import { useCardStyles } from './useCardStyles'
 import { Verdict } from './Verdict'
 
+const VERDICT_ICON_SHARE = 0.38
+
 interface SwipeCardProps extends PlacedCard {
   fit: CardFit
   actions: DeckActions
@@ -41,7 +43,7 @@ export const SwipeCard = memo(function SwipeCard ({ card, depth, leavesAs, retur
     onUndo: actions.undo,
   }), [dispatch, navigator, actions, card])
 
-  const iconSize = Math.round(fit.artwork * 0.38)
+  const iconSize = Math.round(fit.artwork * VERDICT_ICON_SHARE)
   return (
     <Animated.View testID={isTop ? 'top-card' : undefined} aria-hidden={!isTop} style={[StyleSheet.absoluteFill, isTop ? styles.top : styles.other, position]}>
       <CardSurface card={card} fit={fit} motion={motion} handlers={handlers} isTop={isTop} />

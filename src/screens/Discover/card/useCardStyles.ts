@@ -11,6 +11,8 @@ const SHRINK_PER_PLACE = 0.06
 const SHADES = [0, 0.48, 0.7]
 /** The tilt after a drag across the whole window. */
 const TILT_DEGREES = 26
+/** How many times wider a card is at full tilt, which it must clear to be out of sight. */
+const TILTED_WIDTH = 1.5
 /** Cards mean to go sideways, so they follow a finger up and down only a little. */
 const VERTICAL_GIVE = 0.3
 
@@ -25,7 +27,7 @@ export function useCardStyles ({ x, y, flight }: CardMotion, depth: number, { wi
   }, [place, depth])
 
   const position = useAnimatedStyle(() => {
-    const across = x.get() + (isStill ? 0 : flight.get() * (windowWidth + width * 1.5) / 2)
+    const across = x.get() + (isStill ? 0 : flight.get() * (windowWidth + width * TILTED_WIDTH) / 2)
     const shrink = place.get() * SHRINK_PER_PLACE
     return {
       opacity: Math.min(CARDS_ON_SCREEN - place.get(), isStill ? 1 - Math.abs(flight.get()) : 1),

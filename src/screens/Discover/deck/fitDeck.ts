@@ -19,6 +19,7 @@ export const HEADROOM = CARD.peek * 2 + spacing.xs
 const CONTROLS_BELOW = sizes.verdict + spacing.lg + spacing.sm
 const CONTROLS_BESIDE = (sizes.touch + spacing.sm * 2) * 2
 const SIDEWAYS_WORDS = { min: 170, max: 250 }
+const ROOM_FOR_TWO_LINES = 1.5
 
 const poster = (side: number): CardFit => ({ shape: 'poster', width: side, height: side, artwork: side, titleLines: 1 })
 
@@ -32,7 +33,7 @@ export function fitDeck (room: Size, { isTablet, fontScale }: { isTablet: boolea
   const between = { width: room.width - CONTROLS_BESIDE, height: Math.max(CARD.words, room.height - HEADROOM - spacing.sm) }
   if (between.width >= between.height + SIDEWAYS_WORDS.min) {
     const width = Math.min(between.width, between.height + SIDEWAYS_WORDS.max)
-    const titleLines = between.height > words * 1.5 ? 2 : 1
+    const titleLines = between.height > words * ROOM_FOR_TWO_LINES ? 2 : 1
     return { card: { shape: 'sideways', width, height: between.height, artwork: between.height, titleLines }, controls: 'beside' }
   }
 
