@@ -1,17 +1,20 @@
 import { records } from '@/config/records'
 import { selectStatus } from '@/store/player/selectors'
 import { selectHasNext } from '@/store/queue/selectors'
-import { listQueued } from '@/store/queue/slice'
+import { type ListQueue, listQueued } from '@/store/queue/slice'
 import type { RootState } from '@/store/reducer'
 import type { TabName } from '@/types/navigation'
 import type { ListOrigin } from '@/types/playback'
 import type { Thunk } from '../context'
-import { drop, put } from '../storage'
+import { type Change, drop, put } from '../storage'
 import { cueSong } from './start'
 
 /** A queue can hold tens of thousands of songs, and this much of it outlives a relaunch. */
-const SONGS_BEFORE = 50
-const SONGS_AFTER = 150
+const KEPT = { before: 50, after: 150 }
+const KEPT_IF_LARGE = { before: 5, after: 25 }
+
+/** Under 1 MB in any script. A value that Android can't read back would fail every launch. */
+const isSurelyReadable = ([, text]: Change) => text.length * 3 < 1024 * 1024
 
 const TAB_OF: Record<ListOrigin['kind'], TabName | undefined> = {
   liked: 'Liked', recent: 'Liked', playlist: 'Playlists', library: 'Playlists', offline: 'Offline', search: undefined,
@@ -26,15 +29,20 @@ export function selectBookmarkedTab (state: RootState): TabName | undefined {
 
 export const selectBookmarkedQueue = (state: RootState) => selectBookmarkedTab(state) && state.queue
 
+function putQueue (list: ListQueue, index: number, { before, after }: typeof KEPT): Change {
+  const start = Math.max(0, index - before)
+  const songs = list.songs.slice(start, index + 1 + after)
+  const places = new Map(songs.map((song, place) => [song, place]))
+  const unshuffled = list.unshuffled?.flatMap(song => places.get(song) ?? [])
+  return put(records.queue, { origin: list.origin, songs, index: index - start, unshuffled })
+}
+
 export const saveQueue = (): Thunk => (_, getState, { storage }) => {
   const { list, index = 0 } = selectBookmarkedQueue(getState()) ?? {}
   if (!list) return storage.write([drop(records.queue), drop(records.position)])
 
-  const start = Math.max(0, index - SONGS_BEFORE)
-  const songs = list.songs.slice(start, index + 1 + SONGS_AFTER)
-  const places = new Map(songs.map((song, place) => [song, place]))
-  const unshuffled = list.unshuffled?.flatMap(song => places.get(song) ?? [])
-  storage.write([put(records.queue, { origin: list.origin, songs, index: index - start, unshuffled })])
+  const change = putQueue(list, index, KEPT)
+  storage.write([isSurelyReadable(change) ? change : putQueue(list, index, KEPT_IF_LARGE)])
 }
 
 export const savePosition = (): Thunk => (_, getState, { storage }) => {

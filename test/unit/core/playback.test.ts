@@ -8,6 +8,7 @@ import { setSleepTimer } from '@/core/playback/sleepTimer'
 import { jumpInQueue, playNext, playPrevious } from '@/core/playback/transport'
 import { clearSkips } from '@/core/reactions/bulk'
 import { selectQueueSongs } from '@/store/queue/selectors'
+import { SONG_LIMITS } from '@/types/song'
 import { delay } from '@/utils/time'
 import { createWorld, settle, song, songs, titles } from '../../support/core'
 
@@ -153,6 +154,17 @@ describe('a list', () => {
 
     await app.run(togglePlayback())
     expect(app.player.sounding).toMatchObject({ title: 'Song 119', positionMs: 12_345 })
+  })
+
+  it('is stored small enough to read back, even with every field of its songs at its limit', async () => {
+    const text = 'ਪ'.repeat(SONG_LIMITS.text)
+    const url = 'https://catalog.test/'.padEnd(SONG_LIMITS.url, 'x')
+    const fields = { title: text, artist: text, album: text, genre: text, similarArtists: Array(SONG_LIMITS.similarArtists).fill(text), artworkUrl: url, previewUrl: url }
+    await app.run(playList(LIKED, songs(1, 300, fields), 100))
+    expect(Buffer.byteLength(world.disk.values.get('queue'))).toBeLessThan(1024 * 1024)
+
+    app = await world.launch()
+    expect([app.navigator.roots, app.state().player.song.id]).toEqual([['Liked'], 'song-101'])
   })
 
   it('is forgotten once the deck takes over', async () => {
