@@ -7,7 +7,8 @@ import { pause, resume } from './pause'
 
 /** Silences the app for an ad, along with anything that was about to start by itself. */
 export const holdPlayback = (): Thunk => (dispatch, getState) => {
-  const { status, isAwaitingCard } = getState().player
+  const { status, isAwaitingCard, pausedBy } = getState().player
+  if (pausedBy) return
   if (selectWantsSound(getState()) || isAwaitingCard || status === 'unavailable' || status === 'waiting') dispatch(pause('ad'))
 }
 

@@ -86,6 +86,20 @@ it('does not resume a listener who paused during the ad', async () => {
   expect(app.heard()).toBeUndefined()
 })
 
+it('does not undo a pause that came while the ad was loading', async () => {
+  const { showInterstitial } = ads
+  ads.showInterstitial = onShown => delay(1000).then(() => showInterstitial(onShown))
+  world.music.songs[25].previewUrl = undefined
+  const app = await world.launch()
+  await app.swipe('skip', 25)
+  app.player.emit({ type: 'remote', command: 'pause' })
+  await jest.advanceTimersByTimeAsync(1000)
+  await ads.close()
+  await jest.advanceTimersByTimeAsync(MINUTE)
+
+  expect(app.heard()).toBeUndefined()
+})
+
 it('does not let an unavailable card move on behind the ad', async () => {
   world.music.songs[25].previewUrl = undefined
   const app = await world.launch()

@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 import { FOR_YOU } from '@/config/feeds'
+import { refreshAuth } from '@/core/auth'
 import { showScreen } from '@/core/boot'
 import { chooseFeed, retryFeed } from '@/core/deck/feeds'
 import { tapCard } from '@/core/deck/play'
@@ -7,6 +8,7 @@ import { swipe } from '@/core/deck/swipe'
 import { undoSwipe } from '@/core/deck/undo'
 import { hideArtist } from '@/core/hiddenArtists'
 import { playList } from '@/core/playback/list'
+import { pause } from '@/core/playback/pause'
 import { playNext, playPrevious } from '@/core/playback/transport'
 import { unlike } from '@/core/reactions/react'
 import { selectDeckStatus } from '@/store/feeds/selectors'
@@ -57,6 +59,10 @@ const steps = {
   control ({ app }, choice) { app.dispatch([playNext, playPrevious, tapCard, retryFeed][choice % 4]()) },
   playList ({ app }, choice) { app.dispatch(playList({ kind: 'search' }, CATALOG, choice)) },
   hideArtist ({ app }) { app.cards().slice(0, 1).forEach(top => app.dispatch(hideArtist(top))) },
+  pause (run) {
+    run.app.dispatch(pause())
+    run.isPaused = true
+  },
   finishSong: ({ app }) => app.player.sounding && app.player.finish(),
   lookAway: ({ app }, choice) => choice % 4 < 2 ? app.device.setForeground(choice % 2 === 0) : app.dispatch(showScreen(choice % 2 ? 'Liked' : 'Discover')),
   wait: (_, choice) => jest.advanceTimersByTimeAsync([30, 700, 6000, 20_000][choice % 4]),
@@ -71,6 +77,7 @@ const steps = {
     music.beforeAnswer = sources.latency = async () => choice % 6 === 2 && delay(400)
     sources.isBroken = url => choice % 6 === 0 || (choice % 6 === 3 && url.includes('3'))
     music.auth = { ...SUBSCRIBER, canPlayCatalog: choice > 5 }
+    app.dispatch(refreshAuth())
     app.device.setConnected(choice % 6 !== 0)
   },
   async letDiskCatchUp (run) {
@@ -102,18 +109,21 @@ const steps = {
   },
 }
 
-function checkInvariants ({ app, changes }) {
+const ASK_FOR_SOUND = ['swipe', 'undo', 'changeFeed', 'control', 'playList', 'kill']
+
+function checkInvariants ({ app, changes, isPaused }) {
   const reacted = standing(changes).map(({ song }) => song.title)
   const onScreen = app.cards().map(({ title }) => title)
   expect(onScreen.filter(title => reacted.includes(title))).toEqual([])
   expect(new Set(onScreen).size).toBe(onScreen.length)
 
   if (app.heard() === undefined) return
+  expect(isPaused).toBe(false)
   const due = selectList(app.state())?.songs[app.state().queue.index].title ?? onScreen[0]
   expect([app.state().player.song.title, due, selectWantsSound(app.state())]).toEqual([app.heard(), app.heard(), true])
 }
 
-it('never brings back a reacted song, loses a saved like, sounds any song but the current one, or stays stuck', async () => {
+it('never brings back a reacted song, loses a saved like, sounds any song but the current one, undoes a pause or stays stuck', async () => {
   const name = fc.oneof({ weight: 1, arbitrary: fc.constant('swipe') }, { weight: 2, arbitrary: fc.constantFrom(...Object.keys(steps)) })
   const script = fc.array(fc.tuple(name, fc.noBias(fc.nat(11))), { maxLength: 90, size: 'max' })
 
@@ -121,9 +131,10 @@ it('never brings back a reacted song, loses a saved like, sounds any song but th
     jest.useFakeTimers({ now: Date.UTC(2027, 0) })
     const world = createWorld()
     Object.assign(world.music, { songs: CATALOG, feeds: FEEDS })
-    const run = { world, app: await world.launch(), changes: [], saved: 0 }
+    const run = { world, app: await world.launch(), changes: [], saved: 0, isPaused: false }
 
     for (const [step, choice] of [...actions, ['recover'], ['kill']]) {
+      if (ASK_FOR_SOUND.includes(step)) run.isPaused = false
       await steps[step](run, choice)
       await settle()
       checkInvariants(run)
