@@ -1,6 +1,6 @@
 import type { ClipStore } from '@/types/device'
 
-/** Reading a clip to its end leaves it in the HTTP cache, which the player starts from far sooner than from a `blob:` address. */
+/** Reading a clip to its end leaves it in the HTTP cache, where the player finds it under the same address. */
 export const clips: ClipStore = {
   async keep (url, { maxBytes, signal }) {
     const response = await fetch(url, { signal, priority: 'low' })
@@ -13,7 +13,7 @@ export const clips: ClipStore = {
         if (bytes > maxBytes) throw new Error(`The clip is over ${maxBytes} bytes`)
       },
     }))
-    return { url, bytes }
+    return url
   },
 
   // The browser bounds its own cache.

@@ -17,7 +17,7 @@ const formats = [
 const remove = (path: string) => unlink(path).catch(() => {})
 
 /** Rejects the moment it gives up, since Android notices a stop only when more bytes arrive. */
-const download = (fromUrl: string, toFile: string, maxBytes: number, signal: AbortSignal) => new Promise<number>((resolve, reject) => {
+const download = (fromUrl: string, toFile: string, maxBytes: number, signal: AbortSignal) => new Promise<void>((resolve, reject) => {
   const { jobId, promise } = downloadFile({
     fromUrl,
     toFile,
@@ -37,7 +37,7 @@ const download = (fromUrl: string, toFile: string, maxBytes: number, signal: Abo
   const timer = setTimeout(giveUp, DOWNLOAD_LIMIT_MS)
   signal.addEventListener('abort', giveUp)
   void promise
-    .then(({ statusCode, bytesWritten }) => statusCode === 200 && bytesWritten <= maxBytes ? resolve(bytesWritten) : giveUp(), reject)
+    .then(({ statusCode, bytesWritten }) => statusCode === 200 && bytesWritten <= maxBytes ? resolve() : giveUp(), reject)
     .finally(() => {
       clearTimeout(timer)
       signal.removeEventListener('abort', giveUp)
@@ -65,14 +65,14 @@ export function createClipStore (): ClipStore {
         // The system may clear the caches folder at any time.
         await mkdir(FOLDER)
         throwIfAborted()
-        const bytes = await download(url, path, maxBytes, signal)
+        await download(url, path, maxBytes, signal)
         const named = `${path}.${await extensionOf(path)}`
         await moveFile(path, named)
         path = named
         throwIfAborted()
         const keptUrl = `file://${encodeURI(path)}`
         pathsByUrl.set(keptUrl, path)
-        return { url: keptUrl, bytes }
+        return keptUrl
       } catch (error) {
         await remove(path)
         throw error

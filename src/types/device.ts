@@ -15,7 +15,7 @@ export interface Device {
 /** Where previews that were fetched ahead are kept. It starts each launch empty. */
 export interface ClipStore {
   /** Fetches a clip whole, and resolves to the address to play it from. A failed or aborted fetch leaves nothing behind. */
-  keep: (url: string, options: { maxBytes: number, signal: AbortSignal }) => Promise<{ url: string, bytes: number }>
+  keep: (url: string, options: { maxBytes: number, signal: AbortSignal }) => Promise<string>
   /** Takes the address that `keep` gave, and never rejects. */
   discard: (keptUrl: string) => Promise<void>
 }

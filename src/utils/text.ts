@@ -11,7 +11,7 @@ const APOSTROPHES = /['’‘`´]/g
 const NOT_LETTERS = /[^\p{L}\p{M}\p{N}]+/gu
 
 /** Sets aside case, accents and the Unicode form. */
-export function foldText (text: string): string {
+function foldText (text: string): string {
   if (PRINTABLE_ASCII.test(text)) return text.toLowerCase()
   return text.normalize('NFKD').toLowerCase()
     .replace(ACCENTS, '')

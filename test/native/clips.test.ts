@@ -34,11 +34,11 @@ describe.each(platforms)('clips on %s', platform => {
     ['wav', 'RIFF\0\0\0\0WAVE'],
   ])('a clip is named .%s by its content, until it is discarded', async (extension, start) => {
     const kept = await keep(clip(start))
-    expect(kept).toEqual({ url: `file:///app/Caches/clips/1.${extension}`, bytes: MAX_BYTES })
+    expect(kept).toBe(`file:///app/Caches/clips/1.${extension}`)
     expect([...disk.files]).toEqual([[`/app/Caches/clips/1.${extension}`, clip(start)]])
 
-    await clips.discard(kept.url)
-    await clips.discard(kept.url)
+    await clips.discard(kept)
+    await clips.discard(kept)
     expect(disk.files.size).toBe(0)
   })
 
@@ -81,6 +81,6 @@ describe.each(platforms)('clips on %s', platform => {
   test('clips are kept again after the system has cleared the folder', async () => {
     await keep(clip('ID3'))
     await unlink('/app/Caches/clips')
-    expect(await keep(clip('ID3'))).toMatchObject({ bytes: MAX_BYTES })
+    expect(await keep(clip('ID3'))).toBe('file:///app/Caches/clips/2.mp3')
   })
 })

@@ -34,7 +34,7 @@ export function createLookahead (clips: ClipStore, music: Pick<MusicService, 'pl
     if (mode === 'full') return await music.play(song)
     if (!song.previewUrl) return undefined
 
-    const { url } = await clips.keep(song.previewUrl, { maxBytes: CLIP_CACHE.bytesPerClip, signal })
+    const url = await clips.keep(song.previewUrl, { maxBytes: CLIP_CACHE.bytesPerClip, signal })
     const discard = () => { void clips.discard(url) }
     if (signal.aborted) discard()
     else signal.addEventListener('abort', discard)

@@ -34,7 +34,7 @@ export function createClipsDouble (sources) {
       if (sources.isBroken(url)) throw new Error('404')
       if (sources.stalls(url)) await new Promise(() => {})
       kept.add(`kept:${url}`)
-      return { url: `kept:${url}`, bytes: 1000 }
+      return `kept:${url}`
     },
     async discard (url) { kept.delete(url) },
   }
