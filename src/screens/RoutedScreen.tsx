@@ -6,7 +6,7 @@ import { ROUTES } from './routes'
 
 const LAYOUTS = { root: 'window', tab: 'docked', page: 'docked', sheet: 'modal', dialog: 'modal' } as const
 
-/** It loads the screen while rendering, so that the frame's boundary also catches code that fails to load. */
+/** A screen's code loads when it is first drawn, and the screen isn't drawn again when its placement changes. */
 const Content = memo(function Content ({ name, routeProps }: { name: ScreenName, routeProps?: object }) {
   // `Navigator.open` has already matched the props to the name.
   return createElement(LOADERS[name]() as ComponentType, routeProps)

@@ -27,6 +27,7 @@ export const sizes = {
   },
   icon: { xs: 14, sm: 18, md: 22, lg: 28, xl: 36 },
   sidebar: 304,
+  sidebarCover: 272,
   /** The widest that a dialog or a message gets. */
   dialog: 400,
   /** The widest that a sheet or a single column of content gets. */

@@ -1,8 +1,8 @@
-import { Image } from 'expo-image'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, radii } from '@/theme'
 import type { Song } from '@/types/song'
+import { Picture } from './Picture'
 import { PlaceholderArt } from './PlaceholderArt'
 import { useArtworkUrl } from './useArtworkUrl'
 
@@ -24,7 +24,7 @@ export function Cover ({ url, seed, size, radius = radii.thumbnail }: CoverProps
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size, borderRadius: radius }]}>
       {url && url !== failedUrl
-        ? <Image source={url} recyclingKey={url} cachePolicy='memory-disk' accessibilityLabel='' draggable={false} onError={() => setFailedUrl(url)} style={styles.image} />
+        ? <Picture url={url} onError={() => setFailedUrl(url)} style={styles.image} />
         : url !== null && <PlaceholderArt seed={seed} size={size} />}
     </View>
   )

@@ -1,9 +1,12 @@
 import type { PropsWithChildren } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useScreen } from '@/components/screen/ScreenContext'
+import { useIsShown } from '@/store/app/hooks'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { IconName } from '@/types/icon'
 import { Icon } from './Icon'
 import { Text } from './Text'
+import { useAnnouncement } from './useAnnouncement'
 
 interface CalloutProps extends PropsWithChildren {
   icon: IconName
@@ -13,6 +16,8 @@ interface CalloutProps extends PropsWithChildren {
 
 /** A strip above a screen's content that says what is amiss. Its children are `TextButton`s. */
 export function Callout ({ icon, message, testID, children }: CalloutProps) {
+  // Tabs out of sight hold the offline banner too, and it should be heard once.
+  useAnnouncement(useIsShown(useScreen().name) ? message : undefined)
   return (
     <View testID={testID} aria-live='polite' style={styles.strip}>
       <Icon name={icon} size='sm' tone='pink' />

@@ -4,6 +4,8 @@ import { type Accent, colors, radii, shadows, sizes } from '@/theme'
 import type { IconName } from '@/types/icon'
 import { Icon } from './Icon'
 
+const ICON_SHARE = 0.48
+
 interface EmblemProps {
   icon: IconName
   accent?: Accent
@@ -14,7 +16,7 @@ interface EmblemProps {
 export const Emblem = memo(function Emblem ({ icon, accent = 'cyan', size = sizes.emblem }: EmblemProps) {
   return (
     <View style={[styles.ring, styles[accent], { width: size, height: size }]}>
-      <Icon name={icon} tone={accent} size={Math.round(size * 0.48)} />
+      <Icon name={icon} tone={accent} size={Math.round(size * ICON_SHARE)} />
     </View>
   )
 })

@@ -3,7 +3,8 @@ import { useHost } from '@/components/AppProviders'
 import { colors, coverGradients, diagonal, gradients, radii, sizes } from '@/theme'
 import { Icon } from './Icon'
 
-const GROOVES = [0.82, 0.66]
+/** Of the square's side. */
+const SHARES = { grooves: [0.82, 0.66], label: 0.5, icon: 0.26 }
 
 function groundFor (seed: string): string[] {
   const sum = Array.from(seed).reduce((total, letter) => total + letter.charCodeAt(0), 0)
@@ -17,9 +18,9 @@ export function PlaceholderArt ({ seed, size }: { seed: string, size: number }) 
   return (
     <View testID='placeholder-art' style={styles.art}>
       <Gradient colors={groundFor(seed)} {...diagonal} style={StyleSheet.absoluteFill} />
-      {GROOVES.map(share => <View key={share} style={[styles.groove, circle(share)]} />)}
-      <View style={[styles.label, circle(0.5)]}>
-        <Icon name='musical-notes' size={Math.round(size * 0.26)} />
+      {SHARES.grooves.map(share => <View key={share} style={[styles.groove, circle(share)]} />)}
+      <View style={[styles.label, circle(SHARES.label)]}>
+        <Icon name='musical-notes' size={Math.round(size * SHARES.icon)} />
       </View>
     </View>
   )

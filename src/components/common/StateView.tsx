@@ -5,6 +5,7 @@ import type { IconName } from '@/types/icon'
 import { Button } from './Button'
 import { Emblem } from './Emblem'
 import { Text } from './Text'
+import { useAnnouncement } from './useAnnouncement'
 import { useLayout } from './useLayout'
 
 interface StateViewProps {
@@ -20,6 +21,7 @@ interface StateViewProps {
 /** An empty or error state at its natural height, for a sheet or a list that already scrolls. */
 export function StateMessage ({ icon, title, message, isError, action, children }: StateViewProps) {
   const { isShort } = useLayout()
+  useAnnouncement(isError ? title : undefined)
   return (
     <View style={[styles.message, isShort && styles.short]}>
       {!isShort && <Emblem icon={icon} accent={isError ? 'pink' : 'cyan'} />}

@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list'
-import { type ReactElement, type Ref, useCallback } from 'react'
+import type { ListRenderItem } from '@shopify/flash-list'
+import { type ReactElement, useCallback } from 'react'
 import { Keyboard } from 'react-native'
+import { List, type ListProps } from '@/components/common/List'
 import { useDispatch } from '@/components/useDispatch'
 import { playList } from '@/core/playback/list'
 import type { MenuItem } from '@/types/navigation'
@@ -9,8 +10,7 @@ import type { Song } from '@/types/song'
 import { SongRow, type SongRowProps } from './SongRow'
 import { useSongMenu } from './useSongMenu'
 
-interface SongListProps extends Omit<FlashListProps<Song>, 'data' | 'renderItem'> {
-  ref?: Ref<FlashListRef<Song>>
+interface SongListProps extends Omit<ListProps<Song>, 'data' | 'renderItem'> {
   /** As shown, since a tap makes them the queue. */
   songs: readonly Song[]
   origin: ListOrigin
@@ -25,9 +25,6 @@ const plainRow = (props: SongRowProps) => <SongRow {...props} />
 // A list may hold a song twice. And FlashList never reorders its cells, so keys that move would spoil the reading order.
 const keyByPlace = (_: Song, index: number) => String(index)
 
-// New songs arrive at the top, and should be seen there.
-const NO_ANCHOR = { disabled: true }
-
 export function SongList ({ songs, origin, menuItems, renderRow = plainRow, ...rest }: SongListProps) {
   const dispatch = useDispatch()
   const openMenu = useSongMenu()
@@ -39,11 +36,10 @@ export function SongList ({ songs, origin, menuItems, renderRow = plainRow, ...r
   }, index), [dispatch, openMenu, songs, origin, menuItems, renderRow])
 
   return (
-    <FlashList
+    <List
       data={songs}
       renderItem={renderItem}
       keyExtractor={keyByPlace}
-      maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps='handled'
       automaticallyAdjustKeyboardInsets
       onScrollBeginDrag={() => Keyboard.dismiss()}

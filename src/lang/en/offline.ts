@@ -1,5 +1,6 @@
 import { MAX_IMPORT_BYTES, MAX_TRACK_NAME_LENGTH } from '@/config/imports'
-import { formatCount, formatFileSize, formatNumber } from '@/utils/format'
+import type { LocalTrack } from '@/types/localTrack'
+import { formatCount, formatDuration, formatFileSize, formatNumber } from '@/utils/format'
 
 export const offline = {
   import: 'Import',
@@ -21,6 +22,8 @@ export const offline = {
   sort: 'Sort',
   sortBy: { title: 'Sort by', date: 'Date added', name: 'Name' },
 
+  details: ({ durationMs, sizeBytes, format }: LocalTrack) =>
+    [durationMs && formatDuration(durationMs), formatFileSize(sizeBytes), format.toUpperCase()].filter(Boolean).join(' · '),
   untitled: 'Untitled',
   unknownArtist: 'Unknown artist',
   fileMissing: 'File missing',

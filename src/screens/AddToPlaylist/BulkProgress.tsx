@@ -1,11 +1,11 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useHost } from '@/components/AppProviders'
 import { Button } from '@/components/common/Button'
+import { ProgressBar } from '@/components/common/ProgressBar'
 import { Text } from '@/components/common/Text'
 import type { AddProgress } from '@/core/playlists/add'
 import { t } from '@/lang'
-import { across, colors, gradients, radii, spacing } from '@/theme'
+import { radii, spacing } from '@/theme'
 
 interface BulkProgressProps {
   playlistName: string
@@ -15,10 +15,8 @@ interface BulkProgressProps {
 }
 
 export function BulkProgress ({ playlistName, progress, onCancel }: BulkProgressProps) {
-  const { Gradient } = useHost()
   const [isCancelling, setIsCancelling] = useState(false)
   const title = t.playlists.addingTo(playlistName)
-  const percent = progress ? Math.floor(100 * progress.done / progress.total) : 0
 
   function cancel () {
     setIsCancelling(true)
@@ -31,9 +29,7 @@ export function BulkProgress ({ playlistName, progress, onCancel }: BulkProgress
         <Text weight='medium' numberOfLines={2}>{title}</Text>
         <Text variant='note' tone='secondary'>{progress ? t.playlists.place(progress.done, progress.total) : t.playlists.checkingPlaylist}</Text>
       </View>
-      <View accessible role='progressbar' aria-label={title} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
-        <Gradient colors={gradients.neon} {...across} style={{ width: `${percent}%` }} />
-      </View>
+      <ProgressBar label={title} done={progress ? progress.done / progress.total : 0} style={styles.bar} />
       <Button variant='secondary' label={t.common.cancel} isBusy={isCancelling} onPress={cancel} />
     </View>
   )
@@ -41,5 +37,5 @@ export function BulkProgress ({ playlistName, progress, onCancel }: BulkProgress
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
-  track: { height: spacing.xs, flexDirection: 'row', overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.track },
+  bar: { borderRadius: radii.pill },
 })

@@ -1,5 +1,6 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list'
+import type { ListRenderItem } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
+import { List } from '@/components/common/List'
 import { StateView } from '@/components/common/StateView'
 import { Text } from '@/components/common/Text'
 import { t } from '@/lang'
@@ -17,7 +18,7 @@ export function HiddenArtistsScreen () {
   if (names.length === 0) return <StateView icon='eye-off-outline' {...words.empty} />
   return (
     <View style={styles.column}>
-      <FlashList
+      <List
         data={names}
         renderItem={renderItem}
         keyExtractor={keyByName}

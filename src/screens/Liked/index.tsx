@@ -1,5 +1,4 @@
 import { useState } from 'react'
-import { ScrollView } from 'react-native'
 import { SegmentedPanes } from '@/components/common/SegmentedPanes'
 import { useLayout } from '@/components/common/useLayout'
 import { t } from '@/lang'
@@ -13,14 +12,13 @@ const SEGMENTS = [{ value: 'liked', label: t.liked.liked }, { value: 'recent', l
 
 export function LikedScreen () {
   const [segment, setSegment] = useState<'liked' | 'recent'>('liked')
-  const { isWide, isShort } = useLayout()
+  const { hasSidebar } = useLayout()
   const likes = useLikes()
 
   const overview = segment === 'liked' ? <LikesOverview likes={likes} /> : <RecentOverview />
-  const sidebar = (isWide || isShort) && <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='handled'>{overview}</ScrollView>
-  const header = sidebar ? null : overview
+  const header = hasSidebar ? null : overview
   return (
-    <SegmentedPanes options={SEGMENTS} value={segment} onChange={setSegment} sidebar={sidebar}>
+    <SegmentedPanes options={SEGMENTS} value={segment} onChange={setSegment} sidebar={hasSidebar && overview}>
       {segment === 'liked' ? <LikesList likes={likes} header={header} /> : <RecentList header={header} />}
     </SegmentedPanes>
   )

@@ -1,6 +1,6 @@
-import { Image } from 'expo-image'
 import { StyleSheet, View } from 'react-native'
 import { useHost } from '@/components/AppProviders'
+import { Picture } from '@/components/common/Picture'
 import { useArtworkUrl } from '@/components/common/useArtworkUrl'
 import { colors, gradients } from '@/theme'
 import type { Song } from '@/types/song'
@@ -13,7 +13,7 @@ export function Backdrop ({ song }: { song: Song }) {
   const url = useArtworkUrl(song)
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      {url ? <Image source={url} recyclingKey={url} cachePolicy='memory-disk' accessibilityLabel='' draggable={false} blurRadius={BLUR} style={styles.cover} /> : null}
+      {url ? <Picture url={url} blurRadius={BLUR} style={styles.cover} /> : null}
       <Gradient colors={gradients.veil} style={StyleSheet.absoluteFill} />
     </View>
   )

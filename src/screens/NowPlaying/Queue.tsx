@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list'
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list'
 import { useCallback, useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ScrollView } from 'react-native-gesture-handler'
+import { List } from '@/components/common/List'
 import { SectionTitle } from '@/components/common/SectionTitle'
 import { useLayout } from '@/components/common/useLayout'
 import { SongRow } from '@/components/song/SongRow'
@@ -11,8 +12,6 @@ import { t } from '@/lang'
 import { useQueueIndex, useQueueOrigin, useQueueSongs } from '@/store/queue/hooks'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
-
-const NO_ANCHOR = { disabled: true }
 
 /** The songs in play order, with the current one kept in view. */
 export function Queue () {
@@ -36,13 +35,12 @@ export function Queue () {
   return (
     <View testID='queue' style={[styles.queue, { maxHeight: (songs.length * sizes.row + sizes.rowArtwork) * Math.max(1, fontScale) }]}>
       <SectionTitle>{isList ? t.player.queuePlace(current + 1, songs.length) : t.player.queue}</SectionTitle>
-      <FlashList
+      <List
         ref={list}
         data={songs}
         renderItem={renderItem}
         initialScrollIndex={current}
         onLoad={() => { isLaidOut.current = true }}
-        maintainVisibleContentPosition={NO_ANCHOR}
         // This scroll view keeps its drags from the sheet, which would take them as a wish to close.
         renderScrollComponent={ScrollView}
       />

@@ -9,7 +9,8 @@ import { useProgress } from '@/store/player/hooks'
 import { colors, sizes, spacing } from '@/theme'
 import { formatDuration } from '@/utils/format'
 
-const SPOKEN_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+// VoiceOver lists these too, by their names if they have no label.
+const SPOKEN_ACTIONS = [{ name: 'increment', label: t.player.seekForward }, { name: 'decrement', label: t.player.seekBack }]
 const SPOKEN_STEP = 0.1
 
 /** The only part of the panel that renders on a tick. Its children stand between the two times. */

@@ -1,17 +1,16 @@
 import { StyleSheet, View } from 'react-native'
-import { useHost } from '@/components/AppProviders'
+import { ProgressBar } from '@/components/common/ProgressBar'
 import { Spinner } from '@/components/common/Spinner'
 import { Text } from '@/components/common/Text'
 import { TextButton } from '@/components/common/TextButton'
 import { useDispatch } from '@/components/useDispatch'
 import { cancelImport } from '@/core/offline/importBatch'
 import { t } from '@/lang'
-import { colors, diagonal, gradients, sizes, spacing } from '@/theme'
+import { spacing } from '@/theme'
 import type { ImportBatch } from '@/types/localTrack'
 
 export function ImportProgress ({ names, results: { length: done }, isCancelled }: ImportBatch) {
   const dispatch = useDispatch()
-  const { Gradient } = useHost()
   const title = isCancelled ? t.offline.batch.cancelling : t.offline.batch.progress(done + 1, names.length)
 
   return (
@@ -24,9 +23,7 @@ export function ImportProgress ({ names, results: { length: done }, isCancelled 
         </View>
         {!isCancelled && <TextButton label={t.common.cancel} onPress={() => dispatch(cancelImport())} />}
       </View>
-      <View role='progressbar' aria-label={title} aria-valuemin={0} aria-valuemax={names.length} aria-valuenow={done} style={styles.track}>
-        <Gradient colors={gradients.neon} {...diagonal} style={{ width: `${100 * done / names.length}%` }} />
-      </View>
+      <ProgressBar label={title} done={done / names.length} />
     </>
   )
 }
@@ -34,5 +31,4 @@ export function ImportProgress ({ names, results: { length: done }, isCancelled 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.xs },
   words: { flex: 1 },
-  track: { height: sizes.progress.thick, flexDirection: 'row', backgroundColor: colors.track },
 })

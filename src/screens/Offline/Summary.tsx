@@ -15,7 +15,7 @@ export function Summary ({ tracks }: { tracks: readonly LocalTrack[] }) {
   if (useImportBatch()) return null
   return (
     <View style={styles.summary}>
-      {pictured && !isShort && <Artwork song={songOf(pictured)} size={sizes.sidebar - 2 * spacing.lg} radius={radii.card} />}
+      {pictured && !isShort && <Artwork song={songOf(pictured)} size={sizes.sidebarCover} radius={radii.card} />}
       <Text variant='card' isCentered>{t.offline.count(tracks.length)}</Text>
     </View>
   )

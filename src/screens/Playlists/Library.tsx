@@ -1,5 +1,4 @@
 import { useState } from 'react'
-import { ScrollView } from 'react-native'
 import { SegmentedPanes } from '@/components/common/SegmentedPanes'
 import { useLayout } from '@/components/common/useLayout'
 import { t } from '@/lang'
@@ -14,26 +13,25 @@ const SEGMENTS = (['playlists', 'songs'] as const).map(value => ({ value, label:
 
 /** A subscriber's playlists and songs. Where there is room, a playlist opens beside the list and not over it. */
 export function Library () {
-  const { isWide, isShort } = useLayout()
+  const { hasSidebar } = useLayout()
   const playlists = usePlaylists().items
   const search = useSongSearch()
   const [segment, setSegment] = useState<keyof typeof t.playlists.segments>('playlists')
   const [chosenId, setChosenId] = useState<string>()
   const segments = { options: SEGMENTS, value: segment, onChange: setSegment }
-  const hasRoom = isWide || isShort
 
   if (segment === 'songs') {
     const overview = <SongsOverview {...search} />
     return (
-      <SegmentedPanes {...segments} sidebar={hasRoom && <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='handled'>{overview}</ScrollView>}>
-        <Songs {...search}>{!hasRoom && overview}</Songs>
+      <SegmentedPanes {...segments} sidebar={hasSidebar && overview}>
+        <Songs {...search}>{!hasSidebar && overview}</Songs>
       </SegmentedPanes>
     )
   }
 
-  const chosen = hasRoom ? playlists.find(({ id }) => id === chosenId) ?? playlists[0] : undefined
+  const chosen = hasSidebar ? playlists.find(({ id }) => id === chosenId) ?? playlists[0] : undefined
   return (
-    <SegmentedPanes {...segments} sidebar={hasRoom && <PlaylistList chosenId={chosen?.id} onOpen={setChosenId} onCreated={setChosenId} />}>
+    <SegmentedPanes {...segments} sidebar={hasSidebar && <PlaylistList chosenId={chosen?.id} onOpen={setChosenId} onCreated={setChosenId} />}>
       <PlaylistsPane chosen={chosen} />
     </SegmentedPanes>
   )

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 import { SyncHint } from '@/components/access/SyncHint'
 import { Icon } from '@/components/common/Icon'
+import { List } from '@/components/common/List'
 import { Row } from '@/components/common/Row'
 import { useLayout } from '@/components/common/useLayout'
 import { PlaylistRow } from '@/components/library/PlaylistRow'
@@ -38,7 +38,7 @@ export function PlaylistList ({ chosenId, onOpen, onCreated }: PlaylistListProps
       <Row title={t.playlists.newPlaylist} leading={<View style={styles.plus}><Icon name='add' tone='cyan' /></View>} onPress={askForName} />
     </>
   )
-  return <FlashList data={playlists} renderItem={renderItem} keyExtractor={({ id }) => id} ListHeaderComponent={header} />
+  return <List data={playlists} renderItem={renderItem} keyExtractor={({ id }) => id} ListHeaderComponent={header} />
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { loadLikes } from '@/core/reactions/liked'
 import { playLikes } from '@/core/reactions/playLikes'
 import { useHasAllLikes, useLikedSongs, useReactionTotals } from '@/store/reactions/hooks'
 import { songSearch } from '@/utils/songSearch'
-import { useRead } from '../useRead'
+import { useStoredList } from '../useStoredList'
 
 export const LIKED = { kind: 'liked' } as const
 
@@ -15,7 +15,7 @@ export function useLikes () {
   const shownQuery = useDeferredValue(query.trim())
   const total = useReactionTotals()?.likes ?? 0
   const isComplete = useHasAllLikes()
-  const retry = useRead(loadLikes, !isComplete)
+  const retry = useStoredList(loadLikes, !isComplete)
 
   const read = useLikedSongs()
   // Older pages arrive in quick succession, and drawing the list for each would hold up the next.

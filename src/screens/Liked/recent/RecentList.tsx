@@ -9,7 +9,7 @@ import { t } from '@/lang'
 import type { Song } from '@/types/song'
 import { NothingYet } from '../NothingYet'
 import { SwipeRow } from '../SwipeRow'
-import { useRead } from '../useRead'
+import { useStoredList } from '../useStoredList'
 import { RECENT, useRecent } from './useRecent'
 
 const REMOVE = { icon: 'trash-outline', label: t.liked.remove } as const
@@ -17,7 +17,7 @@ const REMOVE = { icon: 'trash-outline', label: t.liked.remove } as const
 export function RecentList ({ header }: { header: ReactElement | null }) {
   const dispatch = useDispatch()
   const { plays, songs } = useRecent()
-  const retry = useRead(loadHistory, plays === undefined)
+  const retry = useStoredList(loadHistory, plays === undefined)
 
   const removeAt = useCallback(async (index: number) => {
     if (plays?.[index]) await dispatch(removePlay(plays[index]))

@@ -4,7 +4,7 @@ import type { Thunk } from '@/core/context'
 import { t } from '@/lang'
 
 /** Reads from storage whenever that is needed. After a failure it returns the Retry button's props. */
-export function useRead (read: () => Thunk<Promise<unknown>>, isNeeded: boolean) {
+export function useStoredList (read: () => Thunk<Promise<unknown>>, isNeeded: boolean) {
   const dispatch = useDispatch()
   const [hasFailed, setHasFailed] = useState(false)
 
