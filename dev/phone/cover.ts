@@ -1,4 +1,5 @@
 import { useEffect } from 'react'
+import { BackHandler } from 'react-native'
 import { Navigation, OptionsModalPresentationStyle } from 'react-native-navigation'
 import type { Cover } from '../cover'
 
@@ -11,8 +12,18 @@ interface CoverRootProps {
 }
 
 function CoverRoot ({ componentId, render, onClosed }: CoverRootProps) {
-  // Android's Back and a new Activity close it without asking.
+  // A new Activity closes it without asking.
   useEffect(() => onClosed, [onClosed])
+
+  // The app doesn't know of this screen, and would take Back for the tab below.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      void Navigation.dismissModal(componentId)
+      return true
+    })
+    return () => subscription.remove()
+  }, [componentId])
+
   return render(() => Navigation.dismissModal(componentId).then(() => onClosed()))
 }
 

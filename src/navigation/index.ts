@@ -1,9 +1,10 @@
+import { BackHandler, Keyboard } from 'react-native'
 import { Navigation } from 'react-native-navigation'
 import { HEADER_BUTTONS, isModal, SCREEN_NAMES } from '@/screens/routes'
-import type { Route } from '@/types/navigation'
+import type { Route, TabName } from '@/types/navigation'
 import type { Shell } from '@/types/platform'
 import { screenLayout, stackId, TABS_ID, tabsLayout } from './layouts'
-import { DEFAULT_OPTIONS } from './options'
+import { DEFAULT_OPTIONS, NO_MODAL_ANIMATION } from './options'
 import { createScreenRoot } from './screenRoot'
 import { reportFront } from './stage'
 import { trackNativeStage } from './tracker'
@@ -12,11 +13,13 @@ import { trackNativeStage } from './tracker'
 const LONGEST_TRANSITION_MS = 1500
 
 export function createNativeShell (): Shell {
-  const { stage, selectedTab, hasModals, onTabSelected, onRootSet } = trackNativeStage()
+  const tracker = trackNativeStage()
+  const { stage, selectedTab, hasModals, onTabSelected, onRootSet } = tracker
   let busyUntil = 0
 
   async function closeModals () {
-    if (hasModals()) await Navigation.dismissAllModals()
+    // Here iOS doesn't read the modals' own options.
+    if (hasModals()) await Navigation.dismissAllModals(NO_MODAL_ANIMATION)
   }
 
   async function show (...[name, routeProps]: Route) {
@@ -29,7 +32,22 @@ export function createNativeShell (): Shell {
   function open (...route: Route) {
     if (performance.now() < busyUntil) return
     busyUntil = performance.now() + LONGEST_TRANSITION_MS
+    // Android would leave a search field's keyboard up, typing into the screen below.
+    Keyboard.dismiss()
     void show(...route).finally(() => { busyUntil = 0 })
+  }
+
+  function switchTo (tab: TabName) {
+    Navigation.mergeOptions(TABS_ID, { bottomTabs: { currentTabId: stackId(tab) } })
+    onTabSelected(tab)
+  }
+
+  /** Back leaves the app only from the first tab. Navigation's own option for this switches tabs without an event. */
+  function backToFirstTab () {
+    const tab = selectedTab()
+    const isOnOtherTab = tab !== undefined && tab !== 'Discover' && stage.get().at(-1)?.name === tab
+    if (isOnOtherTab) switchTo('Discover')
+    return isOnOtherTab
   }
 
   return {
@@ -43,13 +61,12 @@ export function createNativeShell (): Shell {
     selectTab (tab) {
       void closeModals().then(() => {
         void Navigation.popToRoot(stackId(tab), { animations: { pop: { enabled: false } } })
-        Navigation.mergeOptions(TABS_ID, { bottomTabs: { currentTabId: stackId(tab) } })
-        onTabSelected(tab)
+        switchTo(tab)
       })
     },
 
     mount ({ Providers, onLaunch, onScreenShown }) {
-      for (const name of SCREEN_NAMES) Navigation.registerComponent(name, () => createScreenRoot(name, Providers, stage))
+      for (const name of SCREEN_NAMES) Navigation.registerComponent(name, () => createScreenRoot(name, Providers, tracker))
 
       const report = reportFront(onScreenShown)
       stage.subscribe(() => report(stage.get()))
@@ -58,6 +75,8 @@ export function createNativeShell (): Shell {
         const button = HEADER_BUTTONS.find(({ opens }) => opens === buttonId)
         if (button) open(button.opens)
       })
+
+      BackHandler.addEventListener('hardwareBackPress', backToFirstTab)
 
       // Android keeps default options with the Activity, so each new one needs them again.
       Navigation.events().registerAppLaunchedListener(() => {

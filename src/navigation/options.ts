@@ -47,11 +47,17 @@ const EDGE_TO_EDGE: Options = {
 }
 
 /** Sheets and dialogs animate themselves. */
+export const NO_MODAL_ANIMATION: Options = {
+  animations: { showModal: { enter: { enabled: false } }, dismissModal: { exit: { enabled: false } } },
+}
+
 const MODAL: Options = {
   ...EDGE_TO_EDGE,
+  ...NO_MODAL_ANIMATION,
   layout: { backgroundColor: colors.clear, componentBackgroundColor: colors.clear },
   modalPresentationStyle: OptionsModalPresentationStyle.overCurrentContext,
-  animations: { showModal: { enter: { enabled: false } }, dismissModal: { exit: { enabled: false } } },
+  // Back then arrives as a button press, for the screen to answer.
+  hardwareBackButton: { dismissModalOnPress: false },
 }
 
 function headerButton ({ opens, icon }: HeaderButton): OptionsTopBarButton {

@@ -1,32 +1,29 @@
-import { useState, useSyncExternalStore } from 'react'
+import { useEffect, useState, useSyncExternalStore } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Navigation } from 'react-native-navigation'
-import type { ScreenHandle } from '@/components/screen/ScreenContext'
 import { RoutedScreen } from '@/screens/RoutedScreen'
 import { isModal } from '@/screens/routes'
 import type { ScreenName } from '@/types/navigation'
 import type { ShellHooks } from '@/types/platform'
-import type { Observable } from '@/utils/observable'
+import { createHandle } from './handle'
+import { tabOf } from './layouts'
 import { frontOf, type Stage } from './stage'
+import type { Tracker } from './tracker'
 
-function createHandle (name: ScreenName, id: string): ScreenHandle {
-  let closing: Promise<void> | undefined
+const BACK_BUTTON_ID = 'RNN.hardwareBackButton'
 
-  async function close () {
+const createNativeHandle = (name: ScreenName, id: string) => createHandle({
+  name,
+  async close () {
     try {
       await (isModal(name) ? Navigation.dismissModal(id) : Navigation.pop(id))
     } catch {
-      // Back has closed it already.
+      // It has gone already, by Back or on the way to a tab.
     }
-  }
-
-  return {
-    name,
-    close: () => (closing ??= close()),
-    // Navigation warns of options merged while a screen is still mounting, which is when effects set a title.
-    setTitle: text => queueMicrotask(() => Navigation.mergeOptions(id, { topBar: { title: { text } } })),
-  }
-}
+  },
+  // Navigation warns of options merged while a screen is still mounting, which is when effects set a title.
+  setTitle: text => queueMicrotask(() => Navigation.mergeOptions(id, { topBar: { title: { text } } })),
+})
 
 function isCovered (stage: Stage, id: string) {
   const top = stage.at(-1)
@@ -34,16 +31,27 @@ function isCovered (stage: Stage, id: string) {
 }
 
 /** Makes the React root of one screen. */
-export function createScreenRoot (name: ScreenName, Providers: ShellHooks['Providers'], stage: Observable<Stage>) {
+export function createScreenRoot (name: ScreenName, Providers: ShellHooks['Providers'], { stage, visitedTabs }: Tracker) {
   return function ScreenRoot ({ componentId, routeProps }: { componentId: string, routeProps?: object }) {
-    const [handle] = useState(() => createHandle(name, componentId))
+    const [handle] = useState(() => createNativeHandle(name, componentId))
+    const tab = tabOf(componentId)
+    // iOS 26 mounts every tab at launch, and each would read its lists while the first song is starting.
+    const isWanted = useSyncExternalStore(visitedTabs.subscribe, () => !tab || visitedTabs.get().has(tab))
     const isInFront = useSyncExternalStore(stage.subscribe, () => frontOf(stage.get())?.id === componentId)
-    // Android's modals share the window with what they cover, where TalkBack would still find it.
+    // What a transparent modal covers stays in the window, where a screen reader would still find it.
     const isUnderModal = useSyncExternalStore(stage.subscribe, () => isCovered(stage.get(), componentId))
+
+    useEffect(() => {
+      const subscription = Navigation.events().registerNavigationButtonPressedListener(press => {
+        if (press.componentId === componentId && press.buttonId === BACK_BUTTON_ID) handle.goBack()
+      })
+      return () => subscription.remove()
+    }, [componentId, handle])
+
     return (
       <View aria-hidden={isUnderModal} collapsable={false} style={styles.fill}>
         <Providers>
-          <RoutedScreen handle={handle} isInFront={isInFront} routeProps={routeProps} />
+          {isWanted && <RoutedScreen handle={handle} isInFront={isInFront} routeProps={routeProps} />}
         </Providers>
       </View>
     )

@@ -13,6 +13,7 @@ import type { OpenScreen, Stage } from './stage'
  */
 export function trackNativeStage () {
   const stage = createObservable<Stage>([])
+  const visitedTabs = createObservable<ReadonlySet<TabName>>(new Set())
   /** The top of each tab's stack. A root has no tab. */
   const tops = new Map<TabName | undefined, OpenScreen>()
   const modals = new Map<string, OpenScreen>()
@@ -22,12 +23,14 @@ export function trackNativeStage () {
 
   function onTabSelected (tab: TabName | undefined) {
     selectedTab = tab
+    if (tab) visitedTabs.set(new Set(visitedTabs.get()).add(tab))
     publish()
   }
 
   function onRootSet (tab: TabName | undefined) {
     tops.clear()
     modals.clear()
+    visitedTabs.set(new Set(tab && [tab]))
     onTabSelected(tab)
   }
 
@@ -46,5 +49,7 @@ export function trackNativeStage () {
     if (modals.delete(componentId)) publish()
   })
 
-  return { stage, selectedTab: () => selectedTab, hasModals: () => modals.size > 0, onTabSelected, onRootSet }
+  return { stage, visitedTabs, selectedTab: () => selectedTab, hasModals: () => modals.size > 0, onTabSelected, onRootSet }
 }
+
+export type Tracker = ReturnType<typeof trackNativeStage>

@@ -20,7 +20,7 @@ export function Window ({ state, onClose, onPressTab }: WindowProps) {
   const stage = stageOf(current)
   const [base, ...modals] = stage
 
-  const scene = (entry: Entry) => <Scene entry={entry} isInFront={entry === frontOf(stage)} isHidden={!stage.includes(entry)} onClose={onClose} />
+  const scene = (entry: Entry) => <Scene entry={entry} isInFront={entry === frontOf(stage)} isHidden={!stage.includes(entry)} isOnTop={entry === stage.at(-1)} onClose={onClose} />
 
   return (
     <>

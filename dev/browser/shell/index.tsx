@@ -11,7 +11,7 @@ import { Window } from './Window'
 export function createBrowserShell (root: Root): Shell {
   const state = createObservable<NavigationState>({ entries: [] })
 
-  async function closeEntry (id: string | undefined) {
+  async function closeEntry (id: string) {
     // The caller may be an effect, where React can't flush.
     await Promise.resolve()
     flushSync(() => state.set(close(state.get(), id)))
@@ -27,11 +27,6 @@ export function createBrowserShell (root: Root): Shell {
     mount ({ Providers, onLaunch, onScreenShown }) {
       const report = reportFront(onScreenShown)
       state.subscribe(() => report(stageOf(state.get())))
-
-      // Escape is Android's Back. It is captured because a text input stops key events from bubbling.
-      document.addEventListener('keydown', ({ key, isComposing }) => {
-        if (key === 'Escape' && !isComposing && !document.querySelector(':modal')) void closeEntry(stageOf(state.get()).at(-1)?.id)
-      }, { capture: true })
 
       root.render(<Providers><Window state={state} onClose={closeEntry} onPressTab={pressTab} /></Providers>)
       onLaunch()

@@ -48,6 +48,6 @@ export function open (state: NavigationState, ...[name, routeProps]: Route): Nav
 }
 
 /** Roots and tabs stay. */
-export function close (state: NavigationState, id: string | undefined): NavigationState {
+export function close (state: NavigationState, id: string): NavigationState {
   return { ...state, entries: state.entries.filter(entry => entry.id !== id || ['root', 'tab'].includes(ROUTES[entry.name].kind)) }
 }

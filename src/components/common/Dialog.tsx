@@ -1,7 +1,7 @@
 import type { ComponentProps, PropsWithChildren } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useScreen } from '@/components/screen/ScreenContext'
+import { useLeaveOnBack } from '@/components/screen/useLeaveOnBack'
 import { t } from '@/lang'
 import { colors, radii, shadows, sizes, spacing } from '@/theme'
 import { Appear } from './Appear'
@@ -13,24 +13,27 @@ interface DialogProps extends PropsWithChildren {
   title: string
   /** The button beside Cancel. */
   action: ComponentProps<typeof Button>
-  /** Ignores taps outside, so that a stray one can't throw away what was typed. */
-  isGuarded?: boolean
+  /** Something typed would be lost, so taps outside are ignored and Back asks first. */
+  hasDraft?: boolean
+  onCancel: () => void
 }
 
-/** The whole body of a dialog screen. Cancel closes the screen. */
-export function Dialog ({ title, action, isGuarded, children }: DialogProps) {
-  const { close } = useScreen()
+/** The whole body of a dialog screen. */
+export function Dialog ({ title, action, hasDraft, onCancel, children }: DialogProps) {
   const insets = useSafeAreaInsets()
+  useLeaveOnBack(onCancel, hasDraft && !action.isBusy)
+
+  // VoiceOver's escape gesture looks among a control's native ancestors, which a collapsable view isn't.
   return (
     <Appear style={styles.fill}>
-      <Scrim onPress={isGuarded ? undefined : close} />
+      <Scrim onPress={hasDraft ? undefined : onCancel} />
       <KeyboardAvoidingView behavior='padding' style={styles.stage}>
-        <View role='dialog' aria-modal aria-label={title} onAccessibilityEscape={close} style={[styles.dialog, { marginTop: insets.top + spacing.sm }]}>
+        <View role='dialog' aria-modal aria-label={title} collapsable={false} onAccessibilityEscape={onCancel} style={[styles.dialog, { marginTop: insets.top + spacing.sm }]}>
           <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
             <Text role='heading' variant='card'>{title}</Text>
             {children}
             <View style={styles.buttons}>
-              <Button variant='secondary' label={t.common.cancel} onPress={close} style={styles.button} />
+              <Button variant='secondary' label={t.common.cancel} onPress={onCancel} style={styles.button} />
               <Button {...action} style={styles.button} />
             </View>
           </ScrollView>

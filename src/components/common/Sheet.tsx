@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet'
-import type { PropsWithChildren } from 'react'
+import { type PropsWithChildren, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { t } from '@/lang'
@@ -7,7 +7,7 @@ import { colors, radii, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
 import { Artwork } from './Artwork'
 import { IconButton } from './IconButton'
-import { SheetBase, useDismissSheet } from './SheetBase'
+import { SheetBase, type SheetWork, useDismissSheet } from './SheetBase'
 import { Text } from './Text'
 import { useLayout } from './useLayout'
 
@@ -37,14 +37,24 @@ function Header ({ title, subtitle, song }: Heading) {
 }
 
 /** A titled sheet as tall as its content, which scrolls once it fills the window. */
-export function Sheet ({ isGuarded, children, ...heading }: PropsWithChildren<Heading & { isGuarded?: boolean }>) {
+export function Sheet ({ title, subtitle, song, children, ...work }: PropsWithChildren<Heading & SheetWork>) {
   const insets = useSafeAreaInsets()
-  const { width } = useLayout()
+  const { width, height } = useLayout()
+  const [room, setRoom] = useState(height)
   const marginHorizontal = Math.max(insets.left, insets.right, (width - sizes.column) / 2)
   return (
-    <SheetBase label={heading.title} isGuarded={isGuarded} topInset={insets.top + spacing.lg} handleComponent={Grip} style={[styles.sheet, { marginHorizontal }]}>
+    <SheetBase
+      {...work}
+      label={title}
+      topInset={insets.top}
+      // When the keyboard or a turn shrinks its room, the library moves a sheet anywhere but to the very top.
+      maxDynamicContentSize={room - insets.top - spacing.lg}
+      onRoomLayout={event => setRoom(event.nativeEvent.layout.height)}
+      handleComponent={Grip}
+      style={[styles.sheet, { marginHorizontal }]}
+    >
       <BottomSheetScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={{ paddingBottom: insets.bottom + spacing.md }}>
-        <Header {...heading} />
+        <Header title={title} subtitle={subtitle} song={song} />
         {children}
       </BottomSheetScrollView>
     </SheetBase>

@@ -10,6 +10,11 @@ export const navigation = {
     Playlist: 'Playlist',
   },
   back: 'Back',
+  discard: {
+    title: 'Discard what you typed?',
+    message: "It hasn't been saved.",
+    confirmLabel: 'Discard',
+  },
   crashed: {
     title: 'This screen hit a problem',
     message: 'Your likes, playlists and files are safe.',

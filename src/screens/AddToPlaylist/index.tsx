@@ -27,13 +27,16 @@ function Body ({ adding, isBulk }: { adding: Adding, isBulk: boolean }) {
 
 export function AddToPlaylistScreen ({ songs }: RouteProps['AddToPlaylist']) {
   const adding = useAdding(songs)
+  const { name, isCreated, isBusy, onLeave } = adding
   const song = songs.length === 1 ? songs[0] : undefined
   return (
     <Sheet
       title={t.common.addToPlaylist}
       subtitle={song ? t.common.songBy(song.title, song.artist) : t.common.songCount(songs.length)}
       song={song}
-      isGuarded={adding.name !== '' || adding.isBusy}
+      hasDraft={name !== '' && !isCreated}
+      isBusy={isBusy}
+      onLeave={onLeave}
     >
       <Body adding={adding} isBulk={!song} />
     </Sheet>

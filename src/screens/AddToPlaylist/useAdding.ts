@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react'
+import { useProblemReport } from '@/components/screen/useProblemReport'
 import { useDispatch } from '@/components/useDispatch'
-import { notify } from '@/core/notices'
 import { type AddProgress, addSongs } from '@/core/playlists/add'
 import { createPlaylist } from '@/core/playlists/edit'
 import { t } from '@/lang'
@@ -23,15 +23,11 @@ export function useAdding (songs: readonly Song[]) {
   const [attempt, setAttempt] = useState<Attempt>()
   const [created, setCreated] = useState<{ name: string, playlist: PlaylistRef }>()
   const running = useRef<AbortController>(undefined)
-  const isOpen = useRef(false)
+  const { report, onLeave } = useProblemReport()
 
   // One song still arrives once the sheet is gone. Many would go on unseen, with no way to cancel.
-  useEffect(() => {
-    isOpen.current = true
-    return () => {
-      isOpen.current = false
-      if (songs.length > 1) running.current?.abort()
-    }
+  useEffect(() => () => {
+    if (songs.length > 1) running.current?.abort()
   }, [songs.length])
 
   const alreadyCreated = created?.name === name.trim() ? created.playlist : undefined
@@ -58,8 +54,7 @@ export function useAdding (songs: readonly Song[]) {
     if (problem === undefined) return true
 
     running.current = undefined
-    if (isOpen.current) setAttempt({ rowId: playlist?.id, problem })
-    else dispatch(notify(problem))
+    report(problem, () => setAttempt({ rowId: playlist?.id, problem }))
     return false
   }
 
@@ -75,6 +70,7 @@ export function useAdding (songs: readonly Song[]) {
     isCreated: alreadyCreated !== undefined,
     editName,
     submit,
+    onLeave,
     cancel: () => running.current?.abort(),
   }
 }

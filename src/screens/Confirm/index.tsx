@@ -16,7 +16,7 @@ export function ConfirmScreen ({ title, message, confirmLabel, onConfirm }: Rout
   }
 
   return (
-    <Dialog title={title} action={{ label: confirmLabel, variant: 'destructive', onPress: confirm }}>
+    <Dialog title={title} action={{ label: confirmLabel, variant: 'destructive', onPress: confirm }} onCancel={close}>
       <Text tone='secondary'>{message}</Text>
     </Dialog>
   )

@@ -12,8 +12,8 @@ import { TopBar } from './TopBar'
 
 const FULL_HEIGHT = ['100%']
 
-/** A drag that starts sideways belongs to the seek bar. */
-const SLOP: [number, number] = [-spacing.sm, spacing.sm]
+/** A sideways drag belongs to the seek bar. The queue starts to scroll at 8 or 10 points, and has to come first. */
+const SLOP: [number, number] = [-spacing.lg, spacing.lg]
 
 export function NowPlayingScreen () {
   const song = useCurrentSong()

@@ -1,24 +1,15 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
 import { act, screen, waitFor } from '@testing-library/react-native'
-import { DevSettings, NativeModules } from 'react-native'
+import { DevSettings } from 'react-native'
 import { devStore } from '../../../dev/services/store'
 import { engine } from '../../support/native/trackPlayerEngine'
-import { front, launchEntry, perform, press, pressNative, see, topCard } from './phone'
+import { EMULATOR_HOST, launchDebug } from './debug'
+import { front, perform, press, pressNative, see, topCard } from './phone'
 
-const EMULATOR_HOST = 'http://10.0.2.2:8080'
-
-// React Native's own stub of this module lacks what an event emitter needs.
-Object.assign(NativeModules.DevSettings, { addListener () {}, removeListeners () {} })
 const addMenuItem = jest.spyOn(DevSettings, 'addMenuItem').mockImplementation(() => {})
 
 beforeAll(async () => {
-  jest.spyOn(NativeModules.SourceCode, 'getConstants').mockReturnValue({ scriptURL: `${EMULATOR_HOST}/dev/phone.bundle?platform=android` })
-  // The dev server answers each call of the music stand-in with the call's name.
-  global.fetch = jest.fn(async url => new Response(new URL(url).pathname.replace('/music/', '')))
-  await devStore.setMany({ switches: 'subscriber=1' })
-
-  await launchEntry(() => require('../../../dev/phone'))
-  await press('Allow')
+  await launchDebug('subscriber=1')
   await topCard()
 })
 

@@ -1,12 +1,13 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
-import { Dimensions } from 'react-native'
+import { BackHandler, Dimensions, Keyboard } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils'
 import { Navigation } from 'react-native-navigation'
 import { Toast } from '@/components/common/Toast'
 import { t } from '@/lang'
-import { front, idOf, perform, press, pressNative, see, sendAppearEvent, sendLaunchEvent, topCard } from './phone'
+import { RoutedScreen } from '@/screens/RoutedScreen'
+import { front, perform, press, pressBackOn, pressNative, see, sendAppearEvent, sendLaunchEvent, topCard } from './phone'
 import { launchRelease } from './release'
 
 beforeAll(async () => {
@@ -19,8 +20,13 @@ beforeEach(async () => {
   await topCard()
 })
 
-/** Android's Back dismisses a modal on the native side, without asking its screen. */
-const pressSystemBack = () => perform(() => Navigation.dismissModal(idOf('NowPlaying')))
+/** Android offers Back to the app first. Resolves to whether the app took it. */
+async function offerBack () {
+  const [[, listener]] = BackHandler.addEventListener.mock.calls
+  let isTaken
+  await perform(() => { isTaken = listener() })
+  return isTaken
+}
 
 test.each([
   ['Discover', 'Discover'],
@@ -55,10 +61,38 @@ test('a sheet is a transparent modal, and hides what it covers from screen reade
   await press(/^Now Playing/)
 
   await waitFor(() => expect(screen.queryByTestId('top-card')).toBeNull())
-  expect(showModal.mock.lastCall[0].component).toMatchObject({ name: 'NowPlaying', options: { modalPresentationStyle: 'overCurrentContext' } })
+  expect(showModal.mock.lastCall[0].component).toMatchObject({ name: 'NowPlaying', options: { modalPresentationStyle: 'overCurrentContext', hardwareBackButton: { dismissModalOnPress: false } } })
 
-  await pressSystemBack()
-  expect(screen.getByTestId('top-card')).toBeTruthy()
+  await pressBackOn('NowPlaying')
+  expect(await screen.findByTestId('top-card')).toBeTruthy()
+})
+
+test('Back goes from a page to its tab, then to Discover, and only then out of the app', async () => {
+  await pressNative('tab-Liked')
+  await pressNative('header-Settings')
+  expect(await offerBack()).toBe(false)
+  await pressNative('header-Back')
+
+  expect(await offerBack()).toBe(true)
+  expect(front().getByTestId('top-card')).toBeTruthy()
+  expect(await offerBack()).toBe(false)
+})
+
+test('a tab that the system mounts early draws nothing, and so reads nothing, until it is selected', async () => {
+  const drawn = () => screen.UNSAFE_getAllByType(RoutedScreen).map(({ props }) => props.handle.name)
+  for (const tab of ['Liked', 'Playlists', 'Offline', 'Discover']) await sendAppearEvent(tab)
+  expect(drawn()).toEqual(['Discover'])
+
+  await pressNative('tab-Liked')
+  await pressNative('tab-Discover')
+  expect(drawn()).toEqual(['Discover', 'Liked'])
+})
+
+test('a sheet puts the keyboard away as it opens', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss')
+  await press(/^More options/)
+  await see('Hide artist')
+  expect(dismiss).toHaveBeenCalledTimes(1)
 })
 
 test('a dialog closes itself once, however often it is asked to', async () => {

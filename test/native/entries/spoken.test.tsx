@@ -1,8 +1,9 @@
 // What only a phone's screen reader can reach: a browser has no custom actions or announcements.
 import '@testing-library/react-native/dont-cleanup-after-each'
+import NetInfo from '@react-native-community/netinfo'
 import { fireEvent, within } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
-import { front, perform, press, see, topCard } from './phone'
+import { front, perform, press, pressNative, see, sendLaunchEvent, topCard } from './phone'
 import { launchRelease } from './release'
 
 const cardButton = async () => within(await topCard()).getByRole('button', { name: / by / })
@@ -39,4 +40,16 @@ test('a toast is announced', async () => {
   await press('Unlike')
   await see('Removed from Liked')
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Removed from Liked')
+})
+
+test('the offline banner is announced once, however many tabs hold it', async () => {
+  const [[onConnectionChange]] = NetInfo.addEventListener.mock.calls
+  await sendLaunchEvent()
+  await pressNative('tab-Liked')
+  AccessibilityInfo.announceForAccessibility.mockClear()
+
+  fetch.mockRejectedValue(new TypeError('Network request failed'))
+  await perform(() => onConnectionChange({ type: 'none', isConnected: false }))
+  await see("You're offline")
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([["You're offline"]])
 })

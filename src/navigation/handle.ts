@@ -1,0 +1,16 @@
+import type { ScreenHandle } from '@/components/screen/ScreenContext'
+
+/** Completes what a shell can do for a screen. The shell calls `goBack` when Android's Back is pressed on it. */
+export function createHandle ({ name, close, setTitle }: Omit<ScreenHandle, 'setBackAction'>): ScreenHandle & { goBack: () => void } {
+  let closing: Promise<void> | undefined
+  let backAction: (() => void) | undefined
+  const closeOnce = () => (closing ??= close())
+
+  return {
+    name,
+    setTitle,
+    close: closeOnce,
+    setBackAction: action => { backAction = action },
+    goBack: () => (backAction ?? closeOnce)(),
+  }
+}
