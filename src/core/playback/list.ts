@@ -9,17 +9,17 @@ import { shuffled } from '@/utils/lists'
 import type { Thunk } from '../context'
 import { startSong, stop } from './start'
 
-export const playListAt = (index: number): Thunk => (dispatch, getState) => {
+export const playListAt = (index: number, { isGoingBack = false } = {}): Thunk => (dispatch, getState) => {
   const song = selectList(getState())?.songs[index]
   if (!song) return
-  dispatch(queueMoved(index))
+  dispatch(queueMoved({ index, isGoingBack }))
   dispatch(startSong(song))
 }
 
 /** Plays the song `step` places away, and returns whether there was one. */
 export const stepInList = (step: 1 | -1): Thunk<boolean> => (dispatch, getState) => {
   const index = selectIndexAt(getState(), step)
-  if (index !== undefined) dispatch(playListAt(index))
+  if (index !== undefined) dispatch(playListAt(index, { isGoingBack: step < 0 }))
   return index !== undefined
 }
 

@@ -4,7 +4,7 @@ import { selectIsForeground } from '@/store/app/selectors'
 import { selectStorefront } from '@/store/auth/selectors'
 import { selectWantsSound } from '@/store/player/selectors'
 import { songMissed, songRequested, sourceFailed } from '@/store/player/slice'
-import { selectList } from '@/store/queue/selectors'
+import { selectIndexAt, selectList } from '@/store/queue/selectors'
 import type { Thunk } from '../context'
 import { playNextCard } from '../deck/play'
 import { notify } from '../notices'
@@ -42,7 +42,8 @@ export const superviseSong = (): Thunk => (dispatch, getState, { timers, player 
   const movesOn = getState().player.misses < MISSES_TO_STOP
   if (selectList(getState())) {
     dispatch(notify(status === 'failed' ? t.notices.couldNotPlay(song.title) : t.notices.notInRegion(song.title)))
-    if (movesOn) dispatch(stepInList(1))
+    const goesBack = getState().queue.isGoingBack && selectIndexAt(getState(), -1) !== undefined
+    if (movesOn) dispatch(stepInList(goesBack ? -1 : 1))
   } else if (movesOn && !selectIsForeground(getState())) {
     // Nobody is there to read the card, and a phone suspends a silent app along with its timers.
     dispatch(playNextCard())

@@ -14,6 +14,8 @@ interface QueueState {
   /** Without a list, the deck is the queue. */
   list?: ListQueue
   index: number
+  /** Previous led here, so a song that can't play is passed in that direction. */
+  isGoingBack?: boolean
 }
 
 const initialState: QueueState = { index: 0 }
@@ -24,8 +26,8 @@ export const queueSlice = createSlice({
   reducers: {
     // Immer leaves a frozen value alone, and would otherwise walk every song of a long list.
     listQueued: (_, { payload: { index, ...list } }: PayloadAction<ListQueue & { index: number }>) => ({ list: freeze(list), index }),
-    queueMoved (state, { payload }: PayloadAction<number>) {
-      state.index = payload
+    queueMoved (state, { payload }: PayloadAction<{ index: number, isGoingBack: boolean }>) {
+      Object.assign(state, payload)
     },
     listLeft: () => initialState,
   },

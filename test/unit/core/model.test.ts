@@ -141,5 +141,5 @@ it('never brings back a reacted song, loses a saved like, sounds any song but th
     }
     const [index, rebuilt] = await indexAndRebuilt(world.disk)
     expect(index).toEqual(rebuilt)
-  }), { seed: Number(process.env.SEED ?? 2027), numRuns: Number(process.env.RUNS ?? 60) })
+  }), { seed: Number(process.env.SEED ?? 2027), numRuns: Number(process.env.RUNS ?? 200) })
 })

@@ -212,6 +212,16 @@ describe('a source that fails', () => {
     expect([app.state().player.song.title, status(), app.notices.at(-1)]).toEqual(['Song 108', 'failed', "Couldn't play “Song 108”"])
   })
 
+  it('is passed backwards by Previous, and forwards again at the top of the list', async () => {
+    world.sources.isBroken = url => /10[13]\./.test(url)
+    await app.run(playList(LIKED, songs(101, 104), 3))
+    await app.run(playPrevious())
+    expect(app.heard()).toBe('Song 102')
+
+    await app.run(playPrevious())
+    expect(app.heard()).toBe('Song 102')
+  })
+
   it('includes one that stalls for 15 s', async () => {
     world.sources.stalls = url => url.includes('/101.')
     await app.run(playList(LIKED, songs(101, 102)))
