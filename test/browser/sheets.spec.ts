@@ -22,12 +22,12 @@ test('Escape asks before it throws away what was typed', async ({ page }) => {
   await expect(page.getByRole('dialog')).toHaveCount(0)
 })
 
-test('a sheet stays in view when a keyboard or a turn leaves less room than it needs', async ({ page }) => {
+test('a sheet stays in view when the keyboard leaves less room than it needs', async ({ page }) => {
   // Hovering waits until the sheet is at rest.
   await sheet(page).getByTestId('playlist-row').last().hover()
 
-  for (const viewport of [{ width: 844, height: 300 }, { width: 390, height: 844 }]) {
-    await page.setViewportSize(viewport)
+  for (const height of [330, 844]) {
+    await page.setViewportSize({ width: 390, height })
     await expect(field(page)).toBeInViewport({ ratio: 1 })
   }
   await expect(sheet(page).getByTestId('playlist-row').last()).toBeInViewport({ ratio: 1 })

@@ -47,7 +47,7 @@ export function Sheet ({ title, subtitle, song, children, ...work }: PropsWithCh
       {...work}
       label={title}
       topInset={insets.top}
-      // When the keyboard or a turn shrinks its room, the library moves a sheet anywhere but to the very top.
+      // When the keyboard shrinks its room, the library moves a sheet anywhere but to the very top.
       maxDynamicContentSize={room - insets.top - spacing.lg}
       onRoomLayout={event => setRoom(event.nativeEvent.layout.height)}
       handleComponent={Grip}
