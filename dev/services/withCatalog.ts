@@ -1,5 +1,6 @@
 import type { MusicService } from '@/types/music'
 import type { Song } from '@/types/song'
+import { delay } from '@/utils/time'
 import { createCatalogClient } from '../../server/client'
 import type { Switches } from '../switches'
 
@@ -13,7 +14,7 @@ export function withCatalog (music: MusicService, { origin, switches }: { origin
   }
 
   async function slowly<T extends Song | null> (request: () => Promise<T[]>): Promise<T[]> {
-    await new Promise(resolve => setTimeout(resolve, switches().latency))
+    await delay(switches().latency)
     return (await request()).map(song => song && { ...song, previewUrl: slowUrl(song.previewUrl), artworkUrl: slowUrl(song.artworkUrl) })
   }
 

@@ -1,9 +1,8 @@
 import { parse } from 'csv-parse/sync'
 import { drag, expect, expectAccessible, expectSong, openApp, openTab, screen, swipe, test, topTitle } from './support'
+import { screenButton } from './support/deck'
 import { chooseFromMenu, rowOf, rowTitles } from './support/rows'
 import { downloadFrom, restoreLikes } from './support/transfer'
-
-const button = (page, name) => screen(page).getByRole('button', { name, exact: true })
 
 /** Hears and likes three cards, and opens Liked. Resolves to their titles, newest first, and that of the next card. */
 async function likeThree (page) {
@@ -31,10 +30,10 @@ test('a row, Play all and Shuffle play the likes, and the playing row is marked'
   await expect(marked).toHaveText(liked[1])
   await expectAccessible(page)
 
-  await button(page, 'Play all').click()
+  await screenButton(page, 'Play all').click()
   await expectSong(page, liked[0])
 
-  await button(page, 'Shuffle').click()
+  await screenButton(page, 'Shuffle').click()
   const heard = [await marked.innerText()]
   while (heard.length < liked.length) {
     await page.getByTestId('mini-player').getByRole('button', { name: 'Next' }).click()
@@ -52,7 +51,7 @@ test('a swipe to the left unlikes without playing the row, and Undo puts it back
   await drag(rowOf(page, liked[1]), { x: -150 })
   await expect(rowTitles(page)).toHaveText([liked[0], liked[2]])
 
-  await button(page, 'Undo').click()
+  await screenButton(page, 'Undo').click()
   await expect(rowTitles(page)).toHaveText(liked)
   for (const title of liked) await expect(rowOf(page, title)).toBeInViewport({ ratio: 1 })
   await expect(page.getByTestId('mini-player')).toContainText(current)
@@ -66,7 +65,7 @@ test('a swipe to the left unlikes without playing the row, and Undo puts it back
 
 test('a row that changes under the finger is not removed', async ({ page }) => {
   const { liked, current } = await likeThree(page)
-  await button(page, 'Recent').click()
+  await screenButton(page, 'Recent').click()
 
   await drag(rowOf(page, liked[0]), { x: -150 }, async () => {
     await page.getByTestId('mini-player').getByRole('button', { name: 'Next' }).press('Enter')
@@ -80,19 +79,19 @@ test('a row that changes under the finger is not removed', async ({ page }) => {
 
 test('a play leaves Recent by a swipe or by its menu, and the like stays', async ({ page }) => {
   const { liked, current } = await likeThree(page)
-  await button(page, 'Recent').click()
+  await screenButton(page, 'Recent').click()
   await expect(rowTitles(page)).toHaveText([current, ...liked])
   await expectAccessible(page)
 
   await drag(rowOf(page, liked[0]), { x: -150 })
   await expect(rowTitles(page)).toHaveText([current, liked[1], liked[2]])
-  await button(page, 'Undo').click()
+  await screenButton(page, 'Undo').click()
   await expect(rowTitles(page)).toHaveText([current, ...liked])
 
   await chooseFromMenu(page, liked[2], 'Remove from Recent')
   await expect(rowTitles(page)).toHaveText([current, liked[0], liked[1]])
 
-  await button(page, 'Liked').click()
+  await screenButton(page, 'Liked').click()
   await expect(rowTitles(page)).toHaveText(liked)
 })
 
@@ -102,7 +101,7 @@ test('with no likes, the list says how to get some', async ({ page }) => {
   await expect(screen(page).getByText('Swipe right on songs you love')).toBeVisible()
   await expectAccessible(page)
 
-  await button(page, 'Find music').click()
+  await screenButton(page, 'Find music').click()
   await expect(page.getByRole('tab', { name: 'Discover', selected: true })).toBeVisible()
 })
 
@@ -121,7 +120,7 @@ test('Liked is searched by title and artist in any script, case or accent', asyn
   await expect(screen(page).getByText('No matches')).toBeVisible()
   await expect(field).toBeFocused()
 
-  await button(page, 'Clear search').click()
+  await screenButton(page, 'Clear search').click()
   await expect(rowTitles(page)).toHaveCount(5)
 })
 
@@ -173,7 +172,7 @@ test('likes that cannot be read offer Retry', async ({ page }) => {
   await expect(screen(page).getByRole('alert')).toContainText("Couldn't load your likes")
 
   await mendStorage.evaluate(mend => mend())
-  await button(page, 'Retry').click()
+  await screenButton(page, 'Retry').click()
   await expect(rowTitles(page)).toHaveText(['Night Tram'])
 })
 
@@ -181,7 +180,7 @@ test('Liked is exported as CSV', async ({ page }) => {
   await openApp(page)
   await restoreLikes(page, [{ title: '=1+1\nTwo', isrc: 'AUXX02700001' }, { title: 'बारिश की रात', album: 'One, "Two"' }])
   await openTab(page, 'Liked & Recent')
-  await button(page, 'More options for Liked').click()
+  await screenButton(page, 'More options for Liked').click()
   await expect(page.getByRole('dialog')).not.toContainText('Add all to a playlist')
 
   const { name, text } = await downloadFrom(page.getByRole('button', { name: 'Export as CSV' }))
@@ -201,7 +200,7 @@ test('a subscriber can take every like to Add to Playlist, whatever the search',
   await openTab(page, 'Liked & Recent')
   await screen(page).getByRole('searchbox').fill('tram')
 
-  await button(page, 'More options for Liked').click()
+  await screenButton(page, 'More options for Liked').click()
   await page.getByRole('button', { name: 'Add all to a playlist' }).click()
 
   await expect(page.getByRole('dialog', { name: 'Add to Playlist' })).toContainText('3 songs')

@@ -1,7 +1,6 @@
 import { expect, expectAccessible, expectSong, goBack, openApp, openTab, screen, test, topTitle } from './support'
+import { button } from './support/deck'
 import { failOnce, openPlaylist, playlistRow, titlesShown } from './support/playlists'
-
-const button = (within, name) => within.getByRole('button', { name, exact: true })
 
 test('a playlist shows its tracks and plays them in order, with no rename or handles unless the app made it', async ({ page }) => {
   await openApp(page, { subscriber: true })

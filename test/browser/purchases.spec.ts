@@ -1,19 +1,19 @@
 import { expect, expectAccessible, goBack, openApp, openSettings, openTab, passOnboarding, pressDevControl, screen, setSwitches, test } from './support'
+import { screenButton } from './support/deck'
 
-const button = (page, name) => screen(page).getByRole('button', { name, exact: true })
 const expectUnlocked = page => expect(screen(page).getByText('Import MP3, WAV or M4A files')).toBeVisible()
 
 async function buyLibrary (page, purchase) {
   await openApp(page, { purchase })
   await openTab(page, 'Offline Library')
-  await button(page, 'Buy · $4.99').click()
+  await screenButton(page, 'Buy · $4.99').click()
 }
 
 test('Acceptance 11: Reinstall after buying both items', async ({ page }) => {
   await buyLibrary(page, 'purchased')
   await expectUnlocked(page)
   await openSettings(page)
-  await button(page, /Remove Ads/).click()
+  await screenButton(page, /Remove Ads/).click()
   await expect(screen(page).getByText('Purchased')).toBeVisible()
   await goBack(page)
 
@@ -21,7 +21,7 @@ test('Acceptance 11: Reinstall after buying both items', async ({ page }) => {
   await passOnboarding(page)
   await expect(page.getByTestId('ad-banner')).toBeVisible()
   await openTab(page, 'Offline Library')
-  await button(page, 'Restore').click()
+  await screenButton(page, 'Restore').click()
 
   await expect(screen(page).getByText('Restored Offline Library and Remove Ads')).toBeVisible()
   await expectUnlocked(page)
@@ -31,9 +31,9 @@ test('Acceptance 11: Reinstall after buying both items', async ({ page }) => {
 
 test('a cancelled purchase changes nothing, and leaves nothing to restore', async ({ page }) => {
   await buyLibrary(page, 'cancelled')
-  await button(page, 'Restore').click()
+  await screenButton(page, 'Restore').click()
   await expect(screen(page).getByText('No purchases to restore')).toBeVisible()
-  await expect(button(page, 'Buy · $4.99')).toBeVisible()
+  await expect(screenButton(page, 'Buy · $4.99')).toBeVisible()
 })
 
 test('a failed purchase offers Retry', async ({ page }) => {
@@ -42,7 +42,7 @@ test('a failed purchase offers Retry', async ({ page }) => {
   await expectAccessible(page)
 
   await setSwitches(page, { purchase: 'purchased' })
-  await button(page, 'Retry').click()
+  await screenButton(page, 'Retry').click()
   await expectUnlocked(page)
 })
 

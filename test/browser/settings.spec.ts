@@ -1,29 +1,28 @@
 import { version } from '../../package.json'
 import { expect, expectAccessible, expectSong, goBack, openApp, openSettings, openTab, screen, swipe, test, topCard, topTitle } from './support'
+import { screenButton } from './support/deck'
 import { answerDialog, chooseFromMenu, rowTitles } from './support/rows'
-
-const button = (page, name) => screen(page).getByRole('button', { name, exact: true })
 
 test('Acceptance 12: 50 songs liked', async ({ page }) => {
   test.slow()
   await openApp(page, { owned: ['remove_ads'] })
   for (let liked = 0; liked < 50; liked++) await swipe(page, 'like')
   await openTab(page, 'Liked & Recent')
-  await button(page, 'Play all').click()
+  await screenButton(page, 'Play all').click()
   await page.getByTestId('mini-player').getByRole('button', { name: 'Pause' }).click()
   await expect(screen(page).getByRole('searchbox')).toHaveAccessibleName('Search 50 liked songs')
   const before = await rowTitles(page).allInnerTexts()
-  await button(page, 'Recent').click()
+  await screenButton(page, 'Recent').click()
   await expect(rowTitles(page).first()).toBeVisible()
 
   await openSettings(page)
-  await button(page, /^Clear history/).click()
+  await screenButton(page, /^Clear history/).click()
   await answerDialog(page, 'Clear')
   await expect(page.getByTestId('toast')).toHaveText('History cleared')
 
   await goBack(page)
   await expect(screen(page).getByText('Nothing played yet')).toBeVisible()
-  await button(page, 'Liked').click()
+  await screenButton(page, 'Liked').click()
   await expect(screen(page).getByRole('searchbox')).toHaveAccessibleName('Search 50 liked songs')
   await expect(rowTitles(page)).toContainText(before.slice(0, 5))
 })
@@ -36,7 +35,7 @@ test('Clear skips asks first, then brings skipped songs back and keeps likes out
 
   for (const [answer, top] of [['Cancel', third], ['Clear', skipped]]) {
     await openSettings(page)
-    await button(page, /^Clear skips/).click()
+    await screenButton(page, /^Clear skips/).click()
     await answerDialog(page, answer)
     await goBack(page)
     await expect(topCard(page).getByTestId('song-title')).toHaveText(top)
@@ -50,10 +49,10 @@ test('after "Not now", Connect leads to full songs', async ({ page }) => {
   await expect(screen(page).getByText(`Riffdeck ${version}`)).toBeVisible()
   await expectAccessible(page)
 
-  await button(page, 'Connect').click()
+  await screenButton(page, 'Connect').click()
 
   await expect(screen(page).getByText('Active, so songs play in full')).toBeVisible()
-  await expect(button(page, 'Connect')).toBeHidden()
+  await expect(screenButton(page, 'Connect')).toBeHidden()
   await goBack(page)
   await swipe(page, 'skip')
   await expectSong(page, await topTitle(page), 'full')
@@ -69,7 +68,7 @@ for (const [name, switches, status, actions] of [
     await openSettings(page)
 
     await expect(screen(page).getByText(status)).toBeVisible()
-    await expect(button(page, /Connect|system settings/)).toHaveText(actions)
+    await expect(screenButton(page, /Connect|system settings/)).toHaveText(actions)
   })
 }
 
@@ -87,22 +86,22 @@ test("an artist hidden from a song's menu leaves the deck, until Settings brings
   await openApp(page)
   const title = await topTitle(page)
   await page.getByTestId('mini-player').getByRole('button', { name: 'Pause' }).click()
-  await button(page, 'Search').click()
+  await screenButton(page, 'Search').click()
   await screen(page).getByRole('searchbox').fill(title)
   await chooseFromMenu(page, title, 'Hide artist')
   await goBack(page)
   await expect(topCard(page).getByTestId('song-title')).not.toHaveText(title)
 
   await openSettings(page)
-  await button(page, 'Hidden artists 1 artist').click()
-  await expect(button(page, /^Unhide ./)).toBeVisible()
+  await screenButton(page, 'Hidden artists 1 artist').click()
+  await expect(screenButton(page, /^Unhide ./)).toBeVisible()
   await expectAccessible(page)
-  await button(page, /^Unhide ./).click()
+  await screenButton(page, /^Unhide ./).click()
   await expect(screen(page).getByText('No hidden artists')).toBeVisible()
 
   await goBack(page)
   // The song has rejoined the far end of the deck, and this starts the feed from its top.
-  await button(page, /^Clear skips/).click()
+  await screenButton(page, /^Clear skips/).click()
   await answerDialog(page, 'Clear')
   await goBack(page)
   await expect(topCard(page).getByTestId('song-title')).toHaveText(title)

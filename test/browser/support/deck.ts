@@ -1,13 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 import { buildCatalog } from '../../../dev/catalog'
-import { topCard } from './app'
+import { screen, topCard } from './app'
 import { expectSong } from './sound'
 
 /** The first feed's songs in the order of its cards. */
 export const FIRST_SONGS = buildCatalog(30)
 export const FIRST_TITLES = FIRST_SONGS.map(song => song.title)
 
-export const button = (scope: Page | Locator, name: string) => scope.getByRole('button', { name, exact: true })
+export const button = (scope: Page | Locator, name: string | RegExp) => scope.getByRole('button', { name, exact: true })
+
+export const screenButton = (page: Page, name: string | RegExp) => button(screen(page), name)
 
 export const deckButton = (page: Page, name: string) => button(page.getByTestId('deck'), name)
 

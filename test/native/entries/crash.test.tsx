@@ -1,15 +1,11 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
 import { LOADERS } from '@/screens/loaders'
-import { consoleError, front, press, pressNative, see, topCard } from './phone'
-import { launchRelease } from './release'
+import { consoleError, front, press, pressNative, see } from './phone'
+import { launchReleaseToDiscover } from './release'
 
 const CRASHED = 'This screen hit a problem'
 
-beforeAll(async () => {
-  await launchRelease()
-  await press('Start listening')
-  await topCard()
-})
+beforeAll(launchReleaseToDiscover)
 
 async function crash (name, open: () => Promise<void>) {
   const loader = jest.spyOn(LOADERS, name).mockReturnValue(() => { throw new Error('A fault in a screen') })

@@ -8,12 +8,9 @@ import { Toast } from '@/components/common/Toast'
 import { t } from '@/lang'
 import { RoutedScreen } from '@/screens/RoutedScreen'
 import { front, perform, press, pressBackOn, pressNative, see, sendAppearEvent, sendLaunchEvent, topCard } from './phone'
-import { launchRelease } from './release'
+import { launchReleaseToDiscover } from './release'
 
-beforeAll(async () => {
-  await launchRelease()
-  await press('Start listening')
-})
+beforeAll(launchReleaseToDiscover)
 
 beforeEach(async () => {
   await sendLaunchEvent()

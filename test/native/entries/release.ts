@@ -1,5 +1,5 @@
 import { range } from '@/utils/lists'
-import { launchEntry } from './phone'
+import { launchEntry, press, topCard } from './phone'
 
 export const CATALOG_URL = 'https://catalog.example'
 
@@ -13,4 +13,10 @@ export function launchRelease () {
   process.env.EXPO_PUBLIC_CATALOG_URL = CATALOG_URL
   global.fetch = jest.fn(async () => Response.json({ songs }))
   return launchEntry(() => require('../../../index'))
+}
+
+export async function launchReleaseToDiscover () {
+  await launchRelease()
+  await press('Start listening')
+  await topCard()
 }

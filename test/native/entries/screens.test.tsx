@@ -3,12 +3,9 @@ import '@testing-library/react-native/dont-cleanup-after-each'
 import { fireEvent, waitFor, within } from '@testing-library/react-native'
 import { engine } from '../../support/native/trackPlayerEngine'
 import { front, perform, press, pressNative, see, sendLaunchEvent, topCard } from './phone'
-import { launchRelease, previewOf } from './release'
+import { launchReleaseToDiscover, previewOf } from './release'
 
-beforeAll(async () => {
-  await launchRelease()
-  await press('Start listening')
-})
+beforeAll(launchReleaseToDiscover)
 
 beforeEach(async () => {
   await sendLaunchEvent()

@@ -4,7 +4,7 @@ import NetInfo from '@react-native-community/netinfo'
 import { fireEvent, within } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import { front, perform, press, pressNative, see, sendLaunchEvent, topCard } from './phone'
-import { launchRelease } from './release'
+import { launchReleaseToDiscover } from './release'
 
 const cardButton = async () => within(await topCard()).getByRole('button', { name: / by / })
 
@@ -14,10 +14,7 @@ async function choose (label) {
   await perform(() => fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName: name } }))
 }
 
-beforeAll(async () => {
-  await launchRelease()
-  await press('Start listening')
-})
+beforeAll(launchReleaseToDiscover)
 
 test('only the top card is read, and the current feed is said to be selected', async () => {
   expect(await cardButton()).toHaveAccessibleName('Song 1 by Artist 1, Preview')
