@@ -15,6 +15,7 @@ module.exports = {
     ...upward,
     forbid('no-cycle', {}, { circular: true }),
     forbid('src-stands-alone', { path: '^src/' }, { path: '^(dev|test|bench|scripts|server)/' }),
+    forbid('common-takes-only-types', { path: '^common/' }, { path: '^(src/(?!types/)|server/|dev/)' }),
     forbid('release-has-no-dev-code', { path: '^(index\\.js|server/)' }, { path: '^(dev|test|bench)/' }),
     forbid('core-has-no-react-native', { path: '^src/(core|store)/' }, { path: ['^src/plugins/', 'node_modules/.*(react-native|expo)'] }),
     forbid('screens-call-core', { path: '^src/(screens|components)/' }, { path: ['^src/store/[^/]+/slice', '^src/plugins/'], dependencyTypesNot: ['type-only'] }),

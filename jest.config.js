@@ -1,7 +1,7 @@
 const esm = [
   'react-native', '@react-native', 'expo', '@expo', '@gorhom', '@shopify', '@dr\\.pogodin', 'react-redux', '@reduxjs', 'immer',
   'music-metadata', 'strtok3', 'token-types', 'file-type', 'uint8array-extras', '@tokenizer', '@borewit', 'win-guid', 'media-typer',
-  'cookie', 'fastify-type-provider-zod',
+  'cookie', 'fastify-type-provider-zod', 'p-map', 'lrc-file-parser',
 ]
 
 // No fakes here: each mapping points Jest at the same real file that Metro picks.

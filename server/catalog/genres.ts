@@ -1,5 +1,5 @@
 import { GENRE_IDS, type GenreId } from '@/config/genres'
-import { foldWords } from '@/utils/text'
+import { foldWords } from '../../common/matching/text'
 
 /** Words and phrases that put a genre's name under one of the app's genres, as `foldWords` leaves them. */
 const CUES: Record<GenreId, string[]> = {

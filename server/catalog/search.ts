@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { foldWords } from '@/utils/text'
+import { foldWords } from '../../common/matching/text'
 import { API_LIMITS } from '../contract/requests'
 import type { CatalogSong } from '../contract/responses'
 import type { Reader } from '../database/reader'

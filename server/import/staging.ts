@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 import { SONG_LIMITS } from '@/types/song'
-import { foldWords } from '@/utils/text'
+import { foldWords } from '../../common/matching/text'
 import { indexKeysOf } from '../catalog/searchKeys'
 import type { Database, SongRow } from '../database/tables'
 import type { ImportRow } from './source'

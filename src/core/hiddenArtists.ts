@@ -3,7 +3,7 @@ import { selectHiddenArtists, selectIsHidden } from '@/store/hiddenArtists/selec
 import { hiddenArtistsChanged } from '@/store/hiddenArtists/slice'
 import { undoEnded } from '@/store/reactions/slice'
 import type { Song } from '@/types/song'
-import { artistKey, withoutGuests } from '@/utils/songKeys'
+import { artistKey, withoutGuests } from '../../common/matching/songKeys'
 import type { Thunk } from './context'
 import { changeDeck } from './deck/play'
 import { fillDeck } from './feeds/fillDeck'

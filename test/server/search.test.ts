@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { range } from '@/utils/lists'
-import { foldWords } from '@/utils/text'
+import { foldWords } from '../../common/matching/text'
 import { idsOf, row, setUpCatalog } from './support/catalog'
 
 const catalog = setUpCatalog()

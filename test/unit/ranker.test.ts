@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { evidenceKeys, pickNext } from '@/core/feeds/ranker'
 import { range } from '@/utils/lists'
-import { artistNames, songKeys } from '@/utils/songKeys'
+import { artistNames, songKeys } from '../../common/matching/songKeys'
 import { createRandom } from '../../dev/catalog/random'
 import { song } from '../support/core/music'
 

@@ -1,4 +1,4 @@
-import { isSameRecording } from '@/utils/songKeys'
+import { isSameRecording } from '../../common/matching/songKeys'
 import { songSearch } from '@/utils/songSearch'
 import { song, titles } from '../support/core'
 

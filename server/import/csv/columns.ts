@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { SONG_LIMITS, storefrontSchema } from '@/types/song'
-import { foldWords } from '@/utils/text'
+import { foldWords } from '../../../common/matching/text'
 import { API_LIMITS, nameSchema } from '../../contract/requests'
 import { MAX_DURATION_MS } from '../source'
 import { isrcSchema, splitList } from '../text'

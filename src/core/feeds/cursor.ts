@@ -1,7 +1,7 @@
 import { CARDS_ON_SCREEN, EMPTY_FETCHES_TO_EXHAUST, TOP_UP_BELOW } from '@/config/limits'
 import type { Feed, FeedCursor } from '@/types/feed'
 import type { Song } from '@/types/song'
-import { songKeys } from '@/utils/songKeys'
+import { songKeys } from '../../../common/matching/songKeys'
 import { msSince, nowIso } from '@/utils/time'
 
 const HOUR_MS = 3_600_000

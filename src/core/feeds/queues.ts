@@ -8,7 +8,7 @@ import type { RootState } from '@/store/reducer'
 import type { Card, FeedCursor } from '@/types/feed'
 import type { Song } from '@/types/song'
 import { isPresent } from '@/utils/lists'
-import { isSameRecording } from '@/utils/songKeys'
+import { isSameRecording } from '../../../common/matching/songKeys'
 import type { Thunk } from '../context'
 import { put } from '../storage'
 

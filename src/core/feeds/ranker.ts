@@ -1,7 +1,7 @@
 import type { Card, PickReason } from '@/types/feed'
 import type { Tally } from '@/types/reaction'
 import type { Song } from '@/types/song'
-import { artistKey, artistNames, songKeys } from '@/utils/songKeys'
+import { artistKey, artistNames, songKeys } from '../../../common/matching/songKeys'
 
 export interface Candidate {
   song: Song

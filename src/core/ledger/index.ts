@@ -1,7 +1,7 @@
 import type { LikedPages, Reaction, Tally } from '@/types/reaction'
 import type { Song } from '@/types/song'
 import { range } from '@/utils/lists'
-import { isSameRecording, songKeys } from '@/utils/songKeys'
+import { isSameRecording, songKeys } from '../../../common/matching/songKeys'
 import type { Storage } from '../storage'
 import { pageOf, readPages } from './likedPages'
 import { mergeRows } from './merge'

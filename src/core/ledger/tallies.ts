@@ -1,7 +1,7 @@
 import { records } from '@/config/records'
 import type { Reaction, Tally } from '@/types/reaction'
 import type { Song } from '@/types/song'
-import { songKeys } from '@/utils/songKeys'
+import { songKeys } from '../../../common/matching/songKeys'
 import { type Change, drop, put, type Storage } from '../storage'
 import { readIntact } from './damage'
 

@@ -1,7 +1,7 @@
 import { MAX_TRACK_NAME_LENGTH } from '@/config/imports'
 import { t } from '@/lang'
 import { songOf } from '@/utils/localSongs'
-import { countCharacters } from '@/utils/text'
+import { countCharacters } from '../../../common/matching/text'
 import type { Thunk } from '../context'
 import { replaceSong } from '../playback/replaceSong'
 import { updateTrack } from './updateTrack'

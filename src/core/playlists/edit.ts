@@ -3,7 +3,7 @@ import { t } from '@/lang'
 import { playlistCreated, playlistEdited } from '@/store/playlists/slice'
 import { listQueued } from '@/store/queue/slice'
 import { MusicError, type PlaylistRef } from '@/types/music'
-import { countCharacters } from '@/utils/text'
+import { countCharacters } from '../../../common/matching/text'
 import type { Thunk } from '../context'
 import { writeInTurn } from './write'
 

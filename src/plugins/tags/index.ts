@@ -1,8 +1,8 @@
 import { type IAudioMetadata, parseFromTokenizer } from 'music-metadata'
 import type { AudioFormat } from '@/types/localTrack'
 import type { TagReader } from '@/types/tags'
+import { coverOf, textFields } from '../../../common/tags/fields'
 import { BudgetTokenizer } from './BudgetTokenizer'
-import { coverOf, textFields } from './fields'
 import { signatureOf } from './signature'
 
 // Recorders and encoders stamp an M4A with any brand of the MP4 family.

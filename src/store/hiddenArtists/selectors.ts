@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 import type { Song } from '@/types/song'
-import { artistKey, artistNames, songKeys } from '@/utils/songKeys'
+import { artistKey, artistNames, songKeys } from '../../../common/matching/songKeys'
 import type { RootState } from '../reducer'
 
 export const selectHiddenArtists = (state: RootState) => state.hiddenArtists

@@ -1,6 +1,6 @@
 import type { LocalTrack } from '@/types/localTrack'
 import type { Preferences } from '@/types/preferences'
-import { foldWords } from '@/utils/text'
+import { foldWords } from '../../../common/matching/text'
 
 type Comparison = (a: LocalTrack, b: LocalTrack) => number
 

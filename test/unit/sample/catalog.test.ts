@@ -1,7 +1,7 @@
 import { CATALOG_FEEDS } from '@/config/feeds'
 import { GENRE_IDS } from '@/config/genres'
 import { songSchema } from '@/types/song'
-import { artistNames, songKeys } from '@/utils/songKeys'
+import { artistNames, songKeys } from '../../../common/matching/songKeys'
 import { buildCatalog } from '../../../dev/catalog'
 import { toSong } from '../../../dev/catalog/entry'
 import { selectFeed } from '../../../dev/catalog/feeds'
