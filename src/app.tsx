@@ -3,7 +3,7 @@ import { createCore } from '@/core'
 import { launch, showScreen } from '@/core/boot'
 import { createDevice } from '@/plugins/device'
 import { createPlayer } from '@/plugins/player'
-import { createKeyValueStore } from '@/plugins/storage'
+import { createKeyValueStore, createLogStore } from '@/plugins/storage'
 import { batchUpdates } from '@/store/batchUpdates'
 import type { Services } from '@/types/host'
 import type { Platform } from '@/types/platform'
@@ -23,6 +23,7 @@ export function start (services: Services, { shell, Gradient, ...platform }: Pla
     navigator: shell,
     player: createPlayer(),
     keyValueStore: createKeyValueStore(),
+    logStore: createLogStore(),
   })
   const app = { store: batchUpdates(store), navigator: shell, host: { Gradient, AdBanner: services.ads?.Banner, isTablet: device.isTablet } }
 

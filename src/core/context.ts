@@ -3,6 +3,7 @@ import type { RootState } from '@/store/reducer'
 import type { ClipStore, Device, KeyValueStore } from '@/types/device'
 import type { FileDialogs, FileStore } from '@/types/files'
 import type { Services } from '@/types/host'
+import type { Log } from '@/types/log'
 import type { Navigator } from '@/types/navigation'
 import type { Player } from '@/types/player'
 import type { TagReader } from '@/types/tags'
@@ -15,6 +16,7 @@ import type { Storage } from './storage'
 /** Everything outside that the core talks to. */
 export interface Ports extends Services {
   keyValueStore: KeyValueStore
+  logStore: KeyValueStore
   player: Player
   device: Device
   clips: ClipStore
@@ -25,7 +27,8 @@ export interface Ports extends Services {
 }
 
 /** The thunks' extra argument. */
-export interface Context extends Omit<Ports, 'keyValueStore' | 'clips'> {
+export interface Context extends Omit<Ports, 'keyValueStore' | 'logStore' | 'clips'> {
+  log: Log
   storage: Storage
   ledger: Ledger
   lookahead: Lookahead

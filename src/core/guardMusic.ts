@@ -7,6 +7,8 @@ import { withoutRepeats } from './playlists/lateWrites'
 interface Observers {
   /** A request showed whether the service can be reached. */
   onSettled: (reached: boolean) => void
+  onReceived: (songs: Song[]) => void
+  onRemoved: (ids: string[]) => void
   /** Finishes before the caller hears of the refusal. */
   onRefused: () => Promise<void>
 }
@@ -23,11 +25,9 @@ async function inTime<Result> (call: () => Promise<Result>): Promise<Result> {
   }
 }
 
-const checkPage = (page: SongPage): SongPage => page.map(entry => songSchema.safeParse(entry).data ?? null)
-const checkSongs = (songs: Song[]): Song[] => checkPage(songs).filter(isPresent)
-
 /** Gives any MusicService the same deadline, validation and reporting, so that no adapter or caller repeats them. */
-export function guardMusic (service: MusicService, { onSettled, onRefused }: Observers): MusicService {
+export function guardMusic (service: MusicService, observers: Observers): MusicService {
+  const { onSettled, onReceived, onRemoved, onRefused } = observers
   let started = 0
   let newestReached = 0
 
@@ -47,13 +47,28 @@ export function guardMusic (service: MusicService, { onSettled, onRefused }: Obs
     }
   }
 
+  function checkPage (page: SongPage): SongPage {
+    const checked = page.map(entry => songSchema.safeParse(entry).data ?? null)
+    onReceived(checked.filter(isPresent))
+    return checked
+  }
+
+  const checkSongs = (songs: Song[]): Song[] => checkPage(songs).filter(isPresent)
+
+  async function fetchSongs (ids: string[], storefront: string): Promise<Song[]> {
+    const songs = await request(() => service.fetchSongs(ids, storefront))
+    const missing = ids.filter(id => !songs.some(song => song.id === id))
+    if (missing.length > 0) onRemoved(missing)
+    return checkSongs(songs)
+  }
+
   return {
     // The prompt waits on a person, so it has no deadline.
     authorize: () => service.authorize(),
     readAuth: () => inTime(() => service.readAuth()),
     fetchFeed: (feed, offset) => request(() => service.fetchFeed(feed, offset)).then(checkPage),
     search: (term, storefront) => request(() => service.search(term, storefront)).then(checkSongs),
-    fetchSongs: (ids, storefront) => request(() => service.fetchSongs(ids, storefront)).then(checkSongs),
+    fetchSongs,
     play: song => request(() => service.play(song)),
     listPlaylists: () => request(() => service.listPlaylists()),
     fetchPlaylistTracks: (playlistId, offset) => request(() => service.fetchPlaylistTracks(playlistId, offset)).then(checkPage),

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit'
 import { t } from '@/lang'
+import { songsReceived, songsRemoved } from '@/store/catalog/actions'
 import { requestSettled } from '@/store/network/slice'
 import { reducer } from '@/store/reducer'
 import { createSerial } from '@/utils/serial'
@@ -9,20 +10,25 @@ import type { Context, Ports } from './context'
 import { createEffects } from './effects'
 import { guardMusic } from './guardMusic'
 import { createLedger } from './ledger'
+import { createLog } from './log'
 import { notify } from './notices'
 import { createLookahead } from './playback/lookahead'
 import { createStorage } from './storage'
 
 /** The whole app but its screens: a store whose thunks act on the given ports. */
-export function createCore ({ keyValueStore, clips, ...ports }: Ports) {
+export function createCore ({ keyValueStore, logStore, clips, ...ports }: Ports) {
+  const log = createLog(logStore)
   const onStorageTrouble = (): void => store.dispatch(notify(t.notices.storageTrouble))
   const storage = createStorage(keyValueStore, onStorageTrouble)
   const music = guardMusic(ports.music, {
     onSettled (reached): void { store.dispatch(requestSettled({ reached })) },
+    onReceived (songs): void { store.dispatch(songsReceived(songs)) },
+    onRemoved (ids): void { store.dispatch(songsRemoved(ids)) },
     onRefused: (): Promise<void> => store.dispatch(refreshAuth()),
   })
   const context: Context = {
     ...ports,
+    log,
     music,
     storage,
     ledger: createLedger(storage, onStorageTrouble),

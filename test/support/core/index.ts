@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises'
 import { createCore } from '@/core'
 import { finishOnboarding, launch, showScreen } from '@/core/boot'
 import { swipe } from '@/core/deck/swipe'
+import { readLog } from '@/core/log'
 import { readAllLikes } from '@/core/reactions/liked'
 import { selectCards } from '@/store/feeds/selectors'
 import { createDialogsDouble, createFileDouble } from '../files'
@@ -25,6 +26,7 @@ export const titles = list => list.map(({ title }) => title)
 export function createWorld (overrides = {}) {
   const world = {
     disk: createDisk(),
+    logDisk: createDisk(),
     files: createFileDouble(),
     music: createMusicDouble(),
     region: 'AU',
@@ -34,7 +36,7 @@ export function createWorld (overrides = {}) {
 
     /** `onboarding` is the choice made if it shows, or `false` to stay on it. */
     async launch ({ onboarding = 'allow' } = {}) {
-      const { disk, sources, region, launch: _, ...ports } = world
+      const { disk, logDisk, sources, region, launch: _, ...ports } = world
       const doubles = {
         player: createPlayerDouble(sources),
         clips: createClipsDouble(sources),
@@ -43,7 +45,7 @@ export function createWorld (overrides = {}) {
         navigator: createNavigatorDouble(screen => store.dispatch(showScreen(screen))),
         ...ports,
       }
-      const store = createCore({ ...doubles, keyValueStore: disk.connect() })
+      const store = createCore({ ...doubles, keyValueStore: disk.connect(), logStore: logDisk.connect() })
 
       const app = {
         ...doubles,
@@ -56,6 +58,8 @@ export function createWorld (overrides = {}) {
         /** The title that can be heard. */
         heard: () => doubles.player.sounding?.title,
         likes: async () => titles(await store.dispatch(readAllLikes())),
+        /** What the app was doing at each logged error. */
+        logged: async () => (await store.dispatch(readLog())).map(entry => entry.activity),
         /** Dispatches, and waits for what follows. */
         async run (action) {
           const result = await store.dispatch(action)
