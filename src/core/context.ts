@@ -33,7 +33,7 @@ export interface Context extends Omit<Ports, 'keyValueStore' | 'logStore' | 'cli
   ledger: Ledger
   lookahead: Lookahead
   /** For work that must not overlap other work on the same thing. */
-  inTurn: Record<'history' | 'offlineLibrary' | 'playlists', Serial>
+  inTurn: Record<'history' | 'localLibrary' | 'playlists', Serial>
   timers: Timers<'notice' | 'undo' | 'unavailable' | 'stall' | 'sleep' | 'connection'>
 }
 

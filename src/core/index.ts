@@ -33,7 +33,7 @@ export function createCore ({ keyValueStore, logStore, clips, ...ports }: Ports)
     storage,
     ledger: createLedger(storage, onStorageTrouble),
     lookahead: createLookahead(clips, music),
-    inTurn: { history: createSerial(), offlineLibrary: createSerial(), playlists: createSerial() },
+    inTurn: { history: createSerial(), localLibrary: createSerial(), playlists: createSerial() },
     timers: createTimers(),
   }
 

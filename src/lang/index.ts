@@ -5,7 +5,7 @@ import { feeds } from './en/feeds'
 import { liked } from './en/liked'
 import { navigation } from './en/navigation'
 import { notices } from './en/notices'
-import { offline } from './en/offline'
+import { localLibrary } from './en/localLibrary'
 import { onboarding } from './en/onboarding'
 import { player } from './en/player'
 import { playlists } from './en/playlists'
@@ -14,4 +14,4 @@ import { search } from './en/search'
 import { settings } from './en/settings'
 
 /** Every word that the app shows or speaks. */
-export const t = { backup, common, discover, feeds, liked, navigation, notices, offline, onboarding, player, playlists, purchases, search, settings }
+export const t = { backup, common, discover, feeds, liked, localLibrary, navigation, notices, onboarding, player, playlists, purchases, search, settings }

@@ -48,7 +48,7 @@ export const ROUTES: { [Name in ScreenName]: Name extends TabName ? Tab : Presen
   Discover: { ...tab(titles.Discover, 'compass-outline', 'compass'), buttons: [search, gear] },
   Liked: tab(titles.Liked, 'heart-outline', 'heart'),
   Playlists: tab(titles.Playlists, 'musical-notes-outline', 'musical-notes'),
-  Offline: { ...tab(titles.Offline, 'download-outline', 'download'), hasAds: false },
+  LocalLibrary: { ...tab(titles.LocalLibrary, 'download-outline', 'download'), hasAds: false },
 
   Settings: page(titles.Settings),
   HiddenArtists: page(titles.HiddenArtists),
@@ -62,7 +62,7 @@ export const ROUTES: { [Name in ScreenName]: Name extends TabName ? Tab : Presen
   Prompt: dialog,
 }
 
-export const TABS: readonly TabName[] = ['Discover', 'Liked', 'Playlists', 'Offline']
+export const TABS: readonly TabName[] = ['Discover', 'Liked', 'Playlists', 'LocalLibrary']
 
 export const HEADER_BUTTONS = [search, gear]
 

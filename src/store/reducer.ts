@@ -8,7 +8,7 @@ import { historySlice } from './history/slice'
 import { librarySlice } from './library/slice'
 import { networkSlice } from './network/slice'
 import { noticesSlice } from './notices/slice'
-import { offlineSlice } from './offline/slice'
+import { localLibrarySlice } from './localLibrary/slice'
 import { playerSlice } from './player/slice'
 import { playlistsSlice } from './playlists/slice'
 import { preferencesSlice } from './preferences/slice'
@@ -27,7 +27,7 @@ export const reducer = combineSlices(
   librarySlice,
   networkSlice,
   noticesSlice,
-  offlineSlice,
+  localLibrarySlice,
   playerSlice,
   playlistsSlice,
   preferencesSlice,

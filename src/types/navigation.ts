@@ -2,7 +2,7 @@ import type { IconName } from './icon'
 import type { Song } from './song'
 
 export type RootName = 'Onboarding' | 'BootFailed' | 'Tabs'
-export type TabName = 'Discover' | 'Liked' | 'Playlists' | 'Offline'
+export type TabName = 'Discover' | 'Liked' | 'Playlists' | 'LocalLibrary'
 
 export interface MenuItem {
   icon: IconName

@@ -11,7 +11,7 @@ export const trackIdOf = (song: Song): string => song.id.slice(ID_PREFIX.length)
 export const songOf = (track: LocalTrack): Song => ({
   id: ID_PREFIX + track.id,
   title: track.displayName,
-  artist: track.artist ?? t.offline.unknownArtist,
+  artist: track.artist ?? t.localLibrary.unknownArtist,
   artworkUrl: track.coverUri,
   durationMs: track.durationMs,
   source: 'local',

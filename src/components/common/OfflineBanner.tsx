@@ -22,7 +22,7 @@ export function OfflineBanner ({ onRetry }: { onRetry?: () => void }) {
 
   return (
     <Callout testID='offline-banner' icon='cloud-offline-outline' message={t.common.offline}>
-      <TextButton label={t.common.offlineLibrary} onPress={() => navigator.selectTab('Offline')} />
+      <TextButton label={t.common.offlineLibrary} onPress={() => navigator.selectTab('LocalLibrary')} />
       <TextButton label={t.common.retry} isBusy={isRetrying} onPress={retry} />
     </Callout>
   )

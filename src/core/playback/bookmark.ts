@@ -17,7 +17,7 @@ const KEPT_IF_LARGE = { before: 5, after: 25 }
 const isSurelyReadable = ([, text]: Change) => text.length * 3 < 1024 * 1024
 
 const TAB_OF: Record<ListOrigin['kind'], TabName | undefined> = {
-  liked: 'Liked', recent: 'Liked', playlist: 'Playlists', library: 'Playlists', offline: 'Offline', search: undefined,
+  liked: 'Liked', recent: 'Liked', playlist: 'Playlists', library: 'Playlists', offline: 'LocalLibrary', search: undefined,
 }
 
 /** The tab to come back to, if one of its lists is unfinished. */

@@ -3,7 +3,7 @@ export const navigation = {
     Discover: 'Discover',
     Liked: 'Liked & Recent',
     Playlists: 'Playlists',
-    Offline: 'Offline Library',
+    LocalLibrary: 'Offline Library',
     Settings: 'Settings',
     HiddenArtists: 'Hidden artists',
     Search: 'Search',

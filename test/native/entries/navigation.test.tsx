@@ -29,7 +29,7 @@ test.each([
   ['Discover', 'Discover'],
   ['Liked', 'Liked & Recent'],
   ['Playlists', 'Playlists'],
-  ['Offline', 'Offline Library'],
+  ['LocalLibrary', 'Offline Library'],
 ])('the gear on %s pushes Settings, with the mini player and no ad', async (tab, label) => {
   await pressNative(`tab-${tab}`)
   expect(within(front().getByTestId(`tab-${tab}`)).getByText(label)).toBeTruthy()
@@ -77,7 +77,7 @@ test('Back goes from a page to its tab, then to Discover, and only then out of t
 
 test('a tab that the system mounts early draws nothing, and so reads nothing, until it is selected', async () => {
   const drawn = () => screen.UNSAFE_getAllByType(RoutedScreen).map(({ props }) => props.handle.name)
-  for (const tab of ['Liked', 'Playlists', 'Offline', 'Discover']) await sendAppearEvent(tab)
+  for (const tab of ['Liked', 'Playlists', 'LocalLibrary', 'Discover']) await sendAppearEvent(tab)
   expect(drawn()).toEqual(['Discover'])
 
   await pressNative('tab-Liked')
@@ -114,7 +114,7 @@ test("a link to a tab shows that tab's own screen, not a page left open on it", 
 })
 
 test('a tab that mounts after it was left is not taken for the one on show', async () => {
-  await sendAppearEvent('Offline')
+  await sendAppearEvent('LocalLibrary')
 
   expect(front().UNSAFE_queryAllByType(Toast)).toHaveLength(1)
   await pressNative('header-Settings')

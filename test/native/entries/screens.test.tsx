@@ -30,7 +30,7 @@ test("Liked lists a like, which a screen reader's action removes, and Recent kee
 })
 
 test.each([
-  ['Offline Library', 'tab-Offline'],
+  ['Offline Library', 'tab-LocalLibrary'],
   ['Settings', 'header-Settings'],
 ])('%s says that nothing is for sale, and shows no button that would do nothing', async (_, way) => {
   await pressNative(way)

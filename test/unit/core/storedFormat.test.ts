@@ -5,7 +5,7 @@ import { selectOwns } from '@/store/purchases/selectors'
 import format1 from '../../fixtures/storage-v1.json'
 import { createDisk, createWorld, song, titles } from '../../support/core'
 import { indexAndRebuilt } from '../../support/core/history'
-import { openLibrary } from '../../support/offline'
+import { openLibrary } from '../../support/localLibrary'
 
 describe('a device in format 1', () => {
   let world

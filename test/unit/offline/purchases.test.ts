@@ -6,7 +6,7 @@ import { selectEntitlements, selectPrice, selectPurchaseStatus } from '@/store/p
 import { wav } from '../../support/audioFiles'
 import { createDisk, createWorld, settle } from '../../support/core'
 import { pickable } from '../../support/files'
-import { createPaidWorld, openLibrary } from '../../support/offline'
+import { createPaidWorld, openLibrary } from '../../support/localLibrary'
 
 const NOTHING = { offlineLibrary: false, removeAds: false }
 

@@ -1,0 +1,51 @@
+import { showScreen } from '@/core/boot'
+import { importFiles } from '@/core/localLibrary/importBatch'
+import { loadLocalLibrary } from '@/core/localLibrary/load'
+import { playList } from '@/core/playback/list'
+import { selectBatch, selectSortedTracks } from '@/store/localLibrary/selectors'
+import { songOf } from '@/utils/localSongs'
+import { createLocalBilling } from '../../dev/services/billing'
+import { DEFAULT_SWITCHES } from '../../dev/switches'
+import { createDisk, createWorld } from './core'
+
+/** A world with the local app store, whose `switches` a test can change. */
+export function createPaidWorld (switchesAtFirst = {}) {
+  const switches = { ...DEFAULT_SWITCHES, ...switchesAtFirst }
+  return createWorld({ switches, billing: createLocalBilling({ switches: () => switches, store: createDisk().connect() }) })
+}
+
+export const createUnlockedWorld = () => createPaidWorld({ owned: ['offline_library'] })
+
+/** Launches the app and opens the Offline Library. */
+export async function openLibrary (world) {
+  const app = await world.launch()
+  app.dispatch(showScreen('LocalLibrary'))
+  await app.run(loadLocalLibrary())
+
+  const tracks = () => selectSortedTracks(app.state())
+  const names = () => tracks().map(track => track.displayName)
+  return Object.assign(app, {
+    tracks,
+    names,
+    track: name => tracks()[names().indexOf(name)],
+    play: name => app.run(playList({ kind: 'offline' }, tracks().map(songOf), names().indexOf(name))),
+
+    /** Resolves to each file's outcome. */
+    async import (...picked) {
+      let results = []
+      const unsubscribe = app.store.subscribe(() => { results = selectBatch(app.state())?.results ?? results })
+      app.dialogs.willPick(...picked)
+      await app.run(importFiles())
+      unsubscribe()
+      return results.map(result => result.outcome)
+    },
+  })
+}
+
+/** Every track has its record and its files, and there are no others. */
+export function expectNothingLeftOver (world, app) {
+  const paths = app.tracks().flatMap(({ fileUri, coverUri }) => coverUri ? [fileUri, coverUri] : fileUri)
+  expect([...world.files.contents.keys()].sort()).toEqual(paths.sort())
+  expect([...world.disk.values.keys()].filter(key => key.startsWith('track:')).sort()).toEqual(app.tracks().map(({ id }) => `track:${id}`).sort())
+  expect([...app.dialogs.unreleased]).toEqual([])
+}
