@@ -1,48 +1,141 @@
 import { fileTypeFromBuffer } from 'file-type'
-import type { ICommonTagsResult } from 'music-metadata'
-import { SONG_LIMITS } from '@/types/song'
-import type { AudioTags } from '@/types/tags'
+import he from 'he'
+import type { IAudioMetadata, ICommonTagsResult } from 'music-metadata'
+import { SONG_LIMITS, songSchema } from '@/types/song'
+
+/** What a file's tags say about its song. A tag that is missing or damaged leaves its field out. */
+export interface TagFields {
+  title?: string
+  /** The credit as it is shown. A file that has none takes its album artist. */
+  artist?: string
+  /** Only where the tags list the artists one by one, since a credit such as "A & B" may be one band. */
+  artists?: string[]
+  album?: string
+  albumArtist?: string
+  track?: number
+  disc?: number
+  isCompilation?: true
+  /** In the tags' own order and spelling. */
+  genres?: string[]
+  isrc?: string
+  /** A year, a year and month, or a full ISO date. */
+  releaseDate?: string
+  /** A web page of the song, or else of its artist. */
+  link?: string
+}
+
+export interface Cover {
+  mimeType: string
+  extension: string
+  bytes: Uint8Array
+}
+
+type Tags = Pick<IAudioMetadata, 'common' | 'native'>
 
 const BEYOND_LATIN_1 = /[\u0100-\uffff]/
 const BLANKS = /[\s\p{Cc}]+/gu
 const HALF_A_CHARACTER = /[\ud800-\udbff]$/
+const ENTITY = /&#?\w+;/g
 const DATE = /^[12]\d{3}(?:-(?:0[1-9]|1[0-2])(?:-(?:0[1-9]|[12]\d|3[01]))?)?/
 const COVER_EXTENSIONS = ['jpg', 'png', 'webp', 'gif', 'bmp']
 
-const utf8 = new TextDecoder('utf-8', { fatal: true })
+/** The song's own page, then any page, then the artist's. */
+const WEB_TAGS = [
+  ...['WOAF', 'WAF', 'WWWAUDIOFILE', 'WOAS', 'WAS', 'WWWAUDIOSOURCE', 'PURL'],
+  ...['WXXX', 'WXX', 'WWW', 'URL'],
+  ...['WOAR', 'WAR', 'WWWARTIST', 'WEBSITE', 'WEBLINK', 'TURL'],
+]
+
+const utf8 = new TextDecoder()
 
 /** WAV INFO and older ID3 are Latin-1 on paper, yet many tools write UTF-8 there. Real Latin-1 is not valid UTF-8. */
 function asWritten (text: string): string {
   if (BEYOND_LATIN_1.test(text)) return text
-  try {
-    return utf8.decode(Uint8Array.from(text, character => character.charCodeAt(0)))
-  } catch {
-    return text
+  const decoded = utf8.decode(Uint8Array.from(text, character => character.charCodeAt(0)))
+  return decoded.includes('\ufffd') ? text : decoded
+}
+
+/** Only a whole entity counts. HTML would also read the "&copy" of "Cut&copy" as one. */
+export const decodeEntities = (text: string): string =>
+  text.replace(ENTITY, entity => he.decode(entity, { isAttributeValue: true }))
+
+// A damaged tag can hold a number or a picture where the library's types promise text.
+function cleanText (value: unknown): string | undefined {
+  if (typeof value !== 'string') return undefined
+  const text = decodeEntities(asWritten(value)).replace(BLANKS, ' ')
+  return text.slice(0, SONG_LIMITS.text).replace(HALF_A_CHARACTER, '').trim() || undefined
+}
+
+/** A tool that can't repeat a tag puts semicolons between its values. */
+function cleanList (values: unknown[] = []): string[] {
+  const items = values.flatMap(value => cleanText(value)?.split(';') ?? [])
+  return [...new Set(items.map(item => item.trim()).filter(Boolean))]
+}
+
+/** The values of a tag that the library doesn't map. Formats prefix its name, as in `TXXX:ARTISTS`. */
+function nativeValues ({ native }: Tags, name: string): unknown[] {
+  const tags = Object.values(native).flat()
+  return tags.filter(({ id }) => id.toUpperCase().split(':').includes(name)).map(({ value }) => value)
+}
+
+/** The library's `artist` is the whole credit where the tag has one, and otherwise only the first of its `artists`. */
+const creditOf = (credit?: string, names: string[] = []): string | undefined =>
+  cleanText(names[0] === credit ? [...new Set(names)].join(', ') : credit)
+
+function artistsOf (tags: Tags): string[] | undefined {
+  const listed = nativeValues(tags, 'ARTISTS').length > 0
+  const names = cleanList(tags.common.artists ?? tags.common.albumartists)
+  return names.length > (listed ? 0 : 1) ? names.slice(0, SONG_LIMITS.artists) : undefined
+}
+
+function releaseDateOf (tags: Tags): string | undefined {
+  const { releasedate, date, year } = tags.common
+  // Before ID3v2.4 the day and month have a frame of their own, as DDMM.
+  const [dayAndMonth] = ['TDAT', 'TDA'].flatMap(name => nativeValues(tags, name))
+  const fromFrames = `${year}-${String(dayAndMonth).replace(/^(\d\d)(\d\d)$/, '$2-$1')}`
+  return DATE.exec(String(releasedate ?? date ?? fromFrames))?.[0]
+}
+
+function linkOf (tags: Tags): string | undefined {
+  return WEB_TAGS.flatMap(name => nativeValues(tags, name))
+    .map(value => value instanceof Object && 'url' in value ? value.url : value)
+    .map(address => songSchema.shape.link.parse(address))
+    .find(Boolean)
+}
+
+/** The one mapping from music-metadata's tags to a song's fields, for the app and the server. */
+export function tagFields (tags: Tags): TagFields {
+  const { common } = tags
+  const albumArtist = creditOf(common.albumartist, common.albumartists)
+  const genres = cleanList(common.genre)
+  return {
+    title: cleanText(common.title),
+    artist: creditOf(common.artist, common.artists) ?? albumArtist,
+    artists: artistsOf(tags),
+    album: cleanText(common.album),
+    albumArtist,
+    track: common.track.no || undefined,
+    disc: common.disk.no || undefined,
+    isCompilation: common.compilation || undefined,
+    genres: genres.length > 0 ? genres : undefined,
+    isrc: cleanText(common.isrc?.[0]),
+    releaseDate: releaseDateOf(tags),
+    link: linkOf(tags),
   }
 }
 
-// A damaged tag can hold a number or a picture where the library's types promise text.
-function tidy (value: unknown): string | undefined {
-  if (typeof value !== 'string') return undefined
-  return asWritten(value).replace(BLANKS, ' ').slice(0, SONG_LIMITS.text).replace(HALF_A_CHARACTER, '').trim() || undefined
+export function textFields (common: ICommonTagsResult) {
+  const { title, artist, album, genres, isrc, releaseDate } = tagFields({ common, native: {} })
+  return { title, artist, album, genre: genres?.[0], isrc, releaseDate }
 }
 
-/** `artist` is the whole credit where the tag has one, and otherwise only the first of `artists`. */
-const credit = ({ artist, artists = [] }: ICommonTagsResult): string | undefined => artists[0] === artist ? artists.join(', ') : artist
-
-export const textFields = (common: ICommonTagsResult): AudioTags => ({
-  title: tidy(common.title),
-  artist: tidy(credit(common)),
-  album: tidy(common.album),
-  genre: tidy(common.genre?.[0]),
-  isrc: tidy(common.isrc?.[0]),
-  releaseDate: DATE.exec(String(common.releasedate ?? common.date ?? common.year))?.[0],
-})
-
 /** The front cover, or else the first picture. Its bytes name its type, which tags often get wrong. */
-export async function coverOf ({ picture: pictures = [] }: ICommonTagsResult): Promise<AudioTags['cover']> {
+export async function coverOf ({ picture: pictures = [] }: ICommonTagsResult): Promise<Cover | undefined> {
   const picture = pictures.find(({ type }) => type === 'Cover (front)') ?? pictures[0]
   if (!picture) return undefined
-  const type = await fileTypeFromBuffer(picture.data).catch(() => undefined)
-  return type && COVER_EXTENSIONS.includes(type.ext) ? { mimeType: type.mime, extension: type.ext, bytes: picture.data } : undefined
+  // file-type throws on some damaged pictures, which are then no cover.
+  const [detected] = await Promise.allSettled([fileTypeFromBuffer(picture.data)])
+  const type = detected.status === 'fulfilled' ? detected.value : undefined
+  if (!type || !COVER_EXTENSIONS.includes(type.ext)) return undefined
+  return { mimeType: type.mime, extension: type.ext, bytes: picture.data }
 }
