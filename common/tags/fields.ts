@@ -49,7 +49,7 @@ const WEB_TAGS = [
 const utf8 = new TextDecoder()
 
 /** WAV INFO and older ID3 are Latin-1 on paper, yet many tools write UTF-8 there. Real Latin-1 is not valid UTF-8. */
-function asWritten (text: string): string {
+export function repairEncoding (text: string): string {
   if (BEYOND_LATIN_1.test(text)) return text
   const decoded = utf8.decode(Uint8Array.from(text, character => character.charCodeAt(0)))
   return decoded.includes('\ufffd') ? text : decoded
@@ -62,7 +62,7 @@ export const decodeEntities = (text: string): string =>
 // A damaged tag can hold a number or a picture where the library's types promise text.
 function cleanText (value: unknown): string | undefined {
   if (typeof value !== 'string') return undefined
-  const text = decodeEntities(asWritten(value)).replace(BLANKS, ' ')
+  const text = decodeEntities(repairEncoding(value)).replace(BLANKS, ' ')
   return text.slice(0, SONG_LIMITS.text).replace(HALF_A_CHARACTER, '').trim() || undefined
 }
 
