@@ -5,8 +5,11 @@ export const MAX_DURATION_MS = 24 * 60 * 60 * 1000
 /** One song as a source gives it. A field that is left out keeps what the catalog has. */
 export interface ImportRow {
   id: string
+  /** The source gave no id, so the row may describe a song that is stored under another. */
+  isIdDerived?: boolean
   title: string
   artist: string
+  artists?: string[]
   album?: string
   genres?: string[]
   tags?: string[]
@@ -16,10 +19,20 @@ export interface ImportRow {
   isrc?: string
   /** An empty list means everywhere. */
   storefronts?: string[]
+  /** The storefronts whose selection the song is in. */
+  picks?: string[]
   similarArtists?: string[]
-  /** A web address, or a path relative to the API's address. So is `artwork`. */
+  /** From 0 to 100. */
+  popularity?: number
+  link?: string
+  /** A web address, or a path relative to the API's address. So are `artwork` and `thumbnail`. */
   preview?: string
   artwork?: string
+  thumbnail?: string
+  /** Stands for the sound of the song's file, whatever its tags say. */
+  audioHash?: string
+  /** Where the operator wants the preview to start. */
+  previewStartMs?: number
   /** By chart id. An import replaces every chart that it names. */
   ranks?: Record<string, number>
 }
