@@ -3,6 +3,7 @@ import { createCore } from '@/core'
 import { launch, showScreen } from '@/core/boot'
 import { createDevice } from '@/plugins/device'
 import { createPlayer } from '@/plugins/player'
+import { sharing } from '@/plugins/sharing'
 import { createKeyValueStore, createLogStore } from '@/plugins/storage'
 import { batchUpdates } from '@/store/batchUpdates'
 import type { Services } from '@/types/host'
@@ -19,6 +20,7 @@ export function start (services: Services, { shell, Gradient, ...platform }: Pla
     ...services,
     ...platform,
     device,
+    sharing,
     readTags,
     navigator: shell,
     player: createPlayer(),

@@ -6,6 +6,7 @@ import type { Services } from '@/types/host'
 import type { Log } from '@/types/log'
 import type { Navigator } from '@/types/navigation'
 import type { Player } from '@/types/player'
+import type { Sharing } from '@/types/sharing'
 import type { TagReader } from '@/types/tags'
 import type { Serial } from '@/utils/serial'
 import type { Timers } from '@/utils/timers'
@@ -22,6 +23,7 @@ export interface Ports extends Services {
   clips: ClipStore
   files: FileStore
   dialogs: FileDialogs
+  sharing: Sharing
   readTags: TagReader
   navigator: Navigator
 }

@@ -3,15 +3,32 @@ import { common } from './en/common'
 import { discover } from './en/discover'
 import { feeds } from './en/feeds'
 import { liked } from './en/liked'
+import { localLibrary } from './en/localLibrary'
 import { navigation } from './en/navigation'
 import { notices } from './en/notices'
-import { localLibrary } from './en/localLibrary'
 import { onboarding } from './en/onboarding'
 import { player } from './en/player'
 import { playlists } from './en/playlists'
 import { purchases } from './en/purchases'
 import { search } from './en/search'
 import { settings } from './en/settings'
+import { songs } from './en/songs'
 
 /** Every word that the app shows or speaks. */
-export const t = { backup, common, discover, feeds, liked, localLibrary, navigation, notices, onboarding, player, playlists, purchases, search, settings }
+export const t = {
+  backup,
+  common,
+  discover,
+  feeds,
+  liked,
+  localLibrary,
+  navigation,
+  notices,
+  onboarding,
+  player,
+  playlists,
+  purchases,
+  search,
+  settings,
+  songs,
+}

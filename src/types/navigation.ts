@@ -7,6 +7,8 @@ export type TabName = 'Discover' | 'Liked' | 'Playlists' | 'LocalLibrary'
 export interface MenuItem {
   icon: IconName
   label: string
+  /** A few quieter words at the end of the row. */
+  note?: string
   isSelected?: boolean
   isDestructive?: boolean
   /** Runs once the menu has closed. */
@@ -21,7 +23,8 @@ export interface RouteProps {
   Playlist: { playlistId: string }
   NowPlaying: undefined
   AddToPlaylist: { songs: readonly Song[] }
-  Menu: { title: string, subtitle?: string, song?: Song, items: MenuItem[] }
+  /** `shortcuts` are up to four buttons in a row, above the items. */
+  Menu: { title: string, subtitle?: string, song?: Song, shortcuts?: MenuItem[], items: MenuItem[] }
   Confirm: { title: string, message: string, confirmLabel: string, onConfirm: () => void }
   /** `onSubmit` resolves to the message to show beside the field, or to nothing, which closes the dialog. */
   Prompt: { title: string, label: string, initialValue?: string, submitLabel: string, onSubmit: (value: string) => Promise<string | undefined> }

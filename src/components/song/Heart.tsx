@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react'
 import type { IconSize } from '@/components/common/Icon'
-import { IconButton } from '@/components/common/IconButton'
 import { useDispatch } from '@/components/useDispatch'
 import { like, readIsLiked, unlike } from '@/core/reactions/react'
 import { t } from '@/lang'
 import { useReactionsRevision } from '@/store/reactions/hooks'
 import type { Song } from '@/types/song'
+import { HeartButton } from './HeartButton'
 
 /** The store holds no reactions, so this one is read, and read again after any has changed. */
 function useIsLiked (song: Song): boolean {
@@ -27,6 +27,6 @@ function useIsLiked (song: Song): boolean {
 export function Heart ({ song, size }: { song: Song, size?: IconSize }) {
   const dispatch = useDispatch()
   return useIsLiked(song)
-    ? <IconButton icon='heart' size={size} tone='pink' label={t.common.unlike} onPress={() => dispatch(unlike(song))} />
-    : <IconButton icon='heart-outline' size={size} label={t.common.like} onPress={() => dispatch(like(song))} />
+    ? <HeartButton isOn size={size} label={t.common.unlike} onPress={() => dispatch(unlike(song))} />
+    : <HeartButton isOn={false} size={size} label={t.common.like} onPress={() => dispatch(like(song))} />
 }

@@ -1,26 +1,21 @@
 import type { PropsWithChildren } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { Button } from '@/components/common/Button'
-import { useDispatch } from '@/components/useDispatch'
-import { playList } from '@/core/playback/list'
 import { t } from '@/lang'
 import { spacing } from '@/theme'
-import type { ListOrigin } from '@/types/playback'
-import type { Song } from '@/types/song'
+import { type PlayableList, usePlayList } from './usePlayList'
 
-interface PlayAllBarProps extends PropsWithChildren {
-  songs: readonly Song[]
-  origin: ListOrigin
+interface PlayAllBarProps extends PlayableList, PropsWithChildren {
   /** Starts the list in place of the bar, for a list that isn't all there yet. */
   onPlay?: (from: 0 | 'shuffle') => void
   style?: StyleProp<ViewStyle>
 }
 
 /** Play all and Shuffle, followed by any children. */
-export function PlayAllBar ({ songs, origin, onPlay, style, children }: PlayAllBarProps) {
-  const dispatch = useDispatch()
-  const play = onPlay ?? (from => dispatch(playList(origin, songs, from)))
-  const shared = { isDisabled: songs.length === 0, style: styles.button }
+export function PlayAllBar ({ onPlay, style, children, ...list }: PlayAllBarProps) {
+  const playWhole = usePlayList(list)
+  const play = onPlay ?? playWhole
+  const shared = { isDisabled: list.songs.length === 0, style: styles.button }
   return (
     <View style={[styles.bar, style]}>
       <Button icon='play' label={t.common.playAll} onPress={() => play(0)} {...shared} />

@@ -2,18 +2,17 @@ import type { ListRenderItem } from '@shopify/flash-list'
 import { type ReactElement, useCallback } from 'react'
 import { Keyboard } from 'react-native'
 import { List, type ListProps } from '@/components/common/List'
-import { useDispatch } from '@/components/useDispatch'
-import { playList } from '@/core/playback/list'
+import { t } from '@/lang'
 import type { MenuItem } from '@/types/navigation'
-import type { ListOrigin } from '@/types/playback'
 import type { Song } from '@/types/song'
 import { SongRow, type SongRowProps } from './SongRow'
+import { type PlayableList, usePlayList } from './usePlayList'
+import type { Selection } from './useSelection'
 import { useSongMenu } from './useSongMenu'
 
-interface SongListProps extends Omit<ListProps<Song>, 'data' | 'renderItem'> {
-  /** As shown, since a tap makes them the queue. */
-  songs: readonly Song[]
-  origin: ListOrigin
+interface SongListProps extends PlayableList, Omit<ListProps<Song>, 'data' | 'renderItem'> {
+  /** Lets rows be selected, starting from a long press or from a row's menu. */
+  selection?: Selection
   /** What this list adds to a song's menu. */
   menuItems?: (song: Song, index: number) => MenuItem[]
   /** Draws a row, to wrap it or to add to its props. */
@@ -22,18 +21,30 @@ interface SongListProps extends Omit<ListProps<Song>, 'data' | 'renderItem'> {
 
 const plainRow = (props: SongRowProps) => <SongRow {...props} />
 
-// A list may hold a song twice. And FlashList never reorders its cells, so keys that move would spoil the reading order.
+// A list may hold a song twice. FlashList never reorders its cells, so keys that move would spoil the reading order.
 const keyByPlace = (_: Song, index: number) => String(index)
 
-export function SongList ({ songs, origin, menuItems, renderRow = plainRow, ...rest }: SongListProps) {
-  const dispatch = useDispatch()
+const selectItem = (selection: Selection, song: Song): MenuItem =>
+  ({ icon: 'checkmark-circle-outline', label: t.songs.select, onPress: () => selection.start(song) })
+
+function selectionProps (selection: Selection, song: Song): Partial<SongRowProps> {
+  if (!selection.isActive) return { onLongPress: () => selection.start(song) }
+  return { checkbox: { isChecked: selection.has(song), onToggle: () => selection.toggle(song) } }
+}
+
+export function SongList (props: SongListProps) {
+  const { songs, origin, loadAll, selection, menuItems, renderRow = plainRow, ...rest } = props
+  const play = usePlayList({ songs, origin, loadAll })
   const openMenu = useSongMenu()
 
-  const renderItem = useCallback<ListRenderItem<Song>>(({ item: song, index }) => renderRow({
-    song,
-    onPress: () => dispatch(playList(origin, songs, index)),
-    onMore: () => openMenu(song, menuItems?.(song, index)),
-  }, index), [dispatch, openMenu, songs, origin, menuItems, renderRow])
+  const renderItem = useCallback<ListRenderItem<Song>>(({ item: song, index }) => {
+    function onMore () {
+      const ownItems = menuItems?.(song, index) ?? []
+      openMenu(song, selection ? [selectItem(selection, song), ...ownItems] : ownItems)
+    }
+    const row = { song, onMore, onPress: () => play(index) }
+    return renderRow(selection ? { ...row, ...selectionProps(selection, song) } : row, index)
+  }, [play, openMenu, selection, menuItems, renderRow])
 
   return (
     <List

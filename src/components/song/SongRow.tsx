@@ -1,26 +1,51 @@
+import { StyleSheet, View } from 'react-native'
 import { Artwork } from '@/components/common/Artwork'
 import { Icon } from '@/components/common/Icon'
 import { IconButton } from '@/components/common/IconButton'
 import { Row, type RowProps } from '@/components/common/Row'
 import { t } from '@/lang'
 import { useIsCurrent } from '@/store/player/hooks'
-import { sizes } from '@/theme'
+import { colors, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
 
-export interface SongRowProps extends Omit<RowProps, 'title' | 'leading'> {
+export interface SongRowProps extends Omit<RowProps, 'title'> {
   song: Song
+  /** In a list that holds a song more than once, this keeps all but one of its rows from showing as playing. */
+  isDuplicate?: boolean
   /** Adds the "more" button, and answers a long press. */
   onMore?: () => void
+  /** While rows are being selected, the whole row is a checkbox and does nothing else. */
+  checkbox?: { isChecked: boolean, onToggle: () => void }
 }
 
-export function SongRow ({ song, onMore, accessory, trailing, ...rest }: SongRowProps) {
-  const isCurrent = useIsCurrent(song.id)
+function CheckMark ({ isChecked }: { isChecked: boolean }) {
+  return (
+    <View style={styles.checkMark}>
+      {isChecked ? <Icon name='checkmark-circle' tone='cyan' /> : <Icon name='ellipse-outline' tone='secondary' />}
+    </View>
+  )
+}
+
+export function SongRow ({ song, isDuplicate, onMore, checkbox, accessory, trailing, ...rest }: SongRowProps) {
+  const isCurrent = useIsCurrent(song.id) && !isDuplicate
+  const more = { icon: 'ellipsis-horizontal', label: t.common.moreFor(song.title), onPress: onMore } as const
+
+  const asCheckbox: Partial<RowProps> | undefined = checkbox && {
+    role: 'checkbox',
+    'aria-checked': checkbox.isChecked,
+    isSelected: undefined,
+    onPress: checkbox.onToggle,
+    onLongPress: checkbox.onToggle,
+    trailing: null,
+    style: [rest.style, checkbox.isChecked && styles.checked],
+  }
+
   return (
     <Row
       testID='song-row'
       titleTestID='song-title'
       title={song.title}
-      subtitle={song.artist}
+      subtitle={song.isRemoved ? t.songs.removed(song.artist) : song.artist}
       isHighlighted={isCurrent}
       isSelected={isCurrent || undefined}
       onLongPress={onMore}
@@ -29,15 +54,23 @@ export function SongRow ({ song, onMore, accessory, trailing, ...rest }: SongRow
         <>
           {isCurrent && <Icon name='stats-chart' size='sm' tone='cyan' />}
           {accessory}
+          {checkbox && <CheckMark isChecked={checkbox.isChecked} />}
         </>
       }
       trailing={
         <>
-          {onMore && <IconButton icon='ellipsis-horizontal' size='sm' tone='secondary' label={t.common.moreFor(song.title)} onPress={onMore} />}
+          {onMore && <IconButton size='sm' tone='secondary' {...more} />}
           {trailing}
         </>
       }
       {...rest}
+      {...asCheckbox}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  checked: { backgroundColor: colors.cyanTint },
+  // It stands where the "more" button was, so nothing else in the row moves.
+  checkMark: { width: sizes.touch, alignItems: 'center', marginLeft: -spacing.sm, marginRight: -spacing.xs },
+})

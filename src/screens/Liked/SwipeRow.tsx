@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
+import { SongColumns } from '@/components/song/SongColumns'
 import { SongRow, type SongRowProps } from '@/components/song/SongRow'
 import { colors, sizes, spacing } from '@/theme'
 import type { IconName } from '@/types/icon'
-import { SongColumns } from './SongColumns'
 import { useSwipeAway } from './useSwipeAway'
 
 /** How far the row must travel for a release to remove it. */

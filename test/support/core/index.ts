@@ -10,6 +10,7 @@ import { createClipsDouble, createDeviceDouble, createNavigatorDouble } from './
 import { createDisk } from './disk'
 import { createMusicDouble } from './music'
 import { createPlayerDouble } from './player'
+import { createSharingDouble } from './sharing'
 
 export { createDisk } from './disk'
 export { PAGE_SIZE, song, songs, SUBSCRIBER } from './music'
@@ -42,6 +43,7 @@ export function createWorld (overrides = {}) {
         clips: createClipsDouble(sources),
         device: createDeviceDouble(region),
         dialogs: createDialogsDouble(world.files),
+        sharing: createSharingDouble(),
         navigator: createNavigatorDouble(screen => store.dispatch(showScreen(screen))),
         ...ports,
       }
