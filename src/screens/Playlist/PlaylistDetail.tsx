@@ -6,16 +6,17 @@ import { useLayout } from '@/components/common/useLayout'
 import { ListState } from '@/components/library/ListState'
 import { ReadProblem } from '@/components/library/ReadProblem'
 import { useReading } from '@/components/library/useReading'
+import { ReorderList } from '@/components/reorder/ReorderList'
 import { PlayAllBar } from '@/components/song/PlayAllBar'
-import { loadTracks } from '@/core/playlists/tracks'
+import { useDispatch } from '@/components/useDispatch'
+import { loadTracks, moveTrack } from '@/core/playlists/tracks'
 import { t } from '@/lang'
 import { isArriving } from '@/store/library/remoteList'
-import { usePlaylistTracks } from '@/store/playlists/hooks'
+import { useCanReorder, usePlaylistTracks } from '@/store/playlists/hooks'
 import { sizes, spacing } from '@/theme'
 import type { PlaylistRef } from '@/types/music'
 import { Heading } from './Heading'
 import { RenameButton } from './RenameButton'
-import { ReorderList } from './reorder/ReorderList'
 
 export function PlaylistDetail ({ playlist, onScroll }: Pick<ScrollViewProps, 'onScroll'> & { playlist: PlaylistRef }) {
   const { id, name } = playlist
@@ -24,6 +25,9 @@ export function PlaylistDetail ({ playlist, onScroll }: Pick<ScrollViewProps, 'o
   const tracks = usePlaylistTracks(id)
   const retry = useReading(tracks, useCallback(() => loadTracks(id), [id]))
   const origin = useMemo(() => ({ kind: 'playlist' as const, id, name }), [id, name])
+  const dispatch = useDispatch()
+  const canReorder = useCanReorder(id)
+  const move = useCallback((from: number, to: number) => dispatch(moveTrack(id, from, to)), [dispatch, id])
   const rename = playlist.createdByApp && <RenameButton playlist={playlist} />
 
   const expectsRows = tracks.items.length > 0 || (isArriving(tracks) && playlist.trackCount > 0)
@@ -41,7 +45,7 @@ export function PlaylistDetail ({ playlist, onScroll }: Pick<ScrollViewProps, 'o
 
   return (
     <ReorderList
-      playlistId={id}
+      onMove={canReorder ? move : undefined}
       songs={tracks.items}
       origin={origin}
       onScroll={onScroll}

@@ -1,4 +1,4 @@
-import { followDrag } from '@/screens/Playlist/reorder/dragPath'
+import { followDrag } from '@/components/reorder/dragPath'
 
 // Row 20 of 100, in the middle of a window that shows ten.
 const pickup = { from: 20, rowCount: 100, rowHeight: 64, rowTop: 320, windowHeight: 640, offset: 960, maxOffset: 5760 }

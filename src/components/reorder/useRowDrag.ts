@@ -23,7 +23,9 @@ function measure (list: FlashListRef<Song>, from: number): Lift | undefined {
   const windowHeight = list.getWindowSize().height
   const offset = list.getAbsoluteLastScrollOffset()
   const maxOffset = headerHeight + row.height * songs.length - windowHeight
-  return { song, to: from, pickup: { from, rowCount: songs.length, rowHeight: row.height, rowTop: headerHeight + row.y - offset, windowHeight, offset, maxOffset } }
+  const rowTop = headerHeight + row.y - offset
+  const pickup = { from, rowCount: songs.length, rowHeight: row.height, rowTop, windowHeight, offset, maxOffset }
+  return { song, pickup, to: from }
 }
 
 function createRowDrag (list: ListRef, travel: SharedValue<number>, onMove: (from: number, to: number) => void) {
@@ -66,7 +68,7 @@ function createRowDrag (list: ListRef, travel: SharedValue<number>, onMove: (fro
 
 export type RowDrag = ReturnType<typeof createRowDrag>
 
-/** Carries one row through a virtualised list. A new `onMove` ends the drag, since its places may mean other songs by then. */
+/** Carries one row through a recycling list. A new `onMove` ends the drag, since its places may mean other songs. */
 export function useRowDrag (list: ListRef, onMove: (from: number, to: number) => void): RowDrag {
   const travel = useSharedValue(0)
   const drag = useMemo(() => createRowDrag(list, travel, onMove), [list, travel, onMove])

@@ -9,9 +9,10 @@ import type { Lift, RowDrag } from './useRowDrag'
 
 function Floating ({ song, pickup, travel }: Lift & { travel: SharedValue<number> }) {
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: liftedTop(pickup, travel.get()) }] }))
+  const handle = <View style={styles.handle}><Icon name='reorder-three' tone='cyan' /></View>
   return (
     <Animated.View aria-hidden style={[styles.row, position]}>
-      <SongRow testID='lifted-row' song={song} trailing={<View style={styles.handle}><Icon name='reorder-three' tone='cyan' /></View>} />
+      <SongRow testID='lifted-row' song={song} trailing={handle} />
     </Animated.View>
   )
 }
@@ -23,6 +24,15 @@ export function LiftedRow ({ drag }: { drag: RowDrag }) {
 }
 
 const styles = StyleSheet.create({
-  row: { position: 'absolute', top: 0, right: 0, left: 0, borderRadius: radii.input, backgroundColor: colors.raised, boxShadow: shadows.cyan, pointerEvents: 'none' },
+  row: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    borderRadius: radii.input,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.cyan,
+    pointerEvents: 'none',
+  },
   handle: { width: sizes.touch, alignItems: 'center' },
 })

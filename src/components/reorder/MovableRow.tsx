@@ -27,14 +27,17 @@ export function MovableRow ({ drag, index, moves, ...row }: MovableRowProps) {
   const isStill = useReducedMotion()
   const lift = useSyncExternalStore(drag.lift.subscribe, drag.lift.get)
   const openMoves = () => navigator.open('Menu', { title: song.title, subtitle: song.artist, song, items: moves })
+  const moveNamed = (name: string) => moves.find(({ label }) => label === name)?.onPress()
 
   // The shift ends in the same commit that reorders the list, so no frame shows one without the other.
+  const shift = { transform: [{ translateY: lift ? shiftOf(index, lift) : 0 }] }
+
   return (
-    <Animated.View style={[{ transform: [{ translateY: lift ? shiftOf(index, lift) : 0 }] }, lift && !isStill && styles.sliding, lift?.pickup.from === index && styles.lifted]}>
+    <Animated.View style={[shift, lift && !isStill && styles.sliding, lift?.pickup.from === index && styles.lifted]}>
       <SongRow
         {...row}
         accessibilityActions={moves.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) => moves.find(({ label }) => label === nativeEvent.actionName)?.onPress()}
+        onAccessibilityAction={({ nativeEvent }) => moveNamed(nativeEvent.actionName)}
         trailing={<Handle drag={drag} index={index} label={t.playlists.reorder(song.title)} onPress={openMoves} />}
       />
     </Animated.View>

@@ -16,7 +16,10 @@ interface HandleProps {
   onPress: () => void
 }
 
-/** The list may give this view to another row in mid-drag. The gesture lives on, so it measures from the window and not from the view. */
+/**
+ * The list may give this view to another row in mid-drag. The gesture lives on, so it measures from the window and
+ * not from the view.
+ */
 export function Handle ({ drag: { travel, pickUp, drop, cancel }, index, label, onPress }: HandleProps) {
   const downAt = useSharedValue(0)
   const isDragging = useSharedValue(false)
