@@ -1,7 +1,5 @@
 import { sql } from 'kysely'
-import { SONG_LIMITS } from '@/types/song'
-import { foldWords } from '../../common/matching/text'
-import { indexKeysOf } from '../catalog/searchKeys'
+import { searchColumns } from '../catalog/searchKeys'
 import type { Database, SongRow } from '../database/tables'
 import type { ImportRow } from './source'
 
@@ -13,15 +11,7 @@ interface StagedRow extends Partial<SongRow> {
   ranks: ImportRow['ranks']
 }
 
-/** Folding can make a text many times longer, and an index entry has a size limit. */
-function searchText (words: string[]): string {
-  const text = words.join(' ')
-  return text.length > SONG_LIMITS.text ? Array.from(text).slice(0, SONG_LIMITS.text).join('') : text
-}
-
 function toStaged (row: ImportRow, place: number): StagedRow {
-  const titleWords = foldWords(row.title)
-  const artistWords = foldWords(row.artist)
   return {
     place,
     ranks: row.ranks,
@@ -38,9 +28,7 @@ function toStaged (row: ImportRow, place: number): StagedRow {
     similar_artists: row.similarArtists,
     preview: row.preview,
     artwork: row.artwork,
-    search_title: searchText(titleWords),
-    search_artist: searchText(artistWords),
-    search_keys: indexKeysOf([...titleWords, ...artistWords]),
+    ...searchColumns(row),
   }
 }
 

@@ -79,7 +79,7 @@ test('a bad name or a failed write is explained, what was typed stays, and only 
   const message = sheet(page).getByRole('alert')
 
   await press(page, 'Create')
-  await expect(message).toHaveText('Give the playlist a name.')
+  await expect(message).toHaveText('Enter a name.')
   await field(page).fill('🎸'.repeat(101))
   await field(page).press('Enter')
   await expect(message).toContainText('This one has 101')

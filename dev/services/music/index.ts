@@ -2,7 +2,7 @@ import type { KeyValueStore } from '@/types/device'
 import { MusicError, type MusicService, type PlaylistRef } from '@/types/music'
 import type { Song } from '@/types/song'
 import { isPresent } from '@/utils/lists'
-import { createSearch } from '../../../common/matching/search'
+import { bestMatches } from '../../../common/matching/search'
 import { type Entry, fullSongPath, type Locate, mediaOf, toSong } from '../../catalog/entry'
 import { selectFeed } from '../../catalog/feeds'
 import type { Switches } from '../../switches'
@@ -23,8 +23,6 @@ interface Options {
   origin: string
   sizes?: Sizes
 }
-
-const catalogSearch = createSearch<Entry>(entry => `${entry.title} ${entry.artist}`)
 
 /** A streaming service over the sample catalog. */
 export function createSampleMusic ({ switches, store, origin, sizes = {} }: Options): MusicService {
@@ -58,7 +56,7 @@ export function createSampleMusic ({ switches, store, origin, sizes = {} }: Opti
     },
     async search (term, storefront) {
       await request('search', { term })
-      return term.trim() ? toSongs(catalogSearch.filter(catalog, term).slice(0, SEARCH_RESULTS), storefront) : []
+      return toSongs(bestMatches(catalog, term, SEARCH_RESULTS), storefront)
     },
     async fetchSongs (ids, storefront) {
       await request('fetchSongs', { ids: ids.join() })

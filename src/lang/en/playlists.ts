@@ -53,7 +53,7 @@ export const playlists = {
   rename: 'Rename',
   renameTitle: 'Rename playlist',
   save: 'Save',
-  nameMissing: 'Give the playlist a name.',
+  nameMissing: 'Enter a name.',
   nameTooLong: (limit: number, length: number) => `A name can have up to ${limit} characters. This one has ${formatNumber(length)}.`,
   notRenamable: 'Only playlists made in Riffdeck can be renamed.',
   writeProblems: { ...serviceProblems, failed: "The music service couldn't save that. Try again." },

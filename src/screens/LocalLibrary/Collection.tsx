@@ -18,7 +18,7 @@ import { TrackList } from './TrackList'
 
 const ORIGIN = { kind: 'offline' } as const
 
-const trackSearch = createSearch<LocalTrack>(track => `${track.displayName} ${track.artist ?? ''}`)
+const trackSearch = createSearch<LocalTrack>(track => [track.displayName, track.artist])
 
 export function Collection ({ tracks }: { tracks: LocalTrack[] }) {
   const { width, isWide, isShort } = useLayout()

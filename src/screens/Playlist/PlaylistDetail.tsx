@@ -3,6 +3,7 @@ import { type ScrollViewProps, StyleSheet } from 'react-native'
 import { useNavigator } from '@/components/AppProviders'
 import { SkeletonRows } from '@/components/common/Skeleton'
 import { useLayout } from '@/components/common/useLayout'
+import { ListHeading } from '@/components/library/ListHeading'
 import { ListState } from '@/components/library/ListState'
 import { ReadProblem } from '@/components/library/ReadProblem'
 import { useReading } from '@/components/library/useReading'
@@ -15,7 +16,6 @@ import { isArriving } from '@/store/library/remoteList'
 import { useCanReorder, usePlaylistTracks } from '@/store/playlists/hooks'
 import { sizes, spacing } from '@/theme'
 import type { PlaylistRef } from '@/types/music'
-import { Heading } from './Heading'
 import { RenameButton } from './RenameButton'
 
 export function PlaylistDetail ({ playlist, onScroll }: Pick<ScrollViewProps, 'onScroll'> & { playlist: PlaylistRef }) {
@@ -37,7 +37,7 @@ export function PlaylistDetail ({ playlist, onScroll }: Pick<ScrollViewProps, 'o
       : t.playlists.noTracksReadOnly
     return (
       <>
-        <Heading playlist={playlist} isCompact>{rename}</Heading>
+        <ListHeading {...playlist} summary={t.playlists.summary(playlist)} isCompact>{rename}</ListHeading>
         <ListState list={tracks} subject='tracks' empty={{ icon: 'musical-notes', ...empty }} onRetry={retry} />
       </>
     )
@@ -51,7 +51,7 @@ export function PlaylistDetail ({ playlist, onScroll }: Pick<ScrollViewProps, 'o
       onScroll={onScroll}
       ListHeaderComponent={
         <>
-          <Heading playlist={playlist} isCompact={isShort} />
+          <ListHeading {...playlist} summary={t.playlists.summary(playlist)} isCompact={isShort} />
           {/* Play all waits for the last page, or it would play only some. */}
           <PlayAllBar songs={isArriving(tracks) ? [] : tracks.items} origin={origin} style={styles.bar}>{rename}</PlayAllBar>
           <ReadProblem list={tracks} onRetry={retry} />

@@ -36,8 +36,8 @@ describe('a name', () => {
   })
 
   it.each([
-    ['', 'Give the playlist a name.'],
-    [' \t\u3000', 'Give the playlist a name.'],
+    ['', 'Enter a name.'],
+    [' \t\u3000', 'Enter a name.'],
     ['🎸'.repeat(101), 'A name can have up to 100 characters. This one has 101.'],
   ])('is refused with the cause and no write (%#)', async (typed, problem) => {
     const { playlist } = await app.run(createPlaylist('Road Trip'))

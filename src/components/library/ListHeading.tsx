@@ -2,21 +2,27 @@ import type { PropsWithChildren } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '@/components/common/Text'
 import { useLayout } from '@/components/common/useLayout'
-import { Mosaic } from '@/components/library/Mosaic'
-import { t } from '@/lang'
 import { radii, shadows, sizes, spacing } from '@/theme'
-import type { PlaylistRef } from '@/types/music'
+import { Mosaic } from './Mosaic'
 
 /** The cover's share of the window's height. */
 const COVER_SHARE = 0.16
 /** A longer name is set smaller. */
 const SHORT_NAME = 24
 
-/** A playlist's cover, name and size, followed by any children. */
-export function Heading ({ playlist, isCompact, children }: PropsWithChildren<{ playlist: PlaylistRef, isCompact: boolean }>) {
-  const { id, name, artworkUrls } = playlist
+interface ListHeadingProps extends PropsWithChildren {
+  id: string
+  name: string
+  summary: string
+  artworkUrls?: ReadonlyArray<string | undefined>
+  isCompact: boolean
+}
+
+/** The cover, name and size of a list of songs, followed by any children. */
+export function ListHeading ({ id, name, summary, artworkUrls, isCompact, children }: ListHeadingProps) {
   const { height } = useLayout()
   const coverSize = isCompact ? sizes.rowArtwork : Math.round(height * COVER_SHARE / spacing.sm) * spacing.sm
+  const variant = isCompact || name.length > SHORT_NAME ? 'card' : 'title'
 
   return (
     <View style={[styles.heading, isCompact && styles.compact]}>
@@ -24,8 +30,8 @@ export function Heading ({ playlist, isCompact, children }: PropsWithChildren<{ 
         <Mosaic urls={artworkUrls} seed={id} size={coverSize} radius={radii.input} />
       </View>
       <View style={styles.words}>
-        <Text role='heading' variant={isCompact || name.length > SHORT_NAME ? 'card' : 'title'} numberOfLines={isCompact ? 1 : 3}>{name}</Text>
-        <Text variant='note' tone='secondary'>{t.playlists.summary(playlist)}</Text>
+        <Text role='heading' variant={variant} numberOfLines={isCompact ? 1 : 3}>{name}</Text>
+        <Text variant='note' tone='secondary'>{summary}</Text>
       </View>
       {children}
     </View>
