@@ -3,7 +3,10 @@ import type { Feed, FeedKind } from '@/types/feed'
 import { GENRE_IDS, type GenreId } from './genres'
 
 /** A feed before the listener's region is known. */
-export type FeedDefinition = Omit<Feed, 'storefront'>
+export interface FeedDefinition extends Omit<Feed, 'storefront'> {
+  /** Its cards are picked on the device from the catalog's feeds, so it has no query of its own. */
+  isMix?: boolean
+}
 
 const define = (kind: FeedKind, name: string, label: string, query: string): FeedDefinition =>
   ({ id: `${kind}-${name}`, kind, label, query, refreshHours: 24 })
@@ -25,11 +28,9 @@ export const CATALOG_FEEDS: readonly FeedDefinition[] = [
   ...GENRE_IDS.map(genre => define('genre', genre, labels.genres[genre], genre)),
 ]
 
-/** Mixed on the device from the catalog's feeds, so it has no query of its own. */
-export const FOR_YOU = define('fresh', 'for-you', labels.forYou, '')
+export const FOR_YOU: FeedDefinition = { ...define('fresh', 'for-you', labels.forYou, ''), isMix: true }
 
-/** The feeds that For You draws on, which are the same for every listener. */
-export const FOR_YOU_SOURCES = CATALOG_FEEDS.filter(feed => feed === FIRST_FEED || feed.kind === 'genre' || feed.query === 'global')
+export const MORE_LIKE_THIS: FeedDefinition = { ...FOR_YOU, id: 'more-like-this', label: labels.moreLikeThis }
 
-/** Every feed that Discover offers, in the order of its chips. */
-export const FEEDS: readonly FeedDefinition[] = [FIRST_FEED, FOR_YOU, ...CATALOG_FEEDS.slice(1)]
+export const FOR_YOU_SOURCES = CATALOG_FEEDS
+  .filter(feed => feed === FIRST_FEED || feed.kind === 'genre' || feed.query === 'global')

@@ -36,7 +36,7 @@ export interface Context extends Omit<Ports, 'keyValueStore' | 'logStore' | 'cli
   lookahead: Lookahead
   /** For work that must not overlap other work on the same thing. */
   inTurn: Record<'history' | 'localLibrary' | 'playlists', Serial>
-  timers: Timers<'notice' | 'undo' | 'unavailable' | 'stall' | 'sleep' | 'connection'>
+  timers: Timers<'notice' | 'undo' | 'unavailable' | 'stall' | 'sleep' | 'connection' | 'feed'>
 }
 
 export type Thunk<Result = void> = ThunkAction<Result, RootState, Context, UnknownAction>

@@ -2,6 +2,7 @@ import { createListenerMiddleware } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
 import { selectIsDeckOnScreen, selectIsForeground, selectIsReady, selectScreen } from '@/store/app/selectors'
 import { selectIsSubscriber, selectStorefront } from '@/store/auth/selectors'
+import { songsReceived, songsRemoved } from '@/store/catalog/actions'
 import { selectTopCard } from '@/store/feeds/selectors'
 import { selectLibraryOwner } from '@/store/library/selectors'
 import { selectIsOffline } from '@/store/network/selectors'
@@ -14,9 +15,10 @@ import { SAVED_STATE } from './boot/saved'
 import type { Dispatch, Thunk } from './context'
 import { reopenFeeds } from './deck/feeds'
 import { offerTopCard } from './deck/play'
-import { fillDeck } from './feeds/fillDeck'
+import { fillDeck } from './deck/fillDeck'
+import { correctQueuedSongs, dropRemovedSongs } from './feeds/queues'
 import { forgetLibrary, outdateLibrary, retryLibrary } from './library/upkeep'
-import { checkConnection } from './network'
+import { checkConnection, checkConnectionLater } from './network'
 import { stopLockedTrack } from './localLibrary/lock'
 import { savePosition, saveQueue, selectBookmarkedQueue } from './playback/bookmark'
 import { fetchAhead, selectSongsAhead } from './playback/fetchAhead'
@@ -50,6 +52,16 @@ export function createEffects () {
   onStart(selectIsHoldOver, releasePlayback)
   startListening({ actionCreator: sourceFailed, effect: (_, { dispatch }) => dispatch(retrySource()) })
 
+  startListening({
+    actionCreator: songsReceived,
+    effect: ({ payload }, { dispatch }) => dispatch(correctQueuedSongs(payload)),
+  })
+  startListening({
+    actionCreator: songsRemoved,
+    effect: ({ payload }, { dispatch }) => dispatch(dropRemovedSongs(payload)),
+  })
+
+  onStart(selectIsOffline, checkConnectionLater)
   onChange(selectStorefront, reopenFeeds)
   onChange(selectLibraryOwner, forgetLibrary)
   onEnd(selectIsSubscriber, dropToPreviews)

@@ -13,6 +13,7 @@ interface Observers {
   onRefused: () => Promise<void>
 }
 
+/** A MusicService takes no signal, so a late call is left to finish and its answer is ignored. */
 async function inTime<Result> (call: () => Promise<Result>): Promise<Result> {
   let timer: ReturnType<typeof setTimeout> | undefined
   const deadline = new Promise<never>((_resolve, reject) => {
@@ -33,15 +34,20 @@ export function guardMusic (service: MusicService, observers: Observers): MusicS
 
   async function request<Result> (call: () => Promise<Result>): Promise<Result> {
     const number = ++started
-    try {
-      const result = await inTime(call)
+    const reportAnswer = () => {
       newestReached = Math.max(newestReached, number)
       onSettled(true)
+    }
+
+    try {
+      const result = await inTime(call)
+      reportAnswer()
       return result
     } catch (error) {
       const kind = MusicError.kindOf(error)
       // An old request's failure says nothing once a newer one has got through.
       if (kind === 'unreachable' && number > newestReached) onSettled(false)
+      if (kind !== 'unreachable' && kind !== 'timeout') reportAnswer()
       if (kind === 'refused' || kind === 'syncOff') await onRefused()
       throw error
     }
@@ -71,10 +77,14 @@ export function guardMusic (service: MusicService, observers: Observers): MusicS
     fetchSongs,
     play: song => request(() => service.play(song)),
     listPlaylists: () => request(() => service.listPlaylists()),
-    fetchPlaylistTracks: (playlistId, offset) => request(() => service.fetchPlaylistTracks(playlistId, offset)).then(checkPage),
+    fetchPlaylistTracks: (playlistId, offset) =>
+      request(() => service.fetchPlaylistTracks(playlistId, offset)).then(checkPage),
     fetchLibrarySongs: offset => request(() => service.fetchLibrarySongs(offset)).then(checkPage),
     createPlaylist: withoutRepeats((name: string) => service.createPlaylist(name), request),
     renamePlaylist: (playlistId, name) => request(() => service.renamePlaylist(playlistId, name)),
-    addToPlaylist: withoutRepeats((playlistId: string, songId: string) => service.addToPlaylist(playlistId, songId), request),
+    addToPlaylist: withoutRepeats(
+      (playlistId: string, songId: string) => service.addToPlaylist(playlistId, songId),
+      request,
+    ),
   }
 }

@@ -6,8 +6,9 @@ import type { Song } from '@/types/song'
 import { artistKey, withoutGuests } from '../../common/matching/songKeys'
 import type { Thunk } from './context'
 import { changeDeck } from './deck/play'
-import { fillDeck } from './feeds/fillDeck'
-import { rereadFeeds, withdrawSongs } from './feeds/queues'
+import { fillDeck } from './deck/fillDeck'
+import { withdrawSongs } from './feeds/queues'
+import { rereadFeeds } from './feeds/storedCursors'
 import { notify } from './notices'
 
 /** Keeps these artists out of every feed, and returns how many were not hidden yet. */

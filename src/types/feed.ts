@@ -22,6 +22,8 @@ export const feedCursorSchema = z.object({
   lastFetchedAt: z.iso.datetime(),
   /** Whole songs rather than ids, so that a relaunch shows cards without a request. */
   queue: z.array(songSchema),
+  /** Songs that left the deck with no reaction, and wait to be offered again. */
+  passed: z.array(songSchema).default([]),
   /** Top-ups in a row that brought nothing new. */
   emptyFetches: z.int().nonnegative(),
   /** Entries that refreshes have found. They pushed as many that were already read to beyond `offset`. */

@@ -1,26 +1,42 @@
-import { isExhausted, selectActiveFeed, selectCursor, selectSources } from '@/store/feeds/selectors'
-import { feedLeft, feedsReset } from '@/store/feeds/slice'
+import { isExhausted, selectActiveFeed, selectCards, selectCursor, selectSources } from '@/store/feeds/selectors'
+import { failuresForgotten, feedChosen, feedsReset } from '@/store/feeds/slice'
 import { selectIsOffline } from '@/store/network/selectors'
+import { selectWantsSound } from '@/store/player/selectors'
 import { preferencesChanged } from '@/store/preferences/slice'
+import { selectIsTopCardCurrent } from '@/store/queue/selectors'
 import { undoEnded } from '@/store/reactions/slice'
+import type { Song } from '@/types/song'
 import type { Thunk } from '../context'
-import { fillDeck } from '../feeds/fillDeck'
-import { updateCursor } from '../feeds/queues'
+import { updateCursor } from '../feeds/storedCursors'
 import { checkConnection, retryConnection } from '../network'
+import { fillDeck } from './fillDeck'
 import { changeDeck, takeOverWithDeck } from './play'
 
-export const chooseFeed = (feedId: string): Thunk => (dispatch, getState) => {
-  if (feedId === selectActiveFeed(getState()).id) return
+const switchDeck = ({ feedId, seed }: { feedId?: string, seed?: Song }): Thunk => dispatch => {
   dispatch(undoEnded())
-  dispatch(feedLeft())
-  dispatch(preferencesChanged({ feedId }))
+  dispatch(failuresForgotten())
+  dispatch(feedChosen({ seed }))
+  if (feedId) dispatch(preferencesChanged({ feedId }))
   dispatch(takeOverWithDeck())
   dispatch(checkConnection())
   void dispatch(fillDeck())
 }
 
-/** Retry after an error, and "Check again" on an exhausted feed, which goes on from its offset. */
+export const chooseFeed = (feedId: string): Thunk => (dispatch, getState) => {
+  if (feedId !== selectActiveFeed(getState()).id) dispatch(switchDeck({ feedId }))
+}
+
+export const openMoreLikeThis = (seed: Song): Thunk => (dispatch, _, { navigator }) => {
+  navigator.selectTab('Discover')
+  dispatch(switchDeck({ seed }))
+}
+
+/** Goes back to the feed that was open before. */
+export const closeMoreLikeThis = (): Thunk => switchDeck({})
+
+/** Retry after an error, and "Check again" on an exhausted feed. */
 export const retryFeed = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  dispatch(failuresForgotten())
   for (const { id } of selectSources(getState())) {
     const cursor = selectCursor(getState(), id)
     if (cursor && isExhausted(cursor)) dispatch(updateCursor({ ...cursor, emptyFetches: 0 }))
@@ -28,9 +44,11 @@ export const retryFeed = (): Thunk<Promise<void>> => async (dispatch, getState) 
   await dispatch(selectIsOffline(getState()) ? retryConnection() : fillDeck())
 }
 
-/** Drops the open feeds, and opens the one on screen from what is stored. */
-export const reopenFeeds = (): Thunk => dispatch => {
+/** Drops the open feeds, and opens the one on screen from what is stored. A card that is playing stays on top. */
+export const reopenFeeds = (): Thunk => (dispatch, getState) => {
+  const isPlaying = selectIsTopCardCurrent(getState()) && selectWantsSound(getState())
+  const kept = selectCards(getState()).slice(0, isPlaying ? 1 : 0)
   dispatch(undoEnded())
-  dispatch(changeDeck(() => dispatch(feedsReset())))
+  dispatch(changeDeck(() => dispatch(feedsReset(kept))))
   void dispatch(fillDeck())
 }

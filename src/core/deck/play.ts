@@ -1,15 +1,14 @@
 import { selectIsDeckOnScreen } from '@/store/app/selectors'
 import { selectTopCard } from '@/store/feeds/selectors'
-import { cardPassed } from '@/store/feeds/slice'
 import { selectStatus, selectWantsSound } from '@/store/player/selectors'
 import { missesForgotten } from '@/store/player/slice'
 import { selectIsTopCardCurrent } from '@/store/queue/selectors'
 import { listLeft } from '@/store/queue/slice'
 import type { Thunk } from '../context'
-import { fillDeck } from '../feeds/fillDeck'
-import { returnCard, saveCursors, withdrawRecording } from '../feeds/queues'
+import { passTopCard, returnCard } from '../feeds/queues'
 import { stopMovingOn, togglePlayback } from '../playback/pause'
 import { cueSong, startSong, stop } from '../playback/start'
+import { fillDeck } from './fillDeck'
 
 /** Plays the top card, or waits in silence for there to be one. */
 export const playTopCard = (): Thunk => (dispatch, getState) => {
@@ -49,18 +48,10 @@ export const tapCard = (): Thunk => (dispatch, getState) => {
 /** A finger is on the card, so an unavailable one must not slip away under it. */
 export const touchCard = (): Thunk => stopMovingOn()
 
-/** Takes the top card away with no reaction. Its song may return after a refresh. */
-export const passTopCard = (): Thunk => (dispatch, getState) => {
-  const card = selectTopCard(getState())
-  if (!card) return
-  dispatch(saveCursors(dispatch(withdrawRecording(card.song))))
-  dispatch(cardPassed(card))
-  void dispatch(fillDeck())
-}
-
 export const playNextCard = (): Thunk => (dispatch, getState) => {
   if (selectIsTopCardCurrent(getState())) dispatch(passTopCard())
   dispatch(playTopCard())
+  void dispatch(fillDeck())
 }
 
 /** Goes back to the last card that was passed, and returns whether there was one. */

@@ -1,7 +1,7 @@
 import { CARDS_ON_SCREEN, EMPTY_FETCHES_TO_EXHAUST, TOP_UP_BELOW } from '@/config/limits'
 import type { Feed, FeedCursor } from '@/types/feed'
 import type { Song } from '@/types/song'
-import { songKeys } from '../../../common/matching/songKeys'
+import { isSameRecording, songKeys } from '../../../common/matching/songKeys'
 import { msSince, nowIso } from '@/utils/time'
 
 const HOUR_MS = 3_600_000
@@ -21,7 +21,7 @@ export interface Page {
   songs: Song[]
 }
 
-export const newCursor = (feedId: string): FeedCursor => ({ feedId, offset: 0, lastFetchedAt: nowIso(), queue: [], emptyFetches: 0, shiftedBy: 0 })
+export const newCursor = (feedId: string): FeedCursor => ({ feedId, offset: 0, lastFetchedAt: nowIso(), queue: [], passed: [], emptyFetches: 0, shiftedBy: 0 })
 
 /** The page that a feed needs next, if it needs one. */
 export function nextFetch (feed: Feed, { offset, lastFetchedAt, queue, emptyFetches, refresh }: FeedCursor): Fetch | undefined {
@@ -80,3 +80,13 @@ export function afterFetch (feed: Feed, cursor: FeedCursor, fetch: Fetch, page: 
     shiftedBy: Math.max(0, cursor.shiftedBy - page.size),
   }
 }
+
+export const restarted = (cursor: FeedCursor): FeedCursor => ({ ...cursor, refresh: { offset: 0, isThorough: true } })
+
+const without = (songs: Song[], gone: Song) => songs.filter(song => !isSameRecording(song, gone))
+
+export const withPassed = (cursor: FeedCursor, song: Song): FeedCursor =>
+  ({ ...cursor, queue: without(cursor.queue, song), passed: [...cursor.passed, song].slice(-LONGEST_QUEUE) })
+
+export const withSongOnTop = (cursor: FeedCursor, song: Song): FeedCursor =>
+  ({ ...cursor, queue: [song, ...without(cursor.queue, song)], passed: without(cursor.passed, song) })

@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux'
 import { FOR_YOU, FOR_YOU_SOURCES } from '@/config/feeds'
 import { CARDS_ON_SCREEN } from '@/config/limits'
-import { selectActiveFeed, selectCursor } from '@/store/feeds/selectors'
+import { selectActiveFeed, selectQueue } from '@/store/feeds/selectors'
 import { fetchSettled, fetchStarted, picksChanged } from '@/store/feeds/slice'
 import { selectLastSwipe } from '@/store/reactions/selectors'
 import type { RootState } from '@/store/reducer'
@@ -12,7 +12,7 @@ import { type Candidate, evidenceKeys, pickNext, withTrueReason } from './ranker
 
 function selectCandidates (state: RootState): Candidate[] {
   return FOR_YOU_SOURCES
-    .flatMap(({ id }) => selectCursor(state, id)?.queue.map((song, position) => ({ song, position })) ?? [])
+    .flatMap(({ id }) => selectQueue(state, id).map((song, position) => ({ song, position })))
     .filter(({ song }) => !state.feeds.picks.some(pick => isSameRecording(pick.song, song)))
 }
 

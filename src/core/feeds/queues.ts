@@ -1,58 +1,133 @@
-import { CATALOG_FEEDS, FOR_YOU } from '@/config/feeds'
+import { shallowEqual } from 'react-redux'
 import { CARDS_ON_SCREEN } from '@/config/limits'
-import { records } from '@/config/records'
-import { selectStorefront } from '@/store/auth/selectors'
-import { selectActiveFeed, selectCursor } from '@/store/feeds/selectors'
-import { cursorChanged, picksChanged, songsWithdrawn } from '@/store/feeds/slice'
+import { selectActiveFeed, selectCursor, selectQueue, selectTopCard } from '@/store/feeds/selectors'
+import { picksChanged, type Queues, queuesChanged, songWithdrawn, withdrawalUndone } from '@/store/feeds/slice'
+import { selectIsHidden } from '@/store/hiddenArtists/selectors'
 import type { RootState } from '@/store/reducer'
 import type { Card, FeedCursor } from '@/types/feed'
 import type { Song } from '@/types/song'
 import { isPresent } from '@/utils/lists'
 import { isSameRecording } from '../../../common/matching/songKeys'
 import type { Thunk } from '../context'
-import { put } from '../storage'
+import { withPassed, withSongOnTop } from './cursor'
+import { updateCursor } from './storedCursors'
 
-export const cursorRecord = (state: RootState, feedId: string) => records.cursor.at(`${selectStorefront(state)}:${feedId}`)
+/** Returns the song as it should be queued, or nothing to take it out. */
+type Edit = (song: Song) => Song | undefined
 
-export const saveCursors = (cursors: FeedCursor[]): Thunk => (_, getState, { storage }) => {
-  storage.write(cursors.map(cursor => put(cursorRecord(getState(), cursor.feedId), cursor)))
+/** Whatever the edit leaves alone keeps its identity, so that nothing is drawn or saved again. */
+function editQueues ({ cursors, picks, passed }: Queues, edit: Edit): Queues {
+  const orSame = <Item>(before: Item[], after: Item[]) => shallowEqual(before, after) ? before : after
+  const editSongs = (songs: Song[]) => orSame(songs, songs.map(edit).filter(isPresent))
+  const editCards = (cards: Card[]) => orSame(cards, cards.flatMap(card => {
+    const song = edit(card.song)
+    if (!song) return []
+    return song === card.song ? card : { ...card, song }
+  }))
+
+  function editCursor (cursor: FeedCursor): [string, FeedCursor] {
+    const edited = { ...cursor, queue: editSongs(cursor.queue), passed: editSongs(cursor.passed) }
+    return [cursor.feedId, shallowEqual(cursor, edited) ? cursor : edited]
+  }
+
+  return {
+    cursors: Object.fromEntries(Object.values(cursors).map(editCursor)),
+    picks: editCards(picks),
+    passed: editCards(passed),
+  }
 }
 
-export const updateCursor = (cursor: FeedCursor): Thunk => dispatch => {
-  dispatch(saveCursors([cursor]))
-  dispatch(cursorChanged(cursor))
+const dropRecording = (gone: Song): Edit => song => isSameRecording(song, gone) ? undefined : song
+
+const selectDeckCursor = (state: RootState) => selectCursor(state, selectActiveFeed(state).id)
+
+/** The songs that have no reaction, under any id, and no hidden artist. */
+export const offerable = (songs: readonly Song[]): Thunk<Promise<Song[]>> => async (_, getState, { ledger }) => {
+  const unreacted = await ledger.unheard(songs)
+  const isHidden = selectIsHidden(getState())
+  return unreacted.filter(song => !isHidden(song))
 }
 
-/** Has every feed go over the pages it has read, for songs that were dropped from them and may now show. */
-export const rereadFeeds = (): Thunk<Promise<void>> => async (dispatch, getState, { storage }) => {
-  const stored = await storage.readMany(CATALOG_FEEDS.map(({ id }) => cursorRecord(getState(), id)))
-  const refresh = { offset: 0, isThorough: true }
-  dispatch(saveCursors(stored.filter(isPresent).map(cursor => ({ ...cursor, refresh }))))
-  Object.values(getState().feeds.cursors).forEach(cursor => dispatch(updateCursor({ ...cursor, refresh })))
+/** Takes songs out of every open feed. That needs no saving, since a stored queue is filtered when it is read. */
+export const withdrawSongs = (isGone: (song: Song) => boolean): Thunk => (dispatch, getState) => {
+  dispatch(queuesChanged(editQueues(getState().feeds, song => isGone(song) ? undefined : song)))
 }
 
-/**
- * Takes songs out of every open feed, and returns the cursors that changed.
- * After a reaction they need no saving, since a stored queue is filtered when it is read.
- */
-export const withdrawSongs = (isGone: (song: Song) => boolean): Thunk<FeedCursor[]> => (dispatch, getState) => {
+/** After a reaction. The recording is only hidden, for Undo's sake, and the one hidden before it now goes for good. */
+export const withdrawRecording = (song: Song): Thunk => (dispatch, getState) => {
   const { feeds } = getState()
-  const cursors = Object.values(feeds.cursors)
-    .filter(cursor => cursor.queue.some(isGone))
-    .map(cursor => ({ ...cursor, queue: cursor.queue.filter(song => !isGone(song)) }))
-  const remaining = (cards: Card[]) => cards.filter(card => !isGone(card.song))
-
-  dispatch(songsWithdrawn({ cursors, picks: remaining(feeds.picks), passed: remaining(feeds.passed) }))
-  return cursors
+  const { cursors } = feeds.withdrawn ? editQueues(feeds, dropRecording(feeds.withdrawn)) : feeds
+  const { picks, passed } = editQueues({ ...feeds, cursors: {} }, dropRecording(song))
+  const isSwipe = selectTopCard(getState())?.song.id === song.id
+  dispatch(songWithdrawn({ song, isSwipe, queues: { cursors, picks, passed } }))
 }
 
-export const withdrawRecording = (song: Song) => withdrawSongs(other => isSameRecording(song, other))
+/** Before a reaction is removed: a stored queue may still hold its song, kept out only by that reaction. */
+export const saveQueues = (): Thunk => (dispatch, getState) => {
+  for (const cursor of Object.values(getState().feeds.cursors)) {
+    dispatch(updateCursor({ ...cursor, queue: [...selectQueue(getState(), cursor.feedId)] }))
+  }
+}
 
-/** Puts a card back on top of the deck. */
+/** After many reactions have arrived at once, as from a backup. */
+export const withdrawReacted = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const { cursors, picks, passed } = getState().feeds
+  const gone = new Set([
+    ...Object.values(cursors).flatMap(cursor => [...cursor.queue, ...cursor.passed]),
+    ...[...picks, ...passed].map(card => card.song),
+  ])
+  for (const song of await dispatch(offerable([...gone]))) gone.delete(song)
+  const goneIds = new Set(Array.from(gone, song => song.id))
+  dispatch(withdrawSongs(song => goneIds.has(song.id)))
+}
+
+/** Takes the top card away with no reaction, so its song is offered again later. */
+export const passTopCard = (): Thunk => (dispatch, getState) => {
+  const card = selectTopCard(getState())
+  if (!card) return
+  const { picks, passed } = getState().feeds
+  const cursor = selectDeckCursor(getState())
+  dispatch(queuesChanged({ picks: picks.filter(pick => pick !== card), passed: [...passed, card] }))
+  if (cursor) dispatch(updateCursor(withPassed(cursor, card.song)))
+}
+
+/** Puts a card that was swiped or passed back on top of the deck. */
 export const returnCard = (card: Card): Thunk => (dispatch, getState) => {
-  dispatch(withdrawRecording(card.song))
-  const feed = selectActiveFeed(getState())
-  const cursor = selectCursor(getState(), feed.id)
-  if (feed === FOR_YOU) dispatch(picksChanged([card, ...getState().feeds.picks].slice(0, CARDS_ON_SCREEN)))
-  else if (cursor) dispatch(updateCursor({ ...cursor, queue: [card.song, ...cursor.queue] }))
+  const { feeds } = getState()
+  const cursor = selectDeckCursor(getState())
+  const { picks, passed } = editQueues({ ...feeds, cursors: {} }, dropRecording(card.song))
+  dispatch(queuesChanged({ passed }))
+  if (cursor) dispatch(updateCursor(withSongOnTop(cursor, card.song)))
+  else dispatch(picksChanged([card, ...picks].slice(0, CARDS_ON_SCREEN)))
+  if (feeds.withdrawn && isSameRecording(feeds.withdrawn, card.song)) dispatch(withdrawalUndone())
+}
+
+const editAndSave = (edit: Edit): Thunk => (dispatch, getState) => {
+  const before = getState().feeds
+  const { cursors, picks, passed } = editQueues(before, edit)
+  if (picks !== before.picks || passed !== before.passed) dispatch(queuesChanged({ picks, passed }))
+  for (const cursor of Object.values(cursors)) {
+    if (cursor !== before.cursors[cursor.feedId]) dispatch(updateCursor(cursor))
+  }
+}
+
+/** Gives queued songs the catalog's newer details. Rank and genre depend on the feed, whose own answers set them. */
+export const correctQueuedSongs = (songs: readonly Song[]): Thunk => {
+  const received = new Map(songs.map(song => [song.id, song]))
+  return editAndSave(queued => {
+    const fresh = received.get(queued.id)
+    if (fresh?.storefront !== queued.storefront) return queued
+    const corrected = { ...fresh, genre: queued.genre, chartRank: queued.chartRank }
+    return hasSameDetails(queued, corrected) ? queued : corrected
+  })
+}
+
+export const dropRemovedSongs = (ids: readonly string[]): Thunk => {
+  const removed = new Set(ids)
+  return editAndSave(song => removed.has(song.id) ? undefined : song)
+}
+
+function hasSameDetails (a: Song, b: Song): boolean {
+  const fields = Object.keys({ ...a, ...b })
+  return JSON.stringify(a, fields) === JSON.stringify(b, fields)
 }

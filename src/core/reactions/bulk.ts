@@ -1,19 +1,18 @@
-import { records } from '@/config/records'
 import { selectLikedPages } from '@/store/reactions/selectors'
 import { likesOutdated, reactionsChanged, undoEnded } from '@/store/reactions/slice'
 import type { Reaction, Tally } from '@/types/reaction'
 import type { Thunk } from '../context'
 import { reopenFeeds } from '../deck/feeds'
 import { changeDeck } from '../deck/play'
-import { fillDeck } from '../feeds/fillDeck'
+import { fillDeck } from '../deck/fillDeck'
 import { withdrawSongs } from '../feeds/queues'
-import { drop } from '../storage'
+import { forgetFeeds } from '../feeds/storedCursors'
 import { loadLikes } from './liked'
 
 /** Forgets every skip and starts each feed from its top. Likes stay. */
-export const clearSkips = (): Thunk<Promise<void>> => async (dispatch, _, { ledger, storage }) => {
+export const clearSkips = (): Thunk<Promise<void>> => async (dispatch, _, { ledger }) => {
   // Cursors go first: a kill after this only rereads feeds, while the other order could leave the songs behind them.
-  storage.write((await storage.listIds(records.cursor)).map(id => drop(records.cursor.at(id))))
+  await dispatch(forgetFeeds())
   const cleared = ledger.clearSkips()
   dispatch(reopenFeeds())
   dispatch(reactionsChanged({ totals: await cleared, pages: {} }))

@@ -4,8 +4,8 @@ import type { Reaction, ReactionKind } from '@/types/reaction'
 import type { Song } from '@/types/song'
 import { nowIso } from '@/utils/time'
 import type { Thunk } from '../context'
-import { fillDeck } from '../feeds/fillDeck'
-import { saveCursors, withdrawRecording } from '../feeds/queues'
+import { fillDeck } from '../deck/fillDeck'
+import { saveQueues, withdrawRecording } from '../feeds/queues'
 import { notify } from '../notices'
 
 /** A reaction given away from the deck has no feed. */
@@ -24,10 +24,9 @@ export const saveReaction = (reaction: Reaction): Thunk<Promise<void>> => async 
 /** A heart away from the deck. The song plays on. */
 export const like = (song: Song) => saveReaction(reactionTo(song, 'like'))
 
-export const unlike = (song: Song): Thunk<Promise<void>> => async (dispatch, getState, { ledger }) => {
+export const unlike = (song: Song): Thunk<Promise<void>> => async (dispatch, _, { ledger }) => {
   dispatch(undoEnded())
-  // A stored queue may still hold the song, kept out only by its like.
-  dispatch(saveCursors(Object.values(getState().feeds.cursors)))
+  dispatch(saveQueues())
   const change = await ledger.remove(song.id)
   dispatch(reactionsChanged(change))
   if (change.previous) dispatch(notify(t.notices.unliked, { like: change.previous }))

@@ -2,6 +2,7 @@ export const feeds = {
   kinds: { fresh: 'Fresh Finds', chart: 'Charts', genre: 'Genres' },
   allNew: 'All New',
   forYou: 'For You',
+  moreLikeThis: 'More like this',
   australia: 'Australia',
   australianStore: 'Australian Picks',
   indianStore: 'Indian Picks',

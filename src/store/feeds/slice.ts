@@ -1,22 +1,43 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { Card, FeedCursor } from '@/types/feed'
 import type { MusicErrorKind } from '@/types/music'
+import type { Song } from '@/types/song'
 
-const PASSED_CARDS_KEPT = 20
-
-interface FeedsState {
+/** Every place where a song can wait for its turn. */
+export interface Queues {
   /** The feeds opened since launch, by id. */
   cursors: Record<string, FeedCursor>
-  fetches: Record<string, 'running' | MusicErrorKind | undefined>
-  /** For You's cards. Their songs stay in the queues that they were picked from. */
+  /** The cards of a deck that has no cursor. A mix's songs stay in the queues that they were picked from. */
   picks: Card[]
-  /** Cards left with no reaction, latest last, for Previous. */
+  /** Cards left with no reaction since the feed was chosen, latest last. */
   passed: Card[]
+}
+
+interface FeedsState extends Queues {
+  fetching: Record<string, boolean>
+  /** Why a feed's last fetch failed, and how many have failed in a row. */
+  failures: Record<string, { kind: MusicErrorKind, count: number } | undefined>
+  /** The song that More like this started from, while that deck is open. */
+  seed?: Song
+  /** The song last reacted to. It stays in the queues, unseen, so that Undo finds it in its place in every feed. */
+  withdrawn?: Song
+  undos: number
+  /** Swipes since the feed was chosen. */
+  swipes: number
   /** Grows when the feeds start afresh, so that older answers can be told apart. */
   generation: number
 }
 
-const initialState: FeedsState = { cursors: {}, fetches: {}, picks: [], passed: [], generation: 0 }
+const initialState: FeedsState = {
+  cursors: {},
+  picks: [],
+  passed: [],
+  fetching: {},
+  failures: {},
+  undos: 0,
+  swipes: 0,
+  generation: 0,
+}
 
 export const feedsSlice = createSlice({
   name: 'feeds',
@@ -25,30 +46,51 @@ export const feedsSlice = createSlice({
     cursorChanged (state, { payload }: PayloadAction<FeedCursor>) {
       state.cursors[payload.feedId] = payload
     },
-    fetchStarted (state, { payload }: PayloadAction<string>) {
-      state.fetches[payload] = 'running'
-    },
-    fetchSettled (state, { payload }: PayloadAction<{ feedId: string, error?: MusicErrorKind }>) {
-      state.fetches[payload.feedId] = payload.error
-    },
     picksChanged (state, { payload }: PayloadAction<Card[]>) {
       state.picks = payload
     },
-    songsWithdrawn (state, { payload }: PayloadAction<{ cursors: FeedCursor[], picks: Card[], passed: Card[] }>) {
-      for (const cursor of payload.cursors) state.cursors[cursor.feedId] = cursor
-      state.picks = payload.picks
-      state.passed = payload.passed
+    queuesChanged (state, { payload }: PayloadAction<Partial<Queues>>) {
+      Object.assign(state, payload)
     },
-    cardPassed (state, { payload }: PayloadAction<Card>) {
-      state.passed.push(payload)
-      if (state.passed.length > PASSED_CARDS_KEPT) state.passed.shift()
+    songWithdrawn (state, { payload }: PayloadAction<{ song: Song, isSwipe: boolean, queues: Queues }>) {
+      Object.assign(state, payload.queues)
+      state.withdrawn = payload.song
+      if (payload.isSwipe) state.swipes += 1
     },
-    feedLeft (state) {
+    withdrawalUndone (state) {
+      state.withdrawn = undefined
+      state.undos += 1
+    },
+    fetchStarted (state, { payload }: PayloadAction<string>) {
+      state.fetching[payload] = true
+    },
+    fetchSettled (state, { payload: { feedId, error } }: PayloadAction<{ feedId: string, error?: MusicErrorKind }>) {
+      state.fetching[feedId] = false
+      state.failures[feedId] = error && { kind: error, count: (state.failures[feedId]?.count ?? 0) + 1 }
+    },
+    failuresForgotten (state) {
+      state.failures = {}
+    },
+    feedChosen (state, { payload }: PayloadAction<{ seed?: Song }>) {
+      state.seed = payload.seed
       state.picks = []
       state.passed = []
+      state.swipes = 0
     },
-    feedsReset: state => ({ ...initialState, generation: state.generation + 1 }),
+    feedsReset: ({ seed, generation }, { payload: picks }: PayloadAction<Card[]>) =>
+      ({ ...initialState, seed, picks, generation: generation + 1 }),
   },
 })
 
-export const { cursorChanged, fetchStarted, fetchSettled, picksChanged, songsWithdrawn, cardPassed, feedLeft, feedsReset } = feedsSlice.actions
+export const {
+  cursorChanged,
+  picksChanged,
+  queuesChanged,
+  songWithdrawn,
+  withdrawalUndone,
+  fetchStarted,
+  fetchSettled,
+  failuresForgotten,
+  feedChosen,
+  feedsReset,
+} = feedsSlice.actions

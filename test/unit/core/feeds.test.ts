@@ -4,7 +4,7 @@ import { chooseFeed, retryFeed } from '@/core/deck/feeds'
 import { hideArtist, unhideArtist } from '@/core/hiddenArtists'
 import { playNext } from '@/core/playback/transport'
 import { clearSkips } from '@/core/reactions/bulk'
-import { selectCursor, selectDeckStatus } from '@/store/feeds/selectors'
+import { selectCursor, selectDeckStatus, selectQueue } from '@/store/feeds/selectors'
 import { delay } from '@/utils/time'
 import { createWorld, song, songs, SUBSCRIBER, titles } from '../../support/core'
 
@@ -83,7 +83,7 @@ describe('a reacted recording', () => {
 
   beforeEach(() => {
     world.music.songs[0].isrc = 'AUABC2600001'
-    world.music.feeds['chart-global'] = [song(1), ...twins, song(103, { title: 'Song 1 (Live)', artist: 'Artist 1' }), ...songs(104, 120)]
+    world.music.feeds['chart-global'] = [world.music.songs[0], ...twins, song(103, { title: 'Song 1 (Live)', artist: 'Artist 1' }), ...songs(104, 120)]
   })
 
   it.each(['open', 'stored', 'unfetched'])('is gone from a feed that was %s, under any id', async state => {
@@ -107,7 +107,7 @@ describe('a reacted recording', () => {
     await app.swipe('skip', 2)
     await jest.advanceTimersByTimeAsync(5000)
 
-    expect(titles(cursorOf(app).queue)).toEqual(titles(songs(8, 19)))
+    expect(titles(selectQueue(app.state(), FIRST_FEED.id))).toEqual(titles(songs(8, 19)))
   })
 })
 

@@ -178,6 +178,6 @@ describe('its evidence is taken back', () => {
 
     await app.run(clearSkips())
 
-    expect(titles(app.cards())).toEqual(['Song 1', 'Song 21', 'Song 2'])
+    expect(titles(app.cards())).toEqual(['Song 21', 'Song 1', 'Song 2'])
   })
 })

@@ -1,8 +1,10 @@
 import { showScreen } from '@/core/boot'
-import { retryFeed } from '@/core/deck/feeds'
+import { chooseFeed, retryFeed } from '@/core/deck/feeds'
 import { playList } from '@/core/playback/list'
 import { selectDeckStatus } from '@/store/feeds/selectors'
 import { selectIsOffline } from '@/store/network/selectors'
+import { MusicError } from '@/types/music'
+import { delay } from '@/utils/time'
 import { createWorld, settle, songs } from '../../support/core'
 
 let world
@@ -47,7 +49,10 @@ it('tries on Retry whatever the system says, and success clears the banner', asy
   expect([selectIsOffline(app.state()), app.heard()]).toEqual([false, 'Song 1'])
 })
 
-it.each([[true, 'Song 101'], [false, undefined]])('holds a song until the connection is back (foreground: %s)', async (isForeground, heard) => {
+it.each([
+  [true, 'Song 101'],
+  [false, undefined],
+])('holds a song until the connection is back (foreground: %s)', async (isForeground, heard) => {
   const app = await world.launch()
   setReachable(false)
   await app.run(playList({ kind: 'liked' }, songs(101, 110)))
@@ -61,17 +66,62 @@ it.each([[true, 'Song 101'], [false, undefined]])('holds a song until the connec
   expect([selectIsOffline(app.state()), app.heard()]).toEqual([false, heard])
 })
 
-it.each([[4000, false], [60_000, true]])('tries a new connection three times, in case it needs %d ms to carry requests', async (ms, staysOffline) => {
-  setReachable(false)
-  const app = await world.launch()
-  world.music.calls.length = 0
-  app.device.setConnected(true)
-  await jest.advanceTimersByTimeAsync(ms)
-  expect(world.music.calls.length).toBeLessThanOrEqual(3)
+describe('with no connection', () => {
+  async function launchOffline () {
+    setReachable(false)
+    const app = await world.launch()
+    world.music.calls.length = 0
+    return app
+  }
 
-  setReachable(true)
-  await jest.advanceTimersByTimeAsync(60_000)
-  expect(selectIsOffline(app.state())).toBe(staysOffline)
+  it('retries by itself at growing intervals, and plays once the service is back', async () => {
+    const app = await launchOffline()
+    const times = [Date.now()]
+    world.music.beforeAnswer = async () => { times.push(Date.now()) }
+    await jest.advanceTimersByTimeAsync(100_000)
+    expect(times.slice(1).map((time, index) => (time - times[index]) / 1000)).toEqual([3, 3, 3, 4, 8, 16, 30, 30])
+
+    setReachable(true)
+    await jest.advanceTimersByTimeAsync(30_000)
+    expect([selectIsOffline(app.state()), app.heard()]).toEqual([false, 'Song 1'])
+  })
+
+  it('stops retrying in the background, and checks at once on return', async () => {
+    const app = await launchOffline()
+    app.device.setForeground(false)
+    await jest.advanceTimersByTimeAsync(600_000)
+    expect(world.music.calls).toHaveLength(3)
+
+    setReachable(true)
+    app.device.setForeground(true)
+    await settle()
+    expect(selectIsOffline(app.state())).toBe(false)
+  })
+
+  it('takes an error for an answer: the banner goes, and the feed is tried again until it loads', async () => {
+    const app = await launchOffline()
+    world.music.failure = 'failed'
+    await jest.advanceTimersByTimeAsync(60_000)
+    expect([selectIsOffline(app.state()), selectDeckStatus(app.state())]).toEqual([false, 'failed'])
+    expect(world.music.callsTo('fetchFeed').length).toBeLessThan(10)
+
+    setReachable(true)
+    await jest.advanceTimersByTimeAsync(30_000)
+    expect(app.heard()).toBe('Song 1')
+  })
+})
+
+it('shows no banner when an old request fails after a newer one got through', async () => {
+  world.music.beforeAnswer = async (_, feed) => {
+    if (feed.id !== 'fresh-all') return
+    await delay(1000)
+    throw new MusicError('unreachable')
+  }
+  const app = await world.launch()
+  await app.run(chooseFeed('chart-global'))
+  await jest.advanceTimersByTimeAsync(1000)
+
+  expect(selectIsOffline(app.state())).toBe(false)
 })
 
 it('makes few requests while the connection flaps, and ends on the truth', async () => {

@@ -1,19 +1,18 @@
 import { useRef } from 'react'
 import { useDispatch } from '@/components/useDispatch'
-import { FEEDS } from '@/config/feeds'
 import { chooseFeed } from '@/core/deck/feeds'
 import { t } from '@/lang'
-import { useActiveFeed } from '@/store/feeds/hooks'
+import { useActiveFeed, useFeeds } from '@/store/feeds/hooks'
 import { type FeedKind, feedKindSchema } from '@/types/feed'
 
 const KINDS = feedKindSchema.options.map(kind => ({ value: kind, label: t.feeds.kinds[kind] }))
-
-const feedsOf = (kind: FeedKind) => FEEDS.filter(feed => feed.kind === kind)
 
 /** The three kinds of feed, and the feeds of the current kind. Each kind reopens on the feed that it was left on. */
 export function useFeedChoice () {
   const dispatch = useDispatch()
   const active = useActiveFeed()
+  const feeds = useFeeds()
+  const feedsOf = (kind: FeedKind) => feeds.filter(feed => feed.kind === kind)
   const leftOn = useRef<Partial<Record<FeedKind, string>>>({})
 
   function chooseKind (kind: FeedKind) {
