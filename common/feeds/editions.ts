@@ -1,5 +1,5 @@
 import type { Song } from '@/types/song'
-import { isSameRecording } from '../matching/songKeys'
+import { isSameRecording } from '../matching/recordings'
 
 /** A song with no preview in the listener's region gives its place, and its rank, to an edition that has one. */
 export function playableEdition (song: Song, candidates: readonly Song[]): Song {

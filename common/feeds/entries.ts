@@ -78,35 +78,36 @@ function selectingStorefronts (song: SongFacts): string[] {
   })
 }
 
-const releaseDayOf = ({ releaseDate }: SongFacts): Day => releaseDate ? dayOf(releaseDate) : FIRST_DAY
+const positionOf = (song: Pick<SongFacts, 'key'>, order: number): number => order * KEYS + song.key
 
-/** In a list with the most popular first. Equals come in a fixed shuffle, which mixes years and albums. */
-export function entryByPopularity (song: SongFacts, list: string): Entry {
+/** The most popular come first. Equals come in a fixed shuffle, which mixes years and albums. */
+export function positionByPopularity (song: Pick<SongFacts, 'key' | 'popularity' | 'charts'>): number {
   const obscurity = 100 - Math.round(popularityOf(song) ?? -1)
   const shuffle = Math.imul(song.key, 0x9e3779b1) >>> (32 - SHUFFLE_BITS)
-  const order = obscurity * 2 ** SHUFFLE_BITS + shuffle
-  return { list, position: order * KEYS + song.key, starts: releaseDayOf(song), ends: LAST_DAY }
+  return positionOf(song, obscurity * 2 ** SHUFFLE_BITS + shuffle)
 }
 
 /** Every place that a song has in a feed, today or later. */
 export function entriesOf (song: SongFacts, today: Day): Entry[] {
-  const released = releaseDayOf(song)
+  const released = song.releaseDate ? dayOf(song.releaseDate) : FIRST_DAY
   const established = released + NEW_RELEASE_DAYS
-  const genreIds = [...new Set(song.genreIds)]
-  const entry = (list: string, order: number): Entry =>
-    ({ list, position: order * KEYS + song.key, starts: released, ends: LAST_DAY })
+  const byDate = positionOf(song, LAST_DAY - released)
+  const byPopularity = positionByPopularity(song)
+  const entry = (list: string, position: number, starts = released, ends = LAST_DAY): Entry =>
+    ({ list, position, starts, ends })
 
+  const genreIds = [...new Set(song.genreIds)]
+  const newIn = established > today ? genreIds : []
   const freshQueries = [
     'all',
     ...genreIds.filter(isMainGenre).map(id => `genre:${id}`),
     ...(song.tags ?? []).map(tag => `tag:${tag}`),
     ...selectingStorefronts(song).map(storefront => `storefront:${storefront}`),
   ]
-  const newIn = established > today ? genreIds : []
   return [
-    ...freshQueries.map(query => entry(`fresh/${query}`, LAST_DAY - released)),
-    ...Object.entries(song.charts ?? {}).map(([id, { place }]) => entry(`chart/${id}`, place)),
-    ...genreIds.map(id => ({ ...entryByPopularity(song, `genre/${id}`), starts: established })),
-    ...newIn.map(id => ({ ...entryByPopularity(song, `new/${id}`), ends: established })),
+    ...freshQueries.map(query => entry(`fresh/${query}`, byDate)),
+    ...Object.entries(song.charts ?? {}).map(([id, { place }]) => entry(`chart/${id}`, positionOf(song, place))),
+    ...genreIds.map(id => entry(`genre/${id}`, byPopularity, established)),
+    ...newIn.map(id => entry(`new/${id}`, byPopularity, released, established)),
   ]
 }

@@ -15,8 +15,8 @@ export interface PlacedSong {
 }
 
 /**
- * A catalog's entries, as they are in `version` or a later one. Each is stamped with the change that last touched it or
- * its song. One that no longer applies is kept, with `ends` set to `starts`, so that its readers can be told.
+ * A catalog's entries, as they are in `version` or a later one. A change to a song retires all its entries and makes
+ * new ones, and stamps both with its number. A retired entry counts as ended, and its days no longer matter.
  * Both reads are in order of position, and leave out entries that haven't started.
  */
 export interface EntryStore {
@@ -36,7 +36,8 @@ type Changes = Pick<FeedPage, 'changed' | 'leftIds'>
 
 /** All that has happened above a bookmark, unless it is too much for one answer. */
 async function readChanges (store: EntryStore, lists: string[], bookmark: Bookmark): Promise<Changes | undefined> {
-  if (bookmark.change === store.version.change && bookmark.day === store.version.day) return { changed: [], leftIds: [] }
+  const { change, day } = store.version
+  if (bookmark.change === change && bookmark.day === day) return { changed: [], leftIds: [] }
 
   const byList = await Promise.all(lists.map((list, index) =>
     store.readChanged(list, bookmark.positions[index] ?? 0, bookmark, FEED_LIMITS.changes + 1)))
