@@ -1,6 +1,5 @@
-import type { GenreId } from '@/config/genres'
-import { feeds } from '@/lang/en/feeds'
 import type { Song } from '@/types/song'
+import { type GenreId, MAIN_GENRES } from '../../common/feeds/genres'
 
 /** A song as the catalog holds it, before a region and the server's address are known. */
 export interface Entry {
@@ -12,7 +11,7 @@ export interface Entry {
   isrc: string
   similarArtists: string[]
   tags: string[]
-  /** From 0 to 1. */
+  /** From 0 to 100, on a log scale. */
   popularity: number
   /** The only regions that offer it, where there is such a limit. */
   storefronts?: string[]
@@ -32,15 +31,21 @@ export const identify = (serial: number): Pick<Entry, 'id' | 'isrc' | 'tune'> =>
 
 export const fullSongPath = ({ genre, tune, seconds }: Entry): string => `media/songs/${genre}/${tune}/${seconds}.wav`
 
-export function mediaOf ({ genre, tune, cover, previewSeconds }: Entry, locate: Locate): Pick<Song, 'artworkUrl' | 'previewUrl'> {
+/** A song's link leads to the whole song. One song in four has none. */
+export const linkOf = (entry: Entry, locate: Locate): string | undefined =>
+  entry.tune % 4 === 3 ? undefined : locate(fullSongPath(entry))
+
+export function mediaOf (entry: Entry, locate: Locate): Pick<Song, 'artworkUrl' | 'previewUrl'> {
+  const { genre, tune, cover, previewSeconds } = entry
+  const previewPath = `media/previews/${genre}/${tune}/${previewSeconds}.wav`
   return {
     artworkUrl: cover === undefined ? undefined : locate(`media/covers/${cover}.jpg`),
-    previewUrl: previewSeconds === undefined ? undefined : locate(`media/previews/${genre}/${tune}/${previewSeconds}.wav`),
+    previewUrl: previewSeconds === undefined ? undefined : locate(previewPath),
   }
 }
 
 export function toSong (entry: Entry, storefront: string, locate: Locate): Song {
-  const { id, title, artist, album, isrc, similarArtists } = entry
+  const { id, title, artist, album, isrc, similarArtists, popularity } = entry
   const { artworkUrl, previewUrl } = mediaOf(entry, locate)
   const isOffered = entry.storefronts?.includes(storefront) ?? true
   return {
@@ -48,9 +53,11 @@ export function toSong (entry: Entry, storefront: string, locate: Locate): Song 
     title,
     artist,
     album,
-    genre: feeds.genres[entry.genre],
+    genre: MAIN_GENRES[entry.genre].label,
     artworkUrl,
     previewUrl: isOffered ? previewUrl : undefined,
+    link: linkOf(entry, locate),
+    popularity,
     durationMs: entry.seconds * 1000,
     isrc,
     similarArtists,

@@ -3,9 +3,9 @@ import type { Feed } from '@/types/feed'
 import type { Entry } from './entry'
 
 const CHART_LENGTH = 200
-const HOME_ADVANTAGE = 0.25
+const HOME_ADVANTAGE = 20
 /** The standing that earns a song a place among a storefront's picks. */
-const PICKED_FROM = 0.72
+const PICKED_FROM = 68
 
 const INDIAN_GENRES: GenreId[] = ['bollywood', 'punjabi', 'hindi-pop', 'regional-indian']
 

@@ -1,5 +1,5 @@
-import { GENRE_IDS, type GenreId } from '@/config/genres'
 import { range } from '@/utils/lists'
+import { GENRE_IDS, type GenreId } from '../../common/feeds/genres'
 import { type Entry, identify } from './entry'
 import { cycle, type Random } from './random'
 import { SCENES } from './scenes'
@@ -10,8 +10,33 @@ const SINGLES_PER_GENRE = 58
 
 /** The first cards that anyone sees, in an order that shows the catalog's range. */
 const OPENING_GENRES: GenreId[] = [
-  'indie', 'pop', 'bollywood', 'electronic', 'k-pop', 'punjabi', 'country', 'rnb', 'latin', 'hindi-pop', 'rock', 'jazz', 'hip-hop', 'regional-indian',
+  'indie', 'pop', 'bollywood', 'electronic', 'k-pop', 'punjabi', 'country',
+  'rnb', 'latin', 'hindi-pop', 'rock', 'jazz', 'hip-hop', 'regional-indian',
 ]
+
+/** The popularity of each genre's least known song. Some genres have many times the listeners of others. */
+const LEAST_POPULARITY: Record<GenreId, number> = {
+  pop: 46,
+  'hip-hop': 42,
+  rock: 38,
+  electronic: 36,
+  latin: 36,
+  indie: 34,
+  rnb: 34,
+  'k-pop': 34,
+  bollywood: 34,
+  country: 30,
+  punjabi: 28,
+  'hindi-pop': 26,
+  'regional-indian': 24,
+  jazz: 20,
+}
+
+/** As on streaming services, most songs have a small following and a few have a hundred times as much. */
+function popularityOf (genre: GenreId, artistLuck: number, songLuck: number): number {
+  const points = (luck: number) => -8 * Math.log(1 - luck)
+  return Math.min(100, Math.round(LEAST_POPULARITY[genre] + points(artistLuck) + points(songLuck)))
+}
 
 /** Returns a function that writes the genre's `nth` song, counting from its newest. */
 function createLabel (genre: GenreId, random: Random): (nth: number, serial: number) => Entry {
@@ -39,7 +64,7 @@ function createLabel (genre: GenreId, random: Random): (nth: number, serial: num
       genre,
       similarArtists,
       tags,
-      popularity: 0.35 * fame + 0.65 * random.next(),
+      popularity: popularityOf(genre, fame, random.next()),
       cover: isSingle ? serial : albumCover,
       seconds: random.int(135, 250),
       previewSeconds: nth === 0 ? random.int(26, 40) : random.int(12, 40),

@@ -2,8 +2,11 @@ import { CATALOG_FEEDS } from '@/config/feeds'
 import { feeds } from '@/lang/en/feeds'
 import type { ImportRow } from '../../server/import/source'
 import { buildCatalog } from '.'
-import { mediaOf } from './entry'
+import { linkOf, mediaOf } from './entry'
 import { selectFeed } from './feeds'
+
+/** A link must be a whole address, so the sample's lead to where the dev server listens by default. */
+const USUAL_ADDRESS = 'http://localhost:8080'
 
 const releaseDate = (age: number): string => new Date(Date.UTC(2025, 11, 19 - age)).toISOString().slice(0, 10)
 
@@ -25,6 +28,8 @@ export function catalogRows (): ImportRow[] {
       storefronts,
       similarArtists,
       genres: [feeds.genres[entry.genre]],
+      link: linkOf(entry, path => `${USUAL_ADDRESS}/${path}`),
+      popularity: entry.popularity,
       durationMs: entry.seconds * 1000,
       releaseDate: releaseDate(age),
       preview: previewUrl,

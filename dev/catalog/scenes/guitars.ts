@@ -10,11 +10,17 @@ export const indie: Scene = {
   neighbour: 'rock',
   titles: list(`
     Saltwater Static | Glass Harbour | Share House Ghosts | Your Sister's Bicycle | Slow Orbit | Jacaranda Season
-    I Kept the Receipt | Low Tide Radio | Everyone Moved to Hobart | Second-Hand Coat | Pilot Light | We Were Never Early
-    Houseplants | Southerly Change
+    I Kept the Receipt | Low Tide Radio | Everyone Moved to Hobart | Second-Hand Coat | Pilot Light
+    We Were Never Early | Houseplants | Southerly Change
   `),
-  openings: list('Paper | Borrowed | Suburban | Overcast | Lemon Tree | Sunburnt | Off-Season | Cardboard | Laundromat | Half-Awake | Weatherboard | Ferry'),
-  endings: list('Astronauts | Postcards | Daydream | Choir | Apologies | Polaroids | Parade | Diaries | Holiday | Satellites | Waltz'),
+  openings: list(`
+    Paper | Borrowed | Suburban | Overcast | Lemon Tree | Sunburnt | Off-Season | Cardboard | Laundromat
+    Half-Awake | Weatherboard | Ferry
+  `),
+  endings: list(`
+    Astronauts | Postcards | Daydream | Choir | Apologies | Polaroids | Parade | Diaries | Holiday | Satellites
+    Waltz
+  `),
 }
 
 export const rock: Scene = {
@@ -29,7 +35,10 @@ export const rock: Scene = {
     Burn the Map | Redline Hymn | Louder Than Sorry | Dust Devil | No Brakes on Sunday | Teeth of the Storm
     Kick the Door In | Bad Wiring | Ten Tonne Heart | Feedback Prayer | Run It Ragged | Ashes for Breakfast
   `),
-  openings: list('Diesel | Broken | Rusted | Howling | Concrete | Reckless | Barbed Wire | Thunderhead | Gasoline | Feral | Blackout | Iron'),
+  openings: list(`
+    Diesel | Broken | Rusted | Howling | Concrete | Reckless | Barbed Wire | Thunderhead | Gasoline | Feral
+    Blackout | Iron
+  `),
   endings: list('Crown | Revival | Horses | Alibi | Empire | Sirens | Gospel | Mutiny | Halo | Engine | Verdict'),
 }
 
@@ -46,6 +55,11 @@ export const country: Scene = {
     Cheaper Than Leaving | Last Dance in Tamworth | Good Dog, Bad Year | Fence Line | Boots by the Door
     Half a Tank from Home
   `),
-  openings: list('Gravel Road | Whiskey | Tailgate | Small Town | Harvest | Campfire | Riverbank | Roadhouse | Rodeo | Back Porch | Red Dirt | Wildflower'),
-  endings: list('Promise | Lullaby | Goodbye | Sweetheart | Sunday | Heartache | Moon | Memories | Angel | Prayer | Sundown'),
+  openings: list(`
+    Gravel Road | Whiskey | Tailgate | Small Town | Harvest | Campfire | Riverbank | Roadhouse | Rodeo | Back Porch
+    Red Dirt | Wildflower
+  `),
+  endings: list(`
+    Promise | Lullaby | Goodbye | Sweetheart | Sunday | Heartache | Moon | Memories | Angel | Prayer | Sundown
+  `),
 }

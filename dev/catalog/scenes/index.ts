@@ -1,4 +1,4 @@
-import type { GenreId } from '@/config/genres'
+import type { GenreId } from '../../../common/feeds/genres'
 import { country, indie, rock } from './guitars'
 import { bollywood, hindiPop, punjabi, regionalIndian } from './india'
 import { electronic, hipHop, pop, rnb } from './mainstream'

@@ -11,7 +11,10 @@ export const bollywood: Scene = {
     बारिश की रात | Dil Ka Musafir | Chaand Se Pooch Lo | Rang De Shaam | तेरे शहर में | Ishq Wali Chai | Naina Bole
     Baaraat Aayi Re | दिल की पतंग | Saajna Ve Sun | Jashn-e-Zindagi | Phir Wahi Mod
   `),
-  openings: list('Ishq Ki | Dil Ki | Sapnon Ki | Yaadon Ki | Saawan Ki | Mohabbat Ki | Chaahat Ki | Sitaaron Ki | Khwaabon Ki | Nazron Ki | Mehendi Ki | Wafa Ki'),
+  openings: list(`
+    Ishq Ki | Dil Ki | Sapnon Ki | Yaadon Ki | Saawan Ki | Mohabbat Ki | Chaahat Ki | Sitaaron Ki | Khwaabon Ki
+    Nazron Ki | Mehendi Ki | Wafa Ki
+  `),
   endings: list('Baarish | Galiyan | Kahani | Raat | Dhun | Mehfil | Roshni | Khushboo | Dastaan | Udaan | Baatein'),
 }
 
@@ -26,7 +29,10 @@ export const punjabi: Scene = {
     Gedi Route | ਦਿਲ ਦੀ ਗੱਲ | Pind to Parramatta | Nachdi Raat | ਚੰਨ ਵਰਗੀ | Kaali Jeep | Dhol Te Bass | Sohniye Sun
     ਸਾਡਾ ਪਿੰਡ | Phulkari | Yaaran Naal | Chandigarh Calling
   `),
-  openings: list('Gabru Da | Yaari Da | Pind Da | Ishqe Da | Mitran Da | Jhanjar Da | Akhiyan Da | Bhangre Da | Mutiyar Da | Punjab Da | Sajjna Da | Jawani Da'),
+  openings: list(`
+    Gabru Da | Yaari Da | Pind Da | Ishqe Da | Mitran Da | Jhanjar Da | Akhiyan Da | Bhangre Da | Mutiyar Da
+    Punjab Da | Sajjna Da | Jawani Da
+  `),
   endings: list('Swag | Nakhra | Mela | Shor | Jaadu | Rang | Geet | Naam | Josh | Daur | Suroor'),
 }
 
@@ -41,7 +47,9 @@ export const hindiPop: Scene = {
     Aadhi Raat Ki Chai | Tu Aur Main | खोया सा | Metro Mein Mile | Befikar | Chhat Pe | धीरे धीरे चल | Purani Playlist
     Kal Dekhenge | Sukoon Sa | आवारा बादल | Bas Yun Hi
   `),
-  openings: list('Adhoori | Gulaabi | Anjaani | Meethi | Pehli | Bheegi | Teri | Khamosh | Nayi | Chhoti Si | Sunehri | Aakhri'),
+  openings: list(`
+    Adhoori | Gulaabi | Anjaani | Meethi | Pehli | Bheegi | Teri | Khamosh | Nayi | Chhoti Si | Sunehri | Aakhri
+  `),
   endings: list('Shaam | Subah | Baat | Mulaqat | Chitthi | Dhoop | Hawa | Neend | Muskaan | Khwahish | Sadak'),
 }
 
@@ -56,6 +64,8 @@ export const regionalIndian: Scene = {
     Mazhai Saaral | நிலா பாடல் | Godavari Gaali | Kayal Theeram | கடல் காற்று | Brishti Bheja Mon | Pausachi Gaani
     Marina Kuthu | என் ஊரு | Bengaluru Male | Vennela Daari | Ponveyil
   `),
-  openings: list('Kadhal | Nila | Mazhai | Kanavu | Vaanavil | Thendral | Iravu | Malligai | Chennai | Kadal | Minnal | Margazhi'),
+  openings: list(`
+    Kadhal | Nila | Mazhai | Kanavu | Vaanavil | Thendral | Iravu | Malligai | Chennai | Kadal | Minnal | Margazhi
+  `),
   endings: list('Paattu | Payanam | Kavithai | Neram | Raagam | Thiruvizha | Kaalam | Megam | Saalai | Osai | Kadhai'),
 }

@@ -8,17 +8,23 @@ export const pop: Scene = {
   australians: 4,
   neighbour: 'k-pop',
   titles: list(`
-    Night Tram | Cherry Cola Sky | Text Me When You Land | Better in Colour | Almost Famous for You | Glitter on the Floor
-    Say It Twice | Heart on Aeroplane Mode | Café au Late | Plus One | Not Your Summer | Kiss & Run
+    Night Tram | Cherry Cola Sky | Text Me When You Land | Better in Colour | Almost Famous for You
+    Glitter on the Floor | Say It Twice | Heart on Aeroplane Mode | Café au Late | Plus One | Not Your Summer
+    Kiss & Run
   `),
-  openings: list('Neon | Sugar | Weekend | Electric | Golden | Secret | Rooftop | Lipstick | Strawberry | Teenage | Disco | Last-Minute'),
-  endings: list('Crush | Heartbeat | Fever | Fireworks | Rumours | Tears | Romance | Butterflies | Confession | Rush | Encore'),
+  openings: list(`
+    Neon | Sugar | Weekend | Electric | Golden | Secret | Rooftop | Lipstick | Strawberry | Teenage | Disco
+    Last-Minute
+  `),
+  endings: list(`
+    Crush | Heartbeat | Fever | Fireworks | Rumours | Tears | Romance | Butterflies | Confession | Rush | Encore
+  `),
 }
 
 export const hipHop: Scene = {
   artists: list(`
-    Westside Koda | Mali Verse | Tenpoint | Lil Meridian | Dre Halcyon | K. Sable | Yung Almanac | Nia Cipher | Big Tempo
-    Ovid Blaq | The Corner Committee | Rook Santana | MC Paloma | Jett Ledger
+    Westside Koda | Mali Verse | Tenpoint | Lil Meridian | Dre Halcyon | K. Sable | Yung Almanac | Nia Cipher
+    Big Tempo | Ovid Blaq | The Corner Committee | Rook Santana | MC Paloma | Jett Ledger
   `),
   australians: 3,
   neighbour: 'rnb',
@@ -26,7 +32,10 @@ export const hipHop: Scene = {
     Rent's Due | Postcode | No Co-Sign | Overtime Freestyle | Told You So, Pt. 2 | Mum's Kitchen | Window Seat Money
     Receipts | 4AM in Footscray | Small Circle | Built Not Bought | Last Train West
   `),
-  openings: list('Corner Store | Penthouse | Basement | Cold | Platinum | Late Shift | Uptown | Heavyweight | Payday | Southside | Day One | Backseat'),
+  openings: list(`
+    Corner Store | Penthouse | Basement | Cold | Platinum | Late Shift | Uptown | Heavyweight | Payday | Southside
+    Day One | Backseat
+  `),
   endings: list('Sermon | Hustle | Flow | Legends | Cypher | Ambition | Talk | Blueprint | Anthem | Moves | Stories'),
 }
 
@@ -41,8 +50,13 @@ export const rnb: Scene = {
     Stay for Coffee | Slow Burner | Your Side of the Bed | Honey, Honestly | Do Not Disturb Us | Warm Leather
     Closer Than Close | Something Like Patience | After the Party | Unsent | Soft Landing | All the Way Down Low
   `),
-  openings: list('Velvet | Midnight | Tender | Candlelit | Silk | Unspoken | Sweet | Amber | Slow Motion | Barefoot | Cashmere | Quiet'),
-  endings: list('Devotion | Touch | Intentions | Affair | Surrender | Whispers | Chemistry | Desire | Remedy | Gravity | Company'),
+  openings: list(`
+    Velvet | Midnight | Tender | Candlelit | Silk | Unspoken | Sweet | Amber | Slow Motion | Barefoot | Cashmere
+    Quiet
+  `),
+  endings: list(`
+    Devotion | Touch | Intentions | Affair | Surrender | Whispers | Chemistry | Desire | Remedy | Gravity | Company
+  `),
 }
 
 export const electronic: Scene = {
@@ -56,6 +70,9 @@ export const electronic: Scene = {
     Bioluminescence | Warehouse Sunrise | Signal Lost | Deep End Theory | Hold the Drop | Aurora Australis | Soft Reset
     Lights Over Kyoto | Zero Hour Shuttle | Afterglow Protocol | Tunnel Vision 303 | Weightless Again
   `),
-  openings: list('Liquid | Solar | Chrome | Infinite | Lunar | Analog | Crystal | Magnetic | Ultraviolet | Polar | Phantom | Binary'),
+  openings: list(`
+    Liquid | Solar | Chrome | Infinite | Lunar | Analog | Crystal | Magnetic | Ultraviolet | Polar | Phantom
+    Binary
+  `),
   endings: list('Pulse | Drift | Horizon | Echoes | Current | Bloom | Mirage | Frequency | Cascade | Motion | Tides'),
 }

@@ -1,4 +1,4 @@
-import type { GenreId } from '@/config/genres'
+import type { GenreId } from '../../../common/feeds/genres'
 
 /** The invented people and words of one genre. */
 export interface Scene {

@@ -12,7 +12,9 @@ export const kPop: Scene = {
     Run the Night | 새벽 두 시 | Supernova Heart | Ping! | 한강에서
   `),
   openings: list('푸른 | 우리의 | 마지막 | 여름밤의 | 비밀의 | Candy | Cosmic | Lucky | Hyper | Pastel | Diamond | Bubble'),
-  endings: list('Melody | Signal | Universe | Dream | Parallel | Festival | Wave | Runway | Magic | Spotlight | Love Letter'),
+  endings: list(`
+    Melody | Signal | Universe | Dream | Parallel | Festival | Wave | Runway | Magic | Spotlight | Love Letter
+  `),
 }
 
 export const latin: Scene = {
@@ -26,15 +28,20 @@ export const latin: Scene = {
     Bailando Sin Reloj | Corazón de Neón | Otra Vez Tú | Mañana Vemos | Sal y Limón | ¿Dónde Estabas? | La Última Ola
     Azotea | No Me Sueltes | Café con Luna | Despacio, Mi Vida | Año Nuevo en Cali
   `),
-  openings: list('Noche | Besos | Fuego | Cumbia | Sueños | Ritmo | Cartas | Luna | Promesas | Lágrimas | Canción | Sabor'),
-  endings: list('de Verano | del Caribe | en la Arena | de Medianoche | Sin Fin | para Ti | de Abril | del Barrio | en Silencio | de Miel | al Amanecer'),
+  openings: list(`
+    Noche | Besos | Fuego | Cumbia | Sueños | Ritmo | Cartas | Luna | Promesas | Lágrimas | Canción | Sabor
+  `),
+  endings: list(`
+    de Verano | del Caribe | en la Arena | de Medianoche | Sin Fin | para Ti | de Abril | del Barrio | en Silencio
+    de Miel | al Amanecer
+  `),
 }
 
 export const jazz: Scene = {
   artists: list(`
     Laneway Quartet | Hattie Lindqvist | Otis Pemberton Trio | Celeste Abara | Milo Thibodeaux | The Blue Hour Five
-    Renée Valcourt | Augie Strand | Kenji Morrow | Ida Bellweather | Lowell Grant Sextet | Pilar Nakamura | Desmond Achebe
-    The Uptown Nightjars
+    Renée Valcourt | Augie Strand | Kenji Morrow | Ida Bellweather | Lowell Grant Sextet | Pilar Nakamura
+    Desmond Achebe | The Uptown Nightjars
   `),
   australians: 2,
   neighbour: 'rnb',
@@ -43,6 +50,11 @@ export const jazz: Scene = {
     One More Before Closing | Umbrella Weather | Take the Stairs | A Night in Fitzroy | Second Set
     Smoke Signals in B Flat | Déjà Blue
   `),
-  openings: list('Autumn | Indigo | Sidewalk | Moonlit | Harbourside | Rainy Day | After Hours | Espresso | Penny Arcade | Fifth Floor | Lamplight | Matinée'),
-  endings: list('Stroll | Serenade | Swing | Nocturne | Bounce | Ballad | Shuffle | Reverie | Sketches | Blues | Interlude'),
+  openings: list(`
+    Autumn | Indigo | Sidewalk | Moonlit | Harbourside | Rainy Day | After Hours | Espresso | Penny Arcade
+    Fifth Floor | Lamplight | Matinée
+  `),
+  endings: list(`
+    Stroll | Serenade | Swing | Nocturne | Bounce | Ballad | Shuffle | Reverie | Sketches | Blues | Interlude
+  `),
 }
