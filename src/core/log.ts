@@ -65,5 +65,3 @@ export function createLog (store: KeyValueStore): Log {
 export const logError = (activity: string, error: unknown): Thunk => (_dispatch, _getState, { log }) => {
   log.error(activity, error)
 }
-
-export const readLog = (): Thunk<Promise<LogEntry[]>> => (_dispatch, _getState, { log }) => log.read()

@@ -17,19 +17,32 @@ const copyText = (text: string): Thunk => (dispatch, _, { sharing }) => {
 
 export const copySong = (song: Song): Thunk => copyText(describe(song))
 
-/** Gives the share sheet each song's title, artist and link. Where there is no sheet, the same text is copied. */
-export const shareSongs = (songs: readonly Song[]): Thunk<Promise<void>> => async (dispatch, _, { sharing, log }) => {
-  const [first] = songs
-  const title = first && songs.length === 1 ? nameOf(first) : t.common.songCount(songs.length)
-  const message = songs.map(describe).join('\n\n')
-  if (message.length > MAX_SHARED_CHARACTERS) return dispatch(notify(t.songs.tooManyToShare))
-
+/** Where there is no share sheet, the text is copied. */
+const shareText = (title: string, message: string): Thunk<Promise<void>> => async (dispatch, _, { sharing, log }) => {
   try {
     await sharing.share({ title, message })
   } catch (error) {
     log.error('opening the share sheet', error)
     dispatch(copyText(message))
   }
+}
+
+/** Gives the share sheet each song's title, artist and link. */
+export const shareSongs = (songs: readonly Song[]): Thunk<Promise<void>> => async dispatch => {
+  const [first] = songs
+  const title = first && songs.length === 1 ? nameOf(first) : t.common.songCount(songs.length)
+  const message = songs.map(describe).join('\n\n')
+  if (message.length > MAX_SHARED_CHARACTERS) return dispatch(notify(t.songs.tooManyToShare))
+  await dispatch(shareText(title, message))
+}
+
+export const shareLog = (appVersion?: string): Thunk<Promise<void>> => async (dispatch, _, { log }) => {
+  const entries = await log.read()
+  if (entries.length === 0) return dispatch(notify(t.log.empty))
+
+  const title = t.log.title(appVersion)
+  const parts = entries.map(({ at, activity, times, trace }) => `${t.log.entry(at, activity, times)}\n${trace}`)
+  await dispatch(shareText(title, [title, ...parts].join('\n\n')))
 }
 
 export const openLink = (link: string): Thunk<Promise<void>> => async (dispatch, _, { sharing, log }) => {

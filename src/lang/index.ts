@@ -4,6 +4,7 @@ import { discover } from './en/discover'
 import { feeds } from './en/feeds'
 import { liked } from './en/liked'
 import { localLibrary } from './en/localLibrary'
+import { log } from './en/log'
 import { navigation } from './en/navigation'
 import { notices } from './en/notices'
 import { onboarding } from './en/onboarding'
@@ -22,6 +23,7 @@ export const t = {
   feeds,
   liked,
   localLibrary,
+  log,
   navigation,
   notices,
   onboarding,

@@ -9,6 +9,9 @@ import { PrivacyGroup } from './PrivacyGroup'
 import { PurchasesGroup } from './PurchasesGroup'
 import { ServiceGroup } from './ServiceGroup'
 
+/** metro.config.js sets it from package.json. */
+const APP_VERSION = process.env.EXPO_PUBLIC_VERSION
+
 export function SettingsScreen () {
   const { isWide } = useLayout()
   const column = [styles.groups, isWide && styles.half]
@@ -22,17 +25,24 @@ export function SettingsScreen () {
         </View>
         <View style={column}>
           <BackupGroup />
-          <PrivacyGroup />
+          <PrivacyGroup appVersion={APP_VERSION} />
         </View>
       </View>
-      {/* metro.config.js sets it from package.json. */}
-      <Text variant='note' tone='secondary' isCentered>{t.settings.version(process.env.EXPO_PUBLIC_VERSION)}</Text>
+      <Text variant='note' tone='secondary' isCentered>{t.settings.version(APP_VERSION)}</Text>
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  page: { width: '100%', maxWidth: sizes.column * 2, alignSelf: 'center', gap: spacing.xl, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  page: {
+    width: '100%',
+    maxWidth: sizes.column * 2,
+    alignSelf: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
   groups: { gap: spacing.lg },
   columns: { flexDirection: 'row' },
   half: { flex: 1 },

@@ -2,7 +2,6 @@ import { setImmediate } from 'node:timers/promises'
 import { createCore } from '@/core'
 import { finishOnboarding, launch, showScreen } from '@/core/boot'
 import { swipe } from '@/core/deck/swipe'
-import { readLog } from '@/core/log'
 import { readAllLikes } from '@/core/reactions/liked'
 import { selectCards } from '@/store/feeds/selectors'
 import { createDialogsDouble, createFileDouble } from '../files'
@@ -17,6 +16,8 @@ export { PAGE_SIZE, song, songs, SUBSCRIBER } from './music'
 
 /** Lets everything finish that isn't waiting on a timer. It works under fake timers too. */
 export const settle = () => setImmediate()
+
+export const readLog = () => (_dispatch, _getState, { log }) => log.read()
 
 export const titles = list => list.map(({ title }) => title)
 

@@ -1,6 +1,7 @@
-import { logError, readLog } from '@/core/log'
+import { logError } from '@/core/log'
+import { shareLog } from '@/core/sharing'
 import { MusicError } from '@/types/music'
-import { createWorld } from '../../support/core'
+import { createWorld, readLog } from '../../support/core'
 
 beforeEach(() => jest.useFakeTimers())
 
@@ -51,4 +52,16 @@ test('with a full disk the log goes on in memory, and says so', async () => {
   await app.run(logError('searching', new Error('failed')))
 
   expect(await app.logged()).toEqual(['searching', 'saving the log'])
+})
+
+test('the log leaves the device only when the listener shares it', async () => {
+  const app = await createWorld().launch()
+  await app.run(shareLog('1.2.3'))
+  expect(app.notices).toEqual(['Nothing has gone wrong, so the log is empty'])
+
+  await app.run(logError('searching', new RangeError('failed')))
+  expect(app.sharing.shared).toEqual([])
+
+  await app.run(shareLog('1.2.3'))
+  expect(app.sharing.shared[0].message).toMatch(/^Riffdeck 1.2.3 error log\n\n\S+ while searching \(1x\)\nRangeError\n/)
 })
