@@ -1,4 +1,6 @@
 import { memo, useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createHandle } from '@/navigation/handle'
 import { RoutedScreen } from '@/screens/RoutedScreen'
 import { ROUTES } from '@/screens/routes'
@@ -15,7 +17,9 @@ interface SceneProps {
 }
 
 /** One screen, under its header if it has one. */
-export const Scene = memo(function Scene ({ entry: { id, name, routeProps }, isOnTop, onClose, ...placement }: SceneProps) {
+export const Scene = memo(function Scene ({ entry, isOnTop, onClose, ...placement }: SceneProps) {
+  const { id, name, routeProps } = entry
+  const insets = useSafeAreaInsets()
   const route = ROUTES[name]
   const [title, setTitle] = useState<string>()
   const [handle] = useState(() => createHandle({ name, setTitle, close: () => onClose(id) }))
@@ -30,10 +34,19 @@ export const Scene = memo(function Scene ({ entry: { id, name, routeProps }, isO
     return () => listening.abort()
   }, [isOnTop, handle])
 
+  const screen = <RoutedScreen handle={handle} routeProps={routeProps} {...placement} />
+  if (!('title' in route)) return screen
+
+  const onBack = route.kind === 'page' ? handle.close : undefined
   return (
     <>
-      {'title' in route && <Header title={title ?? route.title} buttons={route.buttons} onBack={route.kind === 'page' ? handle.close : undefined} />}
-      <RoutedScreen handle={handle} routeProps={routeProps} {...placement} />
+      <Header title={title ?? route.title} buttons={route.buttons} onBack={onBack} />
+      {/* A browser gives every screen the whole window's insets, which the header and the tabs have taken already. */}
+      <View style={[styles.body, { marginTop: -insets.top, marginBottom: -insets.bottom }]}>{screen}</View>
     </>
   )
+})
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
 })

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { frontOf } from '@/navigation/stage'
 import { isModal } from '@/screens/routes'
 import type { TabName } from '@/types/navigation'
@@ -20,10 +21,18 @@ export function Window ({ state, onClose, onPressTab }: WindowProps) {
   const stage = stageOf(current)
   const [base, ...modals] = stage
 
-  const scene = (entry: Entry) => <Scene entry={entry} isInFront={entry === frontOf(stage)} isHidden={!stage.includes(entry)} isOnTop={entry === stage.at(-1)} onClose={onClose} />
+  const scene = (entry: Entry) => (
+    <Scene
+      entry={entry}
+      isInFront={entry === frontOf(stage)}
+      isHidden={!stage.includes(entry)}
+      isOnTop={entry === stage.at(-1)}
+      onClose={onClose}
+    />
+  )
 
   return (
-    <>
+    <SafeAreaProvider>
       <Layer isCovered={modals.length > 0}>
         <View style={styles.stacks}>
           {current.entries.filter(({ name }) => !isModal(name)).map(entry => (
@@ -33,7 +42,7 @@ export function Window ({ state, onClose, onPressTab }: WindowProps) {
         {current.tab && <TabBar selected={current.tab} onPress={onPressTab} />}
       </Layer>
       {modals.map(entry => <Layer key={entry.id} isCovered={entry !== modals.at(-1)}>{scene(entry)}</Layer>)}
-    </>
+    </SafeAreaProvider>
   )
 }
 

@@ -52,3 +52,7 @@ export const reopenFeeds = (): Thunk => (dispatch, getState) => {
   dispatch(changeDeck(() => dispatch(feedsReset(kept))))
   void dispatch(fillDeck())
 }
+
+/** For a card's menu, which may stay open while the deck moves on. */
+export const readIsTopCard = (song: Song): Thunk<boolean> => (_, getState) =>
+  selectCards(getState())[0]?.song.id === song.id

@@ -5,6 +5,7 @@ import { Text } from '@/components/common/Text'
 import { SongRow } from '@/components/song/SongRow'
 import { useSongMenu } from '@/components/song/useSongMenu'
 import { useDispatch } from '@/components/useDispatch'
+import { logError } from '@/core/log'
 import { playList } from '@/core/playback/list'
 import { loadLikes } from '@/core/reactions/liked'
 import { t } from '@/lang'
@@ -17,10 +18,16 @@ const COUNT = 8
 const Rows = memo(function Rows ({ songs }: { songs: readonly Song[] }) {
   const dispatch = useDispatch()
   const openMenu = useSongMenu()
-  if (songs.length === 0) return <Text variant='note' tone='secondary' style={styles.empty}>{t.discover.nothingLiked}</Text>
+  const play = (index: number) => dispatch(playList({ kind: 'liked' }, songs, index))
+
+  if (songs.length === 0) {
+    return <Text variant='note' tone='secondary' style={styles.empty}>{t.discover.nothingLiked}</Text>
+  }
   return (
     <ScrollView>
-      {songs.map((song, index) => <SongRow key={song.id} song={song} onPress={() => dispatch(playList({ kind: 'liked' }, songs, index))} onMore={() => openMenu(song)} />)}
+      {songs.map((song, index) => (
+        <SongRow key={song.id} song={song} onPress={() => play(index)} onMore={() => openMenu(song)} />
+      ))}
     </ScrollView>
   )
 })
@@ -33,8 +40,8 @@ export function JustLiked ({ style }: { style: ViewStyle }) {
   const isRead = songs !== undefined
 
   useEffect(() => {
-    // The Liked tab is where a failed read is reported.
-    if (!isFull) dispatch(loadLikes(COUNT)).catch(() => {})
+    // The Liked tab is where the listener is told of a failed read.
+    if (!isFull) dispatch(loadLikes(COUNT)).catch(error => dispatch(logError('reading the latest likes', error)))
   }, [dispatch, isFull, isRead])
 
   return (

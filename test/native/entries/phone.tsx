@@ -1,4 +1,5 @@
-// Runs a real entry under react-native-navigation's own mock. An entry runs once, so the tests of a file share one launch.
+// Runs a real entry under react-native-navigation's own mock.
+// An entry runs once, so the tests of a file share one launch.
 import { act, cleanup, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native'
 import { BackHandler } from 'react-native'
 import { Navigation } from 'react-native-navigation'
@@ -53,8 +54,10 @@ export const sendAppearEvent = (componentName: string) =>
   send(Navigation.events().registerComponentDidAppearListener, { componentName, componentId: idOf(componentName) })
 
 /** Android's Back on a sheet or a dialog, which navigation hands over as a button press. */
-export const pressBackOn = (componentName: string) =>
-  send(Navigation.events().registerNavigationButtonPressedListener, { buttonId: 'RNN.hardwareBackButton', componentId: idOf(componentName) })
+export const pressBackOn = (componentName: string) => send(
+  Navigation.events().registerNavigationButtonPressedListener,
+  { buttonId: 'RNN.hardwareBackButton', componentId: idOf(componentName) },
+)
 
 export const isOpen = (componentName: string) => screen.UNSAFE_queryByProps({ componentName }) !== null
 
@@ -65,6 +68,7 @@ export const see = (text: string | RegExp) => waitFor(() => front().getAllByText
 
 async function pressElement (find) {
   const element = await waitFor(find)
+  await waitFor(() => expect(element).not.toHaveStyle({ pointerEvents: 'none' }))
   await perform(() => fireEvent.press(element))
 }
 
@@ -75,7 +79,8 @@ export const pressNative = (testId: string) => pressElement(() => front().getByT
 
 /** Nothing lays views out here, and the deck draws only once it knows its room. */
 export const topCard = () => waitFor(() => {
-  for (const view of screen.getByTestId(VISIBLE_SCREEN_TEST_ID).findAll(node => node.type === 'View' && node.props.onLayout)) {
+  const awaitsLayout = node => node.type === 'View' && node.props.onLayout
+  for (const view of screen.getByTestId(VISIBLE_SCREEN_TEST_ID).findAll(awaitsLayout)) {
     fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } } })
   }
   return front().getByTestId('top-card')

@@ -20,7 +20,7 @@ export const CardFace = memo(function CardFace ({ card: { song, reason }, fit }:
   const { shape, artwork } = fit
   return (
     <View style={[styles.face, shape === 'sideways' && styles.sideways]}>
-      <Artwork song={song} size={artwork} radius={0} />
+      <Artwork song={song} size={artwork} radius={0} hasOverlay />
       <View style={shape === 'poster' ? styles.overFoot : styles.panel}>
         {shape === 'poster' && <Gradient colors={gradients.foot} style={StyleSheet.absoluteFill} />}
         {shape === 'upright' && <Track songId={song.id} />}

@@ -32,18 +32,25 @@ export function CardStatus ({ song, fit: { shape, artwork } }: { song: Song, fit
 
   // The offline banner already says what a song is waiting for.
   const problem = status === 'waiting' ? undefined : problemOf(status)
+  const icon = status === 'waiting' ? 'cloud-offline-outline' : 'play'
   return (
     <View style={[styles.cover, { width: artwork, height: artwork }, shape === 'poster' && styles.aboveWords]}>
       {problem
         ? <Problem message={problem} canRetry={status === 'failed'} />
-        : <Appear testID='card-paused' style={styles.hint}><Icon name={status === 'waiting' ? 'cloud-offline-outline' : 'play'} size='lg' /></Appear>}
+        : <Appear testID='card-paused' style={styles.hint}><Icon name={icon} size='lg' /></Appear>}
     </View>
   )
 }
 
 // Touches pass through all but Retry, to the card below.
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', alignItems: 'center', justifyContent: 'center', padding: spacing.sm, pointerEvents: 'box-none' },
+  cover: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   aboveWords: { paddingBottom: sizes.card.words - sizes.card.dot },
   hint: {
     width: sizes.verdict,

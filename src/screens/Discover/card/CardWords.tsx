@@ -30,6 +30,12 @@ const styles = StyleSheet.create({
   upright: { flex: 1 },
   sideways: { flex: 1 },
   poster: { paddingHorizontal: spacing.md, paddingTop: spacing.xxxl, paddingBottom: spacing.md },
-  tags: { minHeight: spacing.xl, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: spacing.xs },
+  tags: {
+    minHeight: spacing.xl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: spacing.xs,
+  },
   genre: { flexShrink: 1 },
 })

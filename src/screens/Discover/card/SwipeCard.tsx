@@ -23,7 +23,8 @@ interface SwipeCardProps extends PlacedCard {
 }
 
 /** One card, from the back of the stack to off the screen. */
-export const SwipeCard = memo(function SwipeCard ({ card, depth, leavesAs, returnsFrom, fit, actions }: SwipeCardProps) {
+export const SwipeCard = memo(function SwipeCard (props: SwipeCardProps) {
+  const { card, depth, leavesAs, returnsFrom, fit, actions } = props
   const dispatch = useDispatch()
   const navigator = useNavigator()
   const isTop = depth === 0 && !leavesAs
@@ -45,7 +46,11 @@ export const SwipeCard = memo(function SwipeCard ({ card, depth, leavesAs, retur
 
   const iconSize = Math.round(fit.artwork * VERDICT_ICON_SHARE)
   return (
-    <Animated.View testID={isTop ? 'top-card' : undefined} aria-hidden={!isTop} style={[StyleSheet.absoluteFill, isTop ? styles.top : styles.other, position]}>
+    <Animated.View
+      testID={isTop ? 'top-card' : undefined}
+      aria-hidden={!isTop}
+      style={[StyleSheet.absoluteFill, isTop ? styles.top : styles.other, position]}
+    >
       <CardSurface card={card} fit={fit} motion={motion} handlers={handlers} isTop={isTop} />
       {isTop && <CardStatus song={card.song} fit={fit} />}
       <CardControls song={card.song} handlers={handlers} isTop={isTop} isRoomy={fit.shape === 'upright'} />

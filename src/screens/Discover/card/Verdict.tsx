@@ -36,7 +36,14 @@ export const Verdict = memo(function Verdict ({ kind, motion: { x, exit }, iconS
 })
 
 const styles = StyleSheet.create({
-  wash: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radii.card, borderWidth: sizes.border, pointerEvents: 'none' },
+  wash: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: sizes.border,
+    pointerEvents: 'none',
+  },
   like: { borderColor: colors.pink, boxShadow: shadows.pink },
   skip: { borderColor: colors.cyan, boxShadow: shadows.cyan },
 })

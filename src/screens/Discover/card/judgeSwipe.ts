@@ -21,8 +21,9 @@ interface Release {
 }
 
 /** What a drag amounts to. `undefined` means that the card springs back. */
-export function judgeSwipe ({ distance, velocity, restMs, windowWidth, isCancelled }: Release): ReactionKind | undefined {
+export function judgeSwipe (release: Release): ReactionKind | undefined {
   'worklet'
+  const { distance, velocity, restMs, windowWidth, isCancelled } = release
   const isFling = Math.abs(velocity) > FLING_SPEED && restMs < REST_MS
   const isSwipe = isFling ? velocity * distance > 0 : Math.abs(distance) > windowWidth * SWIPE_SHARE
   if (isCancelled || !isSwipe) return undefined

@@ -25,7 +25,9 @@ interface Finger {
   movedAt: SharedValue<number>
 }
 
-function createDrag ({ x, y, exit, flyOff, settle }: CardMotion, { onTouch, onSwipe }: CardHandlers, { origin, movedAt }: Finger, windowWidth: number) {
+function createDrag (motion: CardMotion, handlers: CardHandlers, { origin, movedAt }: Finger, windowWidth: number) {
+  const { x, y, exit, flyOff, settle } = motion
+  const { onTouch, onSwipe } = handlers
   return Gesture.Pan()
     .minDistance(SLOP)
     .maxPointers(1)

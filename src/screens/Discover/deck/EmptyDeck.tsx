@@ -11,9 +11,26 @@ const { discover, common } = t
 // Offline, Retry is on the banner.
 const STATES = {
   exhausted: { icon: 'checkmark-done', title: discover.exhausted, retryLabel: discover.checkAgain },
-  offline: { icon: 'cloud-offline-outline', title: discover.offline, message: discover.offlineHint, retryLabel: undefined },
-  timeout: { icon: 'time-outline', title: discover.failed, message: discover.timeoutHint, isError: true, retryLabel: common.retry },
-  failed: { icon: 'alert', title: discover.failed, message: discover.failedHint, isError: true, retryLabel: common.retry },
+  offline: {
+    icon: 'cloud-offline-outline',
+    title: discover.offline,
+    message: discover.offlineHint,
+    retryLabel: undefined,
+  },
+  timeout: {
+    icon: 'time-outline',
+    title: discover.failed,
+    message: discover.timeoutHint,
+    isError: true,
+    retryLabel: common.retry,
+  },
+  failed: {
+    icon: 'alert',
+    title: discover.failed,
+    message: discover.failedHint,
+    isError: true,
+    retryLabel: common.retry,
+  },
 } as const
 
 interface EmptyDeckProps {

@@ -3,10 +3,13 @@ import { Bone, Skeleton } from '@/components/common/Skeleton'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { CardFit } from './fitDeck'
 
+const atDepth = (depth: number) =>
+  ({ top: -depth * sizes.card.peek, marginHorizontal: depth * spacing.md, opacity: 1 / depth })
+
 export function SkeletonCards ({ fit: { shape, artwork } }: { fit: CardFit }) {
   return (
     <Skeleton style={styles.fill}>
-      {[2, 1].map(depth => <View key={depth} style={[styles.edge, { top: -depth * sizes.card.peek, marginHorizontal: depth * spacing.md, opacity: 1 / depth }]} />)}
+      {[2, 1].map(depth => <View key={depth} style={[styles.edge, atDepth(depth)]} />)}
       <View style={[styles.card, shape === 'sideways' && styles.sideways]}>
         {shape !== 'poster' && <Bone width={artwork} height={artwork} radius={0} />}
         <View style={[styles.words, shape === 'poster' && styles.atFoot]}>
@@ -21,7 +24,14 @@ export function SkeletonCards ({ fit: { shape, artwork } }: { fit: CardFit }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  edge: { position: 'absolute', right: 0, left: 0, height: radii.card * 2, borderRadius: radii.card, backgroundColor: colors.surface },
+  edge: {
+    position: 'absolute',
+    right: 0,
+    left: 0,
+    height: radii.card * 2,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
   card: { flex: 1, overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.raised },
   sideways: { flexDirection: 'row' },
   words: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },

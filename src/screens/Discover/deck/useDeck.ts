@@ -51,8 +51,12 @@ export function useDeck () {
   }), [dispatch])
 
   // The new last card waits for the flight to end, so that drawing it doesn't hold up the next song.
-  const staying = cards.filter(card => !flying.some(holds(card))).slice(0, flying.length > 0 ? CARDS_ON_SCREEN - 1 : CARDS_ON_SCREEN)
-  const stack = staying.map((card, depth): PlacedCard => ({ card, depth, returnsFrom: lastSwiped && holds(card)(lastSwiped) ? lastSwiped.leavesAs : undefined }))
+  const count = flying.length > 0 ? CARDS_ON_SCREEN - 1 : CARDS_ON_SCREEN
+  const staying = cards.filter(card => !flying.some(holds(card))).slice(0, count)
+  const stack = staying.map((card, depth): PlacedCard => {
+    const returnsFrom = lastSwiped && holds(card)(lastSwiped) ? lastSwiped.leavesAs : undefined
+    return { card, depth, returnsFrom }
+  })
 
   return { top: staying[0], placed: [...stack.reverse(), ...flying], actions }
 }
