@@ -21,7 +21,8 @@ export async function startServer (settings: Settings): Promise<RunningServer> {
       if (!(error instanceof DatabaseDownError)) throw error
       app.log.warn(error.message)
     })
-    return { url: await app.listen({ host: settings.host, port: settings.port }), log: app.log, close: () => app.close() }
+    const url = await app.listen({ host: settings.host, port: settings.port })
+    return { url, log: app.log, close: () => app.close() }
   } catch (error) {
     await app.close()
     throw error

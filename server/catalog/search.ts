@@ -1,20 +1,20 @@
 import { sql } from 'kysely'
+import type { Song } from '@/types/song'
 import { bestMatches, FIELD_BREAK } from '../../common/matching/search'
 import { readQuery, type TypedWord } from '../../common/matching/searchQuery'
 import { searchWords } from '../../common/matching/searchText'
 import { API_LIMITS } from '../contract/requests'
-import type { CatalogSong } from '../contract/responses'
 import type { Reader } from '../database/reader'
 import type { Database } from '../database/tables'
 import { searchKeyOf } from './searchKeys'
-import { SHOWN_COLUMNS, toSong } from './songs'
+import { publishedSongs, SHOWN_COLUMNS, toSong } from './songs'
 
 const LAST_CHARACTER = '\u{10FFFF}'
 
 /** More than are shown, since some will be further releases of one recording. */
 const CANDIDATES = 2 * API_LIMITS.searchResults
 
-const songs = (db: Pick<Database, 'selectFrom'>) => db.selectFrom('songs').select(SHOWN_COLUMNS)
+const songs = (db: Pick<Database, 'selectFrom'>) => publishedSongs(db).select(SHOWN_COLUMNS)
 
 function startingWith (db: Database, column: 'search_title' | 'search_artist', letters: string) {
   const name = sql<string>`replace(${sql.ref(column)}, ' ', '')`
@@ -26,7 +26,7 @@ function startingWith (db: Database, column: 'search_title' | 'search_artist', l
   return db.selectFrom(matches.as('matches')).selectAll()
 }
 
-const conditionsFor = ({ spellings, pattern }: TypedWord) => [
+export const conditionsFor = ({ spellings, pattern }: TypedWord) => [
   sql<boolean>`search_keys && ${sql.val(spellings.map(searchKeyOf))}`,
   sql<boolean>`(' ' || search_title || ${FIELD_BREAK} || ' ' || search_artist) ~ ${pattern}`,
 ]
@@ -42,7 +42,7 @@ const holdingEvery = (db: Database, words: TypedWord[]) => db
   .limit(CANDIDATES)
 
 /** A common word fills the results from the first, cheap query, so its many other matches are never gathered. */
-export async function searchSongs (reader: Reader, term: string, storefront: string): Promise<CatalogSong[]> {
+export async function searchSongs (reader: Reader, term: string, storefront: string): Promise<Song[]> {
   const words = readQuery(term)
   if (words.length === 0) return []
   const letters = searchWords(term).join('')

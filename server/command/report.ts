@@ -1,14 +1,12 @@
-import { CATALOG_FEEDS } from '@/config/feeds'
-import type { ImportCounts, ImportListener } from '../import'
+import type { ImportCounts, ImportOptions } from '../import'
 
 const PROGRESS_INTERVAL_MS = 1000
-const APP_CHARTS = CATALOG_FEEDS.filter(feed => feed.kind === 'chart').map(feed => feed.query)
 
 const figure = (count: number): string => count.toLocaleString('en')
 const counted = (count: number, noun: string): string => `${figure(count)} ${noun}${count === 1 ? '' : 's'}`
 
 /** Progress goes to standard error, so that standard output is the same on every run. */
-export function printingListener (): ImportListener {
+export function printingListener (): ImportOptions {
   let shownAt = performance.now()
   return {
     onNote: message => console.log(message),
@@ -24,7 +22,6 @@ export function printingListener (): ImportListener {
 export function printCounts ({ rows, songs, added, total, charts }: ImportCounts): void {
   for (const chart of charts) {
     console.log(`The chart ${chart.id} now has ${counted(chart.songs, 'song')}.`)
-    if (!APP_CHARTS.includes(chart.id)) console.log(`The app shows only the charts ${APP_CHARTS.join(', ')}.`)
   }
   console.log(`Imported ${counted(songs, 'song')} from ${counted(rows, 'row')}: ${figure(added)} new, ${figure(songs - added)} already there. The catalog has ${counted(total, 'song')}.`)
 }

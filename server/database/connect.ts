@@ -1,6 +1,6 @@
 import { userInfo } from 'node:os'
 import { Kysely, PostgresDialect } from 'kysely'
-import { DatabaseError, defaults, Pool, type PoolConfig } from 'pg'
+import { DatabaseError, defaults, Pool, type PoolConfig, TypeOverrides, types } from 'pg'
 import { explain } from '../errors'
 import type { Database } from './tables'
 
@@ -18,10 +18,20 @@ export function rethrowAsOutage (error: unknown): never {
 // A broken connection fails its query and leaves the pool. With no listener, it would end the process too.
 const ignore = (): void => {}
 
+// Positions, change numbers and counts are all safe integers.
+const parsers = new TypeOverrides()
+parsers.setTypeParser(types.builtins.INT8, Number)
+
 export function connect (url: string, options: PoolConfig = {}): { db: Database, pool: Pool } {
   // As psql does, where neither the address nor the environment names a user.
   if (!/@|[?&]user=/.test(url)) defaults.user ??= userInfo().username
-  const pool = new Pool({ connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true, ...options })
+  const pool = new Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    types: parsers,
+    ...options,
+  })
   pool.on('error', ignore).on('connect', client => client.on('error', ignore))
   return { db: new Kysely({ dialect: new PostgresDialect({ pool }) }), pool }
 }

@@ -5,18 +5,26 @@ import { withMigratedDatabase } from './migrate'
 import type { Database } from './tables'
 
 /** How long a request waits for a connection, and then for an answer. */
-const PATIENCE_MS = 2000
+const TIMEOUT_MS = 2000
+
+interface Query<Row> {
+  compile: (db: Database) => CompiledQuery<Row>
+}
 
 export interface Reader {
   /** Resolves once the schema is up to date. After a failure, the next call tries again. */
   prepare: () => Promise<void>
   /** Rejects with a `DatabaseDownError` during an outage. */
-  read: <Row extends QueryResultRow>(build: (db: Database) => { compile: (db: Database) => CompiledQuery<Row> }) => Promise<Row[]>
+  read: <Row extends QueryResultRow>(build: (db: Database) => Query<Row>) => Promise<Row[]>
   close: () => Promise<void>
 }
 
 export function openReader (url: string): Reader {
-  const { db, pool } = connect(url, { connectionTimeoutMillis: PATIENCE_MS, query_timeout: PATIENCE_MS, statement_timeout: PATIENCE_MS })
+  const { db, pool } = connect(url, {
+    connectionTimeoutMillis: TIMEOUT_MS,
+    query_timeout: TIMEOUT_MS,
+    statement_timeout: TIMEOUT_MS,
+  })
   let prepared: Promise<void> | undefined
 
   // Kysely would put a connection that timed out back in the pool, still stuck. The pool's own method discards it.

@@ -1,4 +1,5 @@
 import etag from '@fastify/etag'
+import helmet from '@fastify/helmet'
 import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
 import { fastify, type FastifyInstance } from 'fastify'
@@ -25,8 +26,17 @@ export async function buildApp (reader: Reader, settings: Settings): Promise<Fas
   // A connection that is busy at shutdown would otherwise be kept alive after its answer, and hold the shutdown up.
   app.addHook('preClose', async () => { app.server.keepAliveTimeout = 1 })
 
-  await app.register(swagger, { openapi: { openapi: '3.1.0', info: { title: 'Riffdeck catalog', version: '1' } }, transform: jsonSchemaTransform })
-  await app.register(etag)
+  await app.register(swagger, {
+    openapi: { openapi: '3.1.0', info: { title: 'Riffdeck catalog', version: '2' } },
+    transform: jsonSchemaTransform,
+  })
+  await app.register(helmet, {
+    // Nothing here is a page, and a page anywhere may show a cover.
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  })
+  // Weak, since an answer's bytes depend on its compression.
+  await app.register(etag, { weak: true })
   await app.register(rateLimit, {
     max: settings.requestsPerMinute,
     // A CDN would store one caller's count and show it to everyone.

@@ -16,7 +16,9 @@ export function answerNotFound (_request: FastifyRequest, reply: FastifyReply): 
   fail(reply, 404, 'Not found')
 }
 
-export function answerFailure (error: FastifyError & { headers?: Record<string, string> }, request: FastifyRequest, reply: FastifyReply): void {
+type Failure = FastifyError & { headers?: Record<string, string> }
+
+export function answerFailure (error: Failure, request: FastifyRequest, reply: FastifyReply): void {
   if (error instanceof DatabaseDownError) {
     request.log.warn(error.message)
     fail(reply.header('retry-after', 5), 503, 'The catalog is unavailable')

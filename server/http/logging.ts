@@ -4,11 +4,12 @@ import type { Settings } from '../settings'
 /** Fastify's own lines hold the caller's address and the whole URL. This one names only the route's pattern. */
 class AnonymousLog extends LogController {
   override requestCompleted (_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-    reply.log.debug({ route: request.routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'Request')
+    const ms = Math.round(reply.elapsedTime)
+    reply.log.debug({ route: request.routeOptions.url, status: reply.statusCode, ms }, 'Request')
   }
 }
 
-export const loggingOptions = (level: Settings['logLevel']): Pick<FastifyServerOptions, 'logger' | 'logController'> => ({
+export const loggingOptions = (level: Settings['logLevel']): FastifyServerOptions => ({
   logController: new AnonymousLog({ disableRequestLogging: true }),
   logger: {
     level,

@@ -1,66 +1,68 @@
-import { sql } from 'kysely'
+import { changeCatalog } from '../changes'
+import type { Change } from '../changes/saveSongs'
+import { readLatestChange } from '../changes/versions'
 import { withMigratedDatabase } from '../database/migrate'
-import type { Database } from '../database/tables'
 import type { Settings } from '../settings'
 import { collectFaults } from './faults'
-import { layOutFeeds, replaceCharts } from './feedOrder'
-import { withMediaBatch } from './mediaBatch'
-import { mergeStagedRows } from './merge'
+import { matchStagedRows } from './matching'
+import { type MergeCounts, mergeStagedRows } from './merge'
 import type { Source } from './source'
-import { openStaging } from './staging'
+import { openStaging, type Staging } from './staging'
 
-export interface ImportListener {
+// An import is one change to the catalog, in three steps:
+// 1. The source's rows are read into a temporary table. If any has a fault, the import ends here.
+// 2. Rows that came without an id are matched to the songs that they describe.
+// 3. Each song's rows are merged with what is stored, and saved if they change it.
+
+export interface ImportOptions {
+  /** Brings back songs that were removed, which are otherwise left out. */
+  restoresRemoved?: boolean
+  /** Does all the work, and then keeps none of it. */
+  isDryRun?: boolean
   onNote?: (message: string) => void
   onRow?: (rowsRead: number) => void
   /** Every row is read and sound. */
   onSaving?: (rowsRead: number) => void
 }
 
-export interface ImportCounts {
+export interface ImportCounts extends MergeCounts {
   rows: number
-  /** The songs that the rows describe, of which `added` are new to the catalog. */
+  /** The songs that were imported, of which `added` are new to the catalog. */
   songs: number
-  added: number
   total: number
-  charts: Array<{ id: string, songs: number }>
 }
 
-async function beginImport (db: Database): Promise<void> {
-  // Imports take turns. The lock lets reads through, and they see the old catalog until the commit.
-  await sql`
-    lock table feed_blocks in exclusive mode;
-    set local work_mem = '128MB';
-    set local gin_pending_list_limit = '64MB';
-    set local jit = off
-  `.execute(db)
+async function readSource (source: Source, { media }: Change, staging: Staging, options: ImportOptions) {
+  const faults = collectFaults()
+  let rows = 0
+  for await (const row of source({ media, refuse: faults.add, note: message => options.onNote?.(message) })) {
+    rows++
+    options.onRow?.(rows)
+    if (faults.isEmpty()) await staging.add(row)
+  }
+  faults.throwIfAny()
+  if (rows === 0) throw new Error('There are no songs to import.')
+  return rows
 }
 
 /** Loads everything that the source gives, or rejects with its faults and changes nothing. */
-export function importCatalog (settings: Settings, source: Source, listener: ImportListener = {}): Promise<ImportCounts> {
-  return withMigratedDatabase(settings.databaseUrl, database => database.transaction().execute(async db => {
-    await beginImport(db)
-    return withMediaBatch(settings, async media => {
-      const faults = collectFaults()
-      const staging = await openStaging(db)
-      let rows = 0
-      for await (const row of source({ media, refuse: faults.add, note: message => listener.onNote?.(message) })) {
-        rows++
-        listener.onRow?.(rows)
-        if (faults.isEmpty()) await staging.add(row)
-      }
-      await staging.finish()
-      faults.throwIfAny()
-      if (rows === 0) throw new Error('There are no songs to import.')
+export function importCatalog (settings: Settings, source: Source, options: ImportOptions = {}): Promise<ImportCounts> {
+  const { restoresRemoved = false, isDryRun } = options
+  return changeCatalog(settings, async change => {
+    const { db } = change
+    const last = await db.selectFrom('songs').select('key').orderBy('key', 'desc').limit(1).executeTakeFirst()
 
-      listener.onSaving?.(rows)
-      const merged = await mergeStagedRows(db)
-      const charts = await replaceCharts(db)
-      await layOutFeeds(db)
-      return { rows, ...merged, charts }
-    })
-  }))
+    const staging = await openStaging(change, !last)
+    const rows = await readSource(source, change, staging, options)
+    options.onSaving?.(rows)
+    const addedAtOnce = await staging.finish()
+
+    if (last) await matchStagedRows(db)
+    const counts = await mergeStagedRows(change, { lastKey: last?.key ?? 0, restoresRemoved })
+    const added = addedAtOnce + counts.added
+    return { ...counts, rows, added, songs: added + counts.known }
+  }, { isDryRun })
 }
 
-export function isCatalogEmpty (settings: Settings): Promise<boolean> {
-  return withMigratedDatabase(settings.databaseUrl, async db => !await db.selectFrom('songs').select('key').limit(1).executeTakeFirst())
-}
+export const isCatalogEmpty = (settings: Settings): Promise<boolean> =>
+  withMigratedDatabase(settings.databaseUrl, async db => (await readLatestChange(db)).song_count === 0)

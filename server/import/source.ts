@@ -13,6 +13,8 @@ export interface ImportRow {
   album?: string
   genres?: string[]
   tags?: string[]
+  /** Adds or removes the tag `australian`, and leaves the others. */
+  isAustralian?: boolean
   /** YYYY-MM-DD. */
   releaseDate?: string
   durationMs?: number

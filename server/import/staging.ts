@@ -1,65 +1,73 @@
 import { sql } from 'kysely'
-import { searchColumns } from '../catalog/searchKeys'
-import type { Database, SongRow } from '../database/tables'
+import { type Change, insertSongs } from '../changes/saveSongs'
+import { BATCH_SIZE } from '../database/batches'
+import { BLANK_SONG, type Database } from '../database/tables'
+import { detailsOf, withAustralianTag } from './details'
 import type { ImportRow } from './source'
 
-const BATCH_CHARACTERS = 500_000
-
-interface StagedRow extends Partial<SongRow> {
-  /** The row's place in its source. */
+interface PlacedRow {
+  /** Its place in the source, from 1. */
   place: number
-  ranks: ImportRow['ranks']
+  row: ImportRow
 }
 
-function toStaged (row: ImportRow, place: number): StagedRow {
-  return {
-    place,
-    ranks: row.ranks,
-    id: row.id,
-    title: row.title,
-    artist: row.artist,
-    album: row.album,
-    genres: row.genres ?? [],
-    tags: row.tags ?? [],
-    release_date: row.releaseDate,
-    duration_ms: row.durationMs && Math.ceil(row.durationMs),
-    isrc: row.isrc,
-    storefronts: row.storefronts,
-    similar_artists: row.similarArtists,
-    preview: row.preview,
-    artwork: row.artwork,
-    ...searchColumns(row),
+export interface Staging {
+  add: (row: ImportRow) => Promise<void>
+  /** Resolves to the number of songs that went straight into the catalog. */
+  finish: () => Promise<number>
+}
+
+async function stage (db: Database, batch: PlacedRow[]): Promise<void> {
+  if (batch.length === 0) return
+  const json = JSON.stringify(batch.map(({ place, row }) => ({ place, id: row.id, ranks: row.ranks, given: row })))
+  await sql`insert into staged select * from json_populate_recordset(null::staged, ${json})`.execute(db)
+}
+
+/**
+ * Collects an import's rows in the temporary table `staged`, with no more than two batches in memory.
+ * A first import has nothing to merge with, so only its ranked and repeated rows need to wait there.
+ */
+export async function openStaging ({ db, version }: Change, isFirstImport: boolean): Promise<Staging> {
+  await sql`
+    create temporary table staged (place integer, id text collate "C", ranks jsonb, given json) on commit drop
+  `.execute(db)
+  let batch: PlacedRow[] = []
+  let rowCount = 0
+  let added = 0
+  let written = Promise.resolve()
+
+  function prepareWrite (rows: PlacedRow[]): () => Promise<void> {
+    if (!isFirstImport) return () => stage(db, rows)
+    const songs = rows.map(({ place, row }) =>
+      withAustralianTag({ ...BLANK_SONG, key: place, id: row.id, ...detailsOf(row) }, row.isAustralian))
+    const insertion = insertSongs(db, songs, version)
+    return async () => {
+      const repeated = new Set((await db.executeQuery(insertion)).rows.map(({ key }) => key))
+      added += rows.length - repeated.size
+      await stage(db, rows.filter(({ place, row }) => repeated.has(place) || row.ranks))
+    }
   }
-}
 
-/** Collects an import's rows in the temporary table `staged`, so that no more than two batches are ever in memory. */
-export async function openStaging (db: Database): Promise<{ add: (row: ImportRow) => Promise<void>, finish: () => Promise<void> }> {
-  await sql`create temporary table staged on commit drop as select 0 as place, null::jsonb as ranks, * from songs with no data`.execute(db)
-  let batch: string[] = []
-  let characters = 0
-  let place = 0
-  let written: Promise<unknown> = Promise.resolve()
-
-  // PostgreSQL writes one batch while the next is read.
+  // PostgreSQL writes one batch while the next is read and prepared.
   async function send (): Promise<void> {
+    const write = prepareWrite(batch)
+    batch = []
     await written
-    written = sql`insert into staged select * from json_populate_recordset(null::staged, ${`[${batch.join()}]`})`.execute(db)
+    written = write()
     // A failure is thrown by the next wait. Until then it mustn't count as unhandled.
     written.catch(() => {})
-    batch = []
-    characters = 0
   }
 
   return {
     async add (row) {
-      const json = JSON.stringify(toStaged(row, place++))
-      batch.push(json)
-      characters += json.length
-      if (characters >= BATCH_CHARACTERS) await send()
+      batch.push({ place: ++rowCount, row })
+      if (batch.length === BATCH_SIZE) await send()
     },
     async finish () {
       await send()
       await written
+      await sql`analyze staged (id, ranks)`.execute(db)
+      return added
     },
   }
 }

@@ -9,9 +9,9 @@ const ROWS = [
   ['103', 'Last', '', 'Juno', '2024-02-25', '1182000'],
 ]
 const SONGS = [
-  { id: '102', title: 'Harbour; Lights', album: 'Tides', artist: 'Kai', durationMs: 95500 },
-  { id: '103', title: 'Last', artist: 'Juno', durationMs: 1182000 },
-  { id: '101', title: 'Hello, "Café"', artist: 'मीरा', durationMs: 215000 },
+  { id: '102', title: 'Harbour; Lights', album: 'Tides', artist: 'Kai', durationMs: 95500, releaseDate: '2024-03-02' },
+  { id: '103', title: 'Last', artist: 'Juno', durationMs: 1182000, releaseDate: expect.stringMatching(/^2024-02/) },
+  { id: '101', title: 'Hello, "Café"', artist: 'मीरा', durationMs: 215000, releaseDate: '2024-02-03' },
 ].map(song => ({ ...song, source: 'catalog', storefront: 'AU' }))
 
 const quoted = cell => /[,;"\n]/.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell

@@ -1,102 +1,185 @@
-import { CATALOG_FEEDS } from '@/config/feeds'
-import { GENRE_IDS } from '@/config/genres'
-import { feeds as labels } from '@/lang/en/feeds'
 import { range } from '@/utils/lists'
-import { genreIdsOf } from '../../server/catalog/genres'
-import { feedOf, idsOf, row, setUpCatalog } from './support/catalog'
+import { STANDARD_FEEDS } from '../../common/feeds/definitions'
+import { GENRE_IDS, genresOf, MAIN_GENRES } from '../../common/feeds/genres'
+import { daysFromNow, feedOf, idsOf, passDays, row, setUpCatalog } from './support/catalog'
 
-describe('feeds', () => {
-  const catalog = setUpCatalog()
+const catalog = setUpCatalog()
+const preview = 'https://media.example/a.mp3'
 
-  test("an empty catalog answers every one of the app's feeds with no songs", async () => {
-    for (const { kind, query } of CATALOG_FEEDS) expect(await catalog.feed(kind, query)).toEqual([])
+describe('the list of feeds', () => {
+  const chips = async () => (await catalog.api.listFeeds('AU')).map(({ kind, label }) => `${kind}: ${label}`)
+
+  test('is empty for an empty catalog, whose standard feeds all answer', async () => {
+    expect(await chips()).toEqual([])
+    for (const { kind, query } of STANDARD_FEEDS) expect(await catalog.feed(kind, query)).toEqual([])
   })
 
-  test('Fresh Finds runs newest first, and ends with the undated songs in the order of their import', async () => {
-    await catalog.load([row('z'), row('old', { releaseDate: '1999-01-01' }), row('new', { releaseDate: '2024-05-02' }), row('m')])
-    await catalog.load([row('a'), row('middle', { releaseDate: '2024-05-01' })])
-    expect(idsOf(await catalog.feed())).toEqual(['new', 'middle', 'old', 'z', 'm', 'a'])
-  })
-
-  test('Fresh Finds narrows by genre, tag and storefront', async () => {
+  test('has the standard feeds that have songs, and then every other genre and chart', async () => {
     await catalog.load([
-      row('filmi', { genres: ['filmi'], storefronts: ['IN'], releaseDate: '2020-01-01' }),
-      row('classic', { genres: ['classic bollywood', 'Bollywood'], storefronts: [], releaseDate: '2021-01-01' }),
-      row('local', { genres: ['Pop'], tags: ['australian'], storefronts: ['AU', 'NZ'] }),
+      row('a', { genres: ['sea shanties'], ranks: { 'nz-top-40': 1, au: 1 } }),
+      row('b', { genres: ['Heavy Metal', 'Roots Reggae'] }),
+      row('c', { genres: ['Pop'], releaseDate: daysFromNow(-1) }),
     ])
-    expect(idsOf(await catalog.feed('fresh', 'genre:bollywood'))).toEqual(['classic', 'filmi'])
-    expect(idsOf(await catalog.feed('fresh', 'tag:australian'))).toEqual(['local'])
-    expect(idsOf(await catalog.feed('fresh', 'storefront:AU'))).toEqual(['classic', 'local'])
-    expect(idsOf(await catalog.feed('fresh', 'storefront:IN'))).toEqual(['classic', 'filmi'])
-  })
-
-  test('a page holds the 25 songs from any offset', async () => {
-    const ids = range(0, 230).map(index => `s${index}`)
-    await catalog.load(ids.map(id => row(id)))
-    for (const offset of [0, 1, 75, 76, 99, 100, 101, 199, 205, 229, 230, 5000]) {
-      expect(idsOf(await catalog.client.fetchFeed(feedOf('fresh', 'all'), offset))).toEqual(ids.slice(offset, offset + 25))
+    expect(await chips()).toEqual([
+      'fresh: All New', 'fresh: Pop', 'fresh: Australian Picks', 'chart: Australia', 'genre: Pop', 'genre: Rock',
+      'genre: Metal', 'chart: NZ Top 40', 'genre: Reggae', 'genre: Sea Shanties',
+    ])
+    for (const { kind, query } of await catalog.api.listFeeds('AU')) {
+      expect(await catalog.feed(kind, query)).not.toEqual([])
     }
   })
 
-  test('a genre opens with its chart hits, holds each song once, and keeps its order when an import is repeated', async () => {
-    const rows = range(0, 60).map(index => row(`s${index}`, { genres: ['Hard Rock', 'Metal'], ranks: index > 57 ? { global: 60 - index } : undefined }))
-    await catalog.load(rows)
-    const ids = idsOf(await catalog.feed('genre', 'rock'))
-    expect(ids.slice(0, 2)).toEqual(['s59', 's58'])
-    expect([...ids].sort()).toEqual(idsOf(rows).sort())
-    await catalog.load(rows)
-    expect(idsOf(await catalog.feed('genre', 'rock'))).toEqual(ids)
+  test('loses a feed with its last song, and gains one on the day that its first is released', async () => {
+    await catalog.load([row('a', { genres: ['Folk'] }), row('b', { genres: ['Jazz'], releaseDate: daysFromNow(1) })])
+    await catalog.remove(['a'])
+    expect(await chips()).toEqual([])
+    passDays(1)
+    expect(await chips()).toEqual(['fresh: All New', 'genre: Jazz'])
+  })
+})
+
+describe('Fresh Finds', () => {
+  test('runs newest first, and ends with the undated songs in the order of their import', async () => {
+    await catalog.load([row('z'), row('old', { releaseDate: '1999' }), row('new', { releaseDate: '2024-05-02' })])
+    await catalog.load([row('m'), row('a'), row('middle', { releaseDate: '2024-05' })])
+    const songs = await catalog.feed()
+    expect(idsOf(songs)).toEqual(['new', 'middle', 'old', 'z', 'm', 'a'])
+    expect(songs.slice(0, 4).map(song => song.releaseDate)).toEqual(['2024-05-02', '2024-05', '1999', undefined])
   })
 
-  test('a song with several genres shows the one that put it in the feed', async () => {
+  test('narrows by genre and tag', async () => {
+    await catalog.load([
+      row('filmi', { genres: ['filmi'], releaseDate: '2020-01-01' }),
+      row('classic', { genres: ['classic bollywood', 'Bollywood'], releaseDate: '2021-01-01' }),
+      row('local', { genres: ['Pop'], tags: ['australian'] }),
+    ])
+    expect(idsOf(await catalog.feed('fresh', 'genre:bollywood'))).toEqual(['classic', 'filmi'])
+    expect(idsOf(await catalog.feed('fresh', 'tag:australian'))).toEqual(['local'])
+  })
+
+  test('selects for a storefront what is on offer and was picked for it, charts there or comes from there', async () => {
+    await catalog.load([
+      row('plain', { ranks: { global: 1 } }),
+      row('picked', { picks: ['AU', 'IN'] }),
+      row('charting', { ranks: { au: 1 } }),
+      row('local', { tags: ['australian'] }),
+      row('registered', { isrc: 'INABC2400001' }),
+      row('filmi', { genres: ['filmi'] }),
+      row('not on offer', { tags: ['australian'], picks: ['AU'], storefronts: ['US'] }),
+    ])
+    expect(idsOf(await catalog.feed('fresh', 'storefront:AU'))).toEqual(['picked', 'charting', 'local'])
+    expect(idsOf(await catalog.feed('fresh', 'storefront:IN'))).toEqual(['picked', 'registered', 'filmi'])
+  })
+})
+
+describe('a genre', () => {
+  const rock = (id, fields) => row(id, { genres: ['Hard Rock', 'Metal'], ...fields })
+
+  test('runs by popularity, which a chart gives where it is missing', async () => {
+    await catalog.load([
+      rock('unknown'),
+      rock('obscure', { popularity: 0, ranks: { global: 2 } }),
+      rock('tenth', { ranks: { global: 10 } }),
+      rock('loved', { popularity: 90 }),
+      rock('first', { ranks: { global: 1 } }),
+    ])
+    expect((await catalog.feed('genre', 'rock')).map(({ id, popularity }) => [id, popularity]))
+      .toEqual([['first', 100], ['loved', 90], ['tenth', 85], ['obscure', 0], ['unknown', undefined]])
+  })
+
+  test('with no popularity is shuffled, holds each song once, and keeps its order as songs join', async () => {
+    const rows = range(0, 60).map(index => rock(`s${index}`))
+    await catalog.load(rows)
+    const ids = idsOf(await catalog.feed('genre', 'rock'))
+    expect(ids).not.toEqual(idsOf(rows))
+    expect([...ids].sort()).toEqual(idsOf(rows).sort())
+    await catalog.load([rock('late'), ...rows])
+    expect(idsOf(await catalog.feed('genre', 'rock')).filter(id => id !== 'late')).toEqual(ids)
+  })
+
+  test('gives a new release every fifth place for four weeks, and never a later one than it has earned', async () => {
+    const releaseDate = daysFromNow(-27)
+    await catalog.load([
+      ...range(0, 10).map(index => rock(`${index}`, { popularity: 90 - index })),
+      rock('hit', { releaseDate, popularity: 99 }),
+      rock('a', { releaseDate, popularity: 1 }),
+      rock('b', { releaseDate }),
+    ])
+    expect(idsOf(await catalog.feed('genre', 'rock')).join(' ')).toBe('hit 0 1 2 a 3 4 5 6 b 7 8 9')
+    passDays(1)
+    expect(idsOf(await catalog.feed('genre', 'rock')).join(' ')).toBe('hit 0 1 2 3 4 5 6 7 8 9 a b')
+  })
+
+  test('shows, of the genres that a song has, the one that put it in the feed', async () => {
     await catalog.load([row('a', { genres: ['Pop', 'R&B/Soul'] })])
     expect(await catalog.feed()).toMatchObject([{ genre: 'Pop' }])
     expect(await catalog.feed('genre', 'rnb')).toMatchObject([{ genre: 'R&B/Soul' }])
     expect(await catalog.feed('fresh', 'genre:rnb')).toMatchObject([{ genre: 'R&B/Soul' }])
   })
 
-  test("a song that isn't offered in the listener's region comes without a preview, on every route", async () => {
-    const preview = 'https://media.example/a.mp3'
+  test('is found by its id, by its label, and by the names that catalogs give it', () => {
+    const idsFor = name => genresOf(name).map(genre => genre.id)
+    for (const id of GENRE_IDS) expect([idsFor(id), idsFor(MAIN_GENRES[id].label)]).toEqual([[id], [id]])
+
+    const names = {
+      'Hip-Hop/Rap': ['hip-hop'],
+      'Rhythm & Blues': ['rnb'],
+      Alternative: ['indie'],
+      'Indie Folk': ['indie', 'folk'],
+      "Drum 'n' Bass": ['electronic', 'drum-bass'],
+      'Música tropical': ['latin'],
+      'desi pop': ['hindi-pop'],
+      KPOP: ['k-pop'],
+      Household: ['household'],
+      演歌: ['演歌'],
+      Unknown: [],
+      '???': [],
+    }
+    expect(Object.fromEntries(Object.keys(names).map(name => [name, idsFor(name)]))).toEqual(names)
+  })
+})
+
+describe("the listener's region", () => {
+  test("takes the preview from a song that isn't offered there, on every route", async () => {
     await catalog.load([row('a', { preview, storefronts: ['IN'] })])
     for (const [storefront, previewUrl] of [['IN', preview], ['AU', undefined]]) {
       const expected = [{ id: 'a', storefront, previewUrl }]
       expect(await catalog.feed('fresh', 'all', storefront)).toMatchObject(expected)
       expect(await catalog.client.search('mira', storefront)).toMatchObject(expected)
       expect(await catalog.client.fetchSongs(['a'], storefront)).toMatchObject(expected)
+      expect(await catalog.api.fetchArtist('Mira Vale', storefront)).toMatchObject({ songs: expected })
     }
   })
 
-  test('songs by id come in the order asked for, without the unknown ones', async () => {
-    const ids = ['a,b&c=d/é+ #', ...range(0, 60).map(index => `s${60 - index}`)]
-    await catalog.load([...ids].reverse().map(id => row(id)))
-    expect(idsOf(await catalog.client.fetchSongs(['unknown', 'x'.repeat(201), ...ids], 'AU'))).toEqual(ids)
-  })
-
-  test('a song comes with no more similar artists than the app takes', async () => {
-    const similarArtists = range(0, 12).map(index => `Artist ${index}`)
-    await catalog.load([row('a', { similarArtists })])
-    expect(await catalog.feed()).toMatchObject([{ similarArtists: similarArtists.slice(0, 10) }])
+  test('gets the edition that plays there, in the place and with the rank of one that does not', async () => {
+    await catalog.load([row('in', { title: 'Harbour', preview, storefronts: ['IN'], ranks: { global: 7 } })])
+    await catalog.load([row('au', { title: 'Harbour (Remastered)', preview, storefronts: ['AU'] })])
+    expect(await catalog.feed('chart', 'global', 'AU')).toMatchObject([{ id: 'au', previewUrl: preview, chartRank: 7 }])
+    expect(idsOf(await catalog.feed('chart', 'global', 'IN'))).toEqual(['in'])
+    expect(idsOf((await catalog.api.fetchArtist('Mira Vale', 'AU')).songs)).toEqual(['au'])
   })
 })
 
-describe("a catalog's genres", () => {
-  test.each(GENRE_IDS)('%s is found by its id and by its label', id => {
-    expect(genreIdsOf(id)).toEqual([id])
-    expect(genreIdsOf(labels.genres[id])).toEqual([id])
-  })
+test('version 1 gives the 25 songs from any offset', async () => {
+  const ids = range(0, 90).map(index => `s${index}`)
+  await catalog.load(ids.map((id, index) =>
+    row(id, { genres: ['Rock'], popularity: 100 - index, releaseDate: daysFromNow(-index) })))
+  for (const feed of ['fresh/all', 'genre/rock']) {
+    for (const offset of [0, 1, 25, 66, 89, 90, 5000]) {
+      const { songs } = await (await catalog.get(`/v1/feeds/${feed}?storefront=AU&offset=${offset}`)).json()
+      expect(idsOf(songs)).toEqual(ids.slice(offset, offset + 25))
+    }
+  }
+})
 
-  test.each([
-    ['Hip-Hop/Rap', ['hip-hop']],
-    ['R&B/Soul', ['rnb']],
-    ['Dance', ['electronic']],
-    ['Alternative', ['indie']],
-    ['Indie Rock', ['indie', 'rock']],
-    ['Música tropical', ['latin']],
-    ['desi pop', ['hindi-pop']],
-    ['KPOP', ['k-pop']],
-    ['tollywood', ['regional-indian']],
-    ['Household', []],
-  ])('%s belongs to %j', (name, ids) => {
-    expect(genreIdsOf(name)).toEqual(ids)
-  })
+test('songs by id come in the order asked for, without the unknown ones', async () => {
+  const ids = ['a,b&c=d/é+ #', ...range(0, 60).map(index => `s${60 - index}`)]
+  await catalog.load([...ids].reverse().map(id => row(id)))
+  expect(idsOf(await catalog.client.fetchSongs(['unknown', 'x'.repeat(201), ...ids], 'AU'))).toEqual(ids)
+})
+
+test('a song comes with no more similar artists than the app takes', async () => {
+  const similarArtists = range(0, 12).map(index => `Artist ${index}`)
+  await catalog.load([row('a', { similarArtists })])
+  expect(await catalog.feed()).toMatchObject([{ similarArtists: similarArtists.slice(0, 10) }])
 })

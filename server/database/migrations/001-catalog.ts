@@ -38,7 +38,8 @@ export async function up (db: Kysely<unknown>): Promise<void> {
     $$;
     create aggregate every_item (text[]) (sfunc = list_union, stype = text[]);
 
-    create function first_of (first anyelement, second anyelement) returns anyelement language sql immutable strict as 'select first';
+    create function first_of (first anyelement, second anyelement) returns anyelement
+      language sql immutable strict as 'select first';
     create aggregate first_given (anyelement) (sfunc = first_of, stype = anyelement);
   `.execute(db)
 }

@@ -1,0 +1,105 @@
+import { type CompiledQuery, sql } from 'kysely'
+import { type Day, entriesOf, positionByPopularity, type SongFacts } from '../../common/feeds/entries'
+import type { Version } from '../../common/feeds/offset'
+import { lookupHashesOf } from '../catalog/lookups'
+import { searchColumns } from '../catalog/searchKeys'
+import { cachedGenresOf } from '../catalog/songs'
+import type { Database, StoredSong } from '../database/tables'
+import type { MediaBatch } from '../import/mediaBatch'
+
+/** A change to the catalog that is under way. */
+export interface Change {
+  db: Database
+  media: MediaBatch
+  version: Version
+}
+
+const factsOf = (song: StoredSong): SongFacts => ({
+  key: song.key,
+  genreIds: song.genres.flatMap(cachedGenresOf).map(genre => genre.id),
+  tags: song.tags,
+  releaseDate: song.release_date ?? undefined,
+  popularity: song.popularity ?? undefined,
+  isrc: song.isrc ?? undefined,
+  storefronts: song.storefronts,
+  picks: song.picks,
+  charts: song.charts,
+})
+
+/** The rows of `feed_entries` and `song_lookups` that these songs have from a day on, as two table expressions. */
+function derivedRows (songs: StoredSong[], from: Day) {
+  const entries = []
+  const lookups = []
+  for (const song of songs.filter(song => song.removed_in === null)) {
+    const facts = factsOf(song)
+    const position = positionByPopularity(facts)
+    for (const entry of entriesOf(facts, from)) entries.push({ key: song.key, entry })
+    for (const hash of lookupHashesOf(song)) lookups.push({ key: song.key, hash, position })
+  }
+  return {
+    entries: sql`unnest(
+      ${entries.map(({ key }) => key)}::integer[],
+      ${entries.map(({ entry }) => entry.list)}::text[],
+      ${entries.map(({ entry }) => entry.position)}::bigint[],
+      ${entries.map(({ entry }) => entry.starts)}::integer[],
+      ${entries.map(({ entry }) => entry.ends)}::integer[]
+    ) as given (song_key, list, position, starts, ends)`,
+    lookups: sql`unnest(
+      ${lookups.map(({ key }) => key)}::integer[],
+      ${lookups.map(({ hash }) => hash)}::integer[],
+      ${lookups.map(({ position }) => position)}::bigint[]
+    ) as given (song_key, hash, position)`,
+  }
+}
+
+/** One statement that adds songs to the catalog. It passes over those whose id is taken, and returns their keys. */
+export function insertSongs (db: Database, songs: StoredSong[], version: Version): CompiledQuery<{ key: number }> {
+  const rows = JSON.stringify(songs.map(song => ({ ...song, ...searchColumns(song) })))
+  const { entries, lookups } = derivedRows(songs, version.day)
+  return sql<{ key: number }>`
+    with added as (
+      insert into songs select * from json_populate_recordset(null::songs, ${rows})
+      on conflict (id) do nothing
+      returning key
+    ), passed_over as (
+      select unnest(${songs.map(song => song.key)}::integer[]) as key except select key from added
+    ), entries as (
+      insert into feed_entries (song_key, list, position, starts, ends, change)
+      select *, ${version.change} from ${entries} where song_key not in (select key from passed_over)
+    ), lookups as (
+      insert into song_lookups (song_key, hash, position)
+      select * from ${lookups} where song_key not in (select key from passed_over)
+    )
+    select key from passed_over
+  `.compile(db)
+}
+
+/** The rows to delete are worked out again from the songs as they were, which saves two large indexes. */
+async function deleteSongs (db: Database, songs: StoredSong[], version: Version): Promise<void> {
+  const { entries, lookups } = derivedRows(songs, -Infinity)
+  await sql`
+    with entries as (
+      delete from feed_entries stored using ${entries}
+      where stored.list = given.list and stored.position = given.position
+      returning stored.song_key, stored.list, stored.position, stored.starts
+    ), retired as (
+      insert into retired_entries (song_key, list, position, starts, change) select *, ${version.change} from entries
+    ), lookups as (
+      delete from song_lookups stored using ${lookups}
+      where stored.hash = given.hash and stored.position = given.position
+    )
+    delete from songs where key = any (${songs.map(song => song.key)})
+  `.execute(db)
+}
+
+/** A song as it is to be, and as it was unless it is new. */
+export interface SongEdit {
+  before?: StoredSong
+  after: StoredSong
+}
+
+export async function saveSongs ({ db, version }: Change, edits: SongEdit[]): Promise<void> {
+  const replaced = edits.flatMap(({ before }) => before ?? [])
+  if (replaced.length > 0) await deleteSongs(db, replaced, version)
+  if (edits.length > 0) await db.executeQuery(insertSongs(db, edits.map(({ after }) => after), version))
+}
