@@ -6,12 +6,12 @@ import { storedTrackSchema } from '@/types/localTrack'
 import { authStateSchema } from '@/types/music'
 import { historyEntrySchema, listOriginSchema } from '@/types/playback'
 import { preferencesSchema } from '@/types/preferences'
-import { likedEntrySchema, reactionSchema } from '@/types/reaction'
+import { reactionSchema, reactionsHeadSchema } from '@/types/reaction'
 import { songSchema } from '@/types/song'
 
 // Everything that the app stores. Every later release must open it: see docs/data.md before changing a line.
 
-export const FORMAT_VERSION = 1
+export const FORMAT_VERSION = 2
 
 export interface StoredRecord<Value> {
   key: string
@@ -30,6 +30,7 @@ const family = <Value>(name: string, schema: z.ZodType<Value>): RecordFamily<Val
   ({ prefix: `${name}:`, at: id => single(`${name}:${id}`, schema) })
 
 const count = z.int().nonnegative()
+const indexBucket = z.string().startsWith('(').endsWith(')')
 
 export const records = {
   format: single('format', z.int().positive()),
@@ -53,21 +54,37 @@ export const records = {
   /** The ids at the top of the Offline Library, which are read first. Only a hint. */
   firstTracks: single('firstTracks', z.array(z.string())),
 
-  /** By song id. The three records after these two are an index, and can be rebuilt from them. */
-  like: family('like', reactionSchema),
-  skip: family('skip', reactionSchema),
+  reactions: single('reactions', reactionsHeadSchema),
+  /** Pages of reactions, by `<generation>:<page number>`. */
+  likes: family('likes', z.array(reactionSchema)),
+  skips: family('skips', z.array(reactionSchema)),
+  /** Two indexes that can be rebuilt from the pages, by `<kind>:<generation>:<bucket number>`. */
+  recordings: family('recordings', indexBucket),
+  taste: family('taste', indexBucket),
+
+  lastBackupAt: single('lastBackupAt', z.iso.datetime()),
+  /** Present while a restore runs, so that a relaunch takes it up. */
+  restoreAttempt: single('restoreAttempt', count),
+}
+
+const format1Row = reactionSchema.extend({ order: count.default(0) })
+
+/** How format 1 stored reactions. They are read from here until they have been moved. */
+export const format1Records = {
+  /** By song id. */
+  like: family('like', format1Row),
+  skip: family('skip', format1Row),
   ledger: single('ledger', z.object({
     likes: count,
     skips: count,
-    firstOrder: count,
     nextOrder: count,
-    /** Work of many writes, which a relaunch finishes. */
+    /** Work of many writes that a kill cut short. */
     unfinished: z.enum(['reindex', 'clearSkips']).optional(),
   })),
   /** `[key, likes, skips]`, by the hash of the key. */
   tallies: family('tallies', z.array(z.tuple([z.string(), count, count]))),
   /** Newest first, by page number. */
-  likedPage: family('likedPage', z.array(likedEntrySchema)),
+  likedPage: family('likedPage', z.array(z.object({ order: count, song: songSchema }))),
 }
 
 export type ValueOf<Record> = Record extends StoredRecord<infer Value> | RecordFamily<infer Value> ? Value : never

@@ -10,7 +10,7 @@ import type { Sharing } from '@/types/sharing'
 import type { TagReader } from '@/types/tags'
 import type { Serial } from '@/utils/serial'
 import type { Timers } from '@/utils/timers'
-import type { Ledger } from './ledger'
+import type { ReactionStore } from './reactionStore'
 import type { Lookahead } from './playback/lookahead'
 import type { Storage } from './storage'
 
@@ -32,7 +32,7 @@ export interface Ports extends Services {
 export interface Context extends Omit<Ports, 'keyValueStore' | 'logStore' | 'clips'> {
   log: Log
   storage: Storage
-  ledger: Ledger
+  reactions: ReactionStore
   lookahead: Lookahead
   /** For work that must not overlap other work on the same thing. */
   inTurn: Record<'history' | 'localLibrary' | 'playlists', Serial>

@@ -9,6 +9,7 @@ import { selectIsOffline } from '@/store/network/selectors'
 import { selectIsLockedTrackCurrent } from '@/store/localLibrary/selectors'
 import { selectProgress, selectStatus } from '@/store/player/selectors'
 import { sourceFailed } from '@/store/player/slice'
+import { likesOutdated } from '@/store/reactions/slice'
 import type { RootState } from '@/store/reducer'
 import { refreshAuth } from './auth'
 import { SAVED_STATE } from './boot/saved'
@@ -26,6 +27,8 @@ import { releasePlayback, selectIsHoldOver } from './playback/hold'
 import { stopMovingOn } from './playback/pause'
 import { dropToPreviews, playWaitingSong, retrySource, superviseSong } from './playback/recovery'
 import { refreshEntitlements } from './purchases/entitlements'
+import { dropReactedCards } from './reactions/bulk'
+import { correctLikedAndRecent, markRemovedInLikedAndRecent } from './reactions/storedSongs'
 
 type Selector<Value> = (state: RootState) => Value
 type Effect = () => Thunk<unknown>
@@ -60,6 +63,16 @@ export function createEffects () {
     actionCreator: songsRemoved,
     effect: ({ payload }, { dispatch }) => dispatch(dropRemovedSongs(payload)),
   })
+
+  startListening({
+    actionCreator: songsReceived,
+    effect: ({ payload }, { dispatch }) => dispatch(correctLikedAndRecent(payload)),
+  })
+  startListening({
+    actionCreator: songsRemoved,
+    effect: ({ payload }, { dispatch }) => dispatch(markRemovedInLikedAndRecent(payload)),
+  })
+  startListening({ actionCreator: likesOutdated, effect: (_, { dispatch }) => dispatch(dropReactedCards()) })
 
   onStart(selectIsOffline, checkConnectionLater)
   onChange(selectStorefront, reopenFeeds)

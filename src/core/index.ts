@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit'
 import { t } from '@/lang'
 import { songsReceived, songsRemoved } from '@/store/catalog/actions'
 import { requestSettled } from '@/store/network/slice'
+import { likesOutdated, reactionsChanged } from '@/store/reactions/slice'
 import { reducer } from '@/store/reducer'
 import { createSerial } from '@/utils/serial'
 import { createTimers } from '@/utils/timers'
@@ -9,17 +10,22 @@ import { refreshAuth } from './auth'
 import type { Context, Ports } from './context'
 import { createEffects } from './effects'
 import { guardMusic } from './guardMusic'
-import { createLedger } from './ledger'
 import { createLog } from './log'
 import { notify } from './notices'
 import { createLookahead } from './playback/lookahead'
+import { createReactionStore } from './reactionStore'
 import { createStorage } from './storage'
 
 /** The whole app but its screens: a store whose thunks act on the given ports. */
 export function createCore ({ keyValueStore, logStore, clips, ...ports }: Ports) {
   const log = createLog(logStore)
   const onStorageTrouble = (): void => store.dispatch(notify(t.notices.storageTrouble))
-  const storage = createStorage(keyValueStore, onStorageTrouble)
+  const storage = createStorage(keyValueStore, log, onStorageTrouble)
+  const reactions = createReactionStore(storage, log, {
+    onChanged (change, totals): void { store.dispatch(reactionsChanged({ ...change, totals })) },
+    onRebuilt (): void { store.dispatch(likesOutdated()) },
+    onTrouble: onStorageTrouble,
+  })
   const music = guardMusic(ports.music, {
     onSettled (reached): void { store.dispatch(requestSettled({ reached })) },
     onReceived (songs): void { store.dispatch(songsReceived(songs)) },
@@ -31,7 +37,7 @@ export function createCore ({ keyValueStore, logStore, clips, ...ports }: Ports)
     log,
     music,
     storage,
-    ledger: createLedger(storage, onStorageTrouble),
+    reactions,
     lookahead: createLookahead(clips, music),
     inTurn: { history: createSerial(), localLibrary: createSerial(), playlists: createSerial() },
     timers: createTimers(),

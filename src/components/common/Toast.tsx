@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { useDispatch } from '@/components/useDispatch'
-import { undoRemoval } from '@/core/undoRemoval'
+import { undoRemoval } from '@/core/reactions/undoRemoval'
 import { t } from '@/lang'
 import { useNotice } from '@/store/notices/hooks'
 import { colors, radii, shadows, sizes, spacing } from '@/theme'

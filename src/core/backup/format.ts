@@ -1,5 +1,5 @@
+import { parseISO } from 'date-fns/parseISO'
 import { z } from 'zod'
-import { HISTORY_LENGTH } from '@/config/limits'
 import { playEventSchema } from '@/types/playback'
 import { reactionSchema } from '@/types/reaction'
 import { type Song, songSchema } from '@/types/song'
@@ -15,23 +15,31 @@ export const MAX_BACKUP_BYTES = 256 * 1024 * 1024
 const MAX_VALUE_BYTES = 1024 * 1024
 
 /** Android stores a larger value without complaint, and then can't read it back. */
-export const fitsOneValue = (value: unknown): boolean => new TextEncoder().encode(JSON.stringify(value)).length <= MAX_VALUE_BYTES
+export const fitsOneValue = (value: unknown): boolean =>
+  new TextEncoder().encode(JSON.stringify(value)).length <= MAX_VALUE_BYTES
 
 /** An imported file stays on its device, so what names one would be of no use on another. */
-export const isPortable = ({ songId, snapshot }: { songId: string, snapshot: Song }): boolean => snapshot.source === 'catalog' && snapshot.id === songId
+export const isPortable = ({ songId, snapshot }: { songId: string, snapshot: Song }): boolean =>
+  snapshot.source === 'catalog' && snapshot.id === songId
 
-export const backupReactionSchema = reactionSchema.refine(isPortable)
+/** Any spelling of ISO 8601, such as one with an offset, becomes UTC. */
+const time = z.union([
+  z.iso.datetime(),
+  z.string().transform(text => parseISO(text.trim().toUpperCase()).toJSON()).pipe(z.iso.datetime()),
+])
 
-const playlistOrderSchema = z.object({ playlistId: z.string().min(1), songIds: z.array(songSchema.shape.id) }).refine(fitsOneValue)
+const { feedId, order } = reactionSchema.shape
 
-export const backupSchema = z.object({
-  app: z.literal(APP_MARK),
-  backupVersion: z.literal(BACKUP_VERSION),
-  createdAt: z.iso.datetime(),
-  hiddenArtists: z.array(songSchema.shape.artist),
-  history: z.array(playEventSchema.refine(isPortable)).max(HISTORY_LENGTH),
-  playlistOrders: z.array(playlistOrderSchema),
-  reactions: z.array(backupReactionSchema),
-})
+/** What one entry of each list must be. */
+export const ENTRY_SCHEMAS = {
+  hiddenArtists: songSchema.shape.artist,
+  history: playEventSchema.extend({ at: time }).refine(isPortable),
+  playlistOrders: z.object({ playlistId: songSchema.shape.id, songIds: z.array(songSchema.shape.id) })
+    .refine(fitsOneValue),
+  reactions: reactionSchema.extend({ at: time, feedId: feedId.catch(''), order: order.catch(0).default(0) })
+    .refine(isPortable),
+}
 
-export type Backup = z.infer<typeof backupSchema>
+export type BackupList = keyof typeof ENTRY_SCHEMAS
+
+export type Backup = { [List in BackupList]: Array<z.infer<typeof ENTRY_SCHEMAS[List]>> }

@@ -1,45 +1,81 @@
+import { records } from '@/config/records'
 import { t } from '@/lang'
 import { selectHiddenArtists } from '@/store/hiddenArtists/selectors'
 import type { Thunk } from '../context'
 import { hideArtists } from '../hiddenArtists'
 import { mergeHistory } from '../history'
-import { mergeReactions } from '../reactions/bulk'
-import { emptyTransferFolder, transferPath } from '../transfer/folder'
+import { drop, put } from '../storage'
+import { StorageError } from '../storage/errors'
 import { type ReportProgress, runTransfer, TransferError } from '../transfer/run'
 import { type Backup, fitsOneValue } from './format'
 import { addPlaylistOrders } from './playlistOrders'
 import { readBackup, refuseOversized } from './readBackup'
 
-/** A provider may offer its file only as a stream, so it is copied in to be read in pieces. */
-const COPY = transferPath('incoming.json')
+/** The picked file is copied here, to be read in pieces and to be there after a kill. */
+const COPY = 'restore/backup.json'
 
-const pickBackup = (report: ReportProgress): Thunk<Promise<Backup | undefined>> => async (dispatch, _, { dialogs, files }) => {
+/** A file that is too much for the device's memory must not end every launch. */
+const MOST_ATTEMPTS = 5
+
+/** Each step only adds, so running them again finishes a restore that was cut short. */
+const merge = (backup: Backup): Thunk<Promise<string>> => async (dispatch, getState, { reactions, storage }) => {
+  const artists = new Set([...selectHiddenArtists(getState()), ...backup.hiddenArtists])
+  if (!fitsOneValue([...artists])) throw new TransferError(t.backup.refusals.tooManyArtists)
+
+  return t.backup.restored({
+    ...await reactions.merge(backup.reactions),
+    hiddenArtists: dispatch(hideArtists(backup.hiddenArtists)).length,
+    history: await dispatch(mergeHistory(backup.history)),
+    playlistOrders: await addPlaylistOrders(storage, backup.playlistOrders),
+  })
+}
+
+const removeCopy = (): Thunk<Promise<void>> => (_dispatch, _getState, { files, log }) =>
+  files.remove(COPY).catch(error => log.error('removing the copy of a backup', error))
+
+const restoreCopy = (report: ReportProgress, attempt: number): Thunk<Promise<string>> =>
+  async (dispatch, _, { files, storage }) => {
+    try {
+      if (attempt > MOST_ATTEMPTS) throw new TransferError(t.backup.interrupted)
+      await storage.writeOrFail([put(records.restoreAttempt, attempt)])
+      const { backup, leftOut } = await readBackup(await files.open(COPY), share => {
+        report(t.backup.checking(share))
+        return storage.idle()
+      })
+
+      report(t.backup.merging)
+      const restored = await dispatch(merge(backup))
+      // Writes finish in order, so after this one all of the backup is on the disk.
+      await storage.writeOrFail([drop(records.restoreAttempt)])
+      return leftOut.firstPlace ? t.backup.restoredInPart(restored, leftOut.counts, leftOut.firstPlace) : restored
+    } catch (error) {
+      storage.write([drop(records.restoreAttempt)])
+      throw error instanceof StorageError ? new TransferError(t.backup.stoppedMidway, { cause: error }) : error
+    } finally {
+      await dispatch(removeCopy())
+    }
+  }
+
+export const restoreBackup = () => runTransfer('restore', report => async (dispatch, _, { dialogs, files }) => {
   const picked = await dialogs.pickDocument()
   if (!picked) return undefined
   try {
     refuseOversized(picked.size ?? 0)
+    await files.remove(COPY)
     await files.copyIn(picked, COPY)
-    return await readBackup(await files.open(COPY), share => report(t.backup.checking(share)))
   } finally {
     await dialogs.release(picked)
-    // The merge may need the copy's room.
-    await dispatch(emptyTransferFolder())
   }
+  return await dispatch(restoreCopy(report, 1))
+})
+
+/** At launch, takes up what a kill cut short. A restore goes first, since it can use what it had already written. */
+export const resumeLongJobs = (): Thunk<Promise<void>> => async (dispatch, _, { reactions, storage, log }) => {
+  try {
+    const attempt = await storage.read(records.restoreAttempt)
+    await dispatch(attempt ? runTransfer('restore', report => restoreCopy(report, attempt + 1)) : removeCopy())
+  } catch (error) {
+    log.error('resuming a restore', error)
+  }
+  await reactions.resume()
 }
-
-/** Each step only adds, so a restore that was cut short is finished by running it again. */
-const merge = (backup: Backup): Thunk<Promise<string>> => async (dispatch, _, { storage }) => t.backup.restored({
-  hiddenArtists: dispatch(hideArtists(backup.hiddenArtists)),
-  plays: await dispatch(mergeHistory(backup.history)),
-  playlistOrders: await addPlaylistOrders(storage, backup.playlistOrders),
-  ...await dispatch(mergeReactions(backup.reactions)),
-})
-
-export const restoreBackup = () => runTransfer('restore', report => async (dispatch, getState) => {
-  const backup = await dispatch(pickBackup(report))
-  if (!backup) return undefined
-  if (!fitsOneValue([...new Set([...selectHiddenArtists(getState()), ...backup.hiddenArtists])])) throw new TransferError(t.backup.refusals.tooManyArtists)
-
-  report(t.backup.merging)
-  return await dispatch(merge(backup)).catch((cause: unknown) => { throw new TransferError(t.backup.stoppedMidway, { cause }) })
-})

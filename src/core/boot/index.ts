@@ -4,6 +4,7 @@ import { preferencesChanged } from '@/store/preferences/slice'
 import type { ScreenName } from '@/types/navigation'
 import { delay } from '@/utils/time'
 import { connect, refreshAuth } from '../auth'
+import { resumeLongJobs } from '../backup/restore'
 import type { Thunk } from '../context'
 import { playTopCard } from '../deck/play'
 import { fillDeck } from '../deck/fillDeck'
@@ -58,6 +59,7 @@ export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, { s
   void dispatch(emptyTransferFolder())
   await Promise.race([dispatch(refreshAuth()), delay(AUTH_WAIT_MS)])
   dispatch(enter())
+  void dispatch(resumeLongJobs())
 }
 
 export const finishOnboarding = (choice: 'allow' | 'notNow'): Thunk<Promise<void>> => async (dispatch, getState) => {

@@ -1,7 +1,8 @@
 import { selectLastSwipe } from '@/store/reactions/selectors'
-import { reactionsChanged, swipeUndone, undoClockSet, undoEnded } from '@/store/reactions/slice'
+import { swipeUndone, undoClockSet, undoEnded } from '@/store/reactions/slice'
 import type { Thunk } from '../context'
 import { returnCard } from '../feeds/queues'
+import { reportUnsaved } from '../storage/reportUnsaved'
 import { takeOverWithDeck } from './play'
 
 export const runUndoClock = (remainingMs: number): Thunk => (dispatch, _, { timers }) => {
@@ -15,7 +16,7 @@ export const stopUndoClock = (): Thunk<number> => (_, getState, { timers }) => {
   return Math.max(0, getState().reactions.undoUntil - Date.now())
 }
 
-export const undoSwipe = (): Thunk<Promise<void>> => async (dispatch, getState, { ledger, storage }) => {
+export const undoSwipe = (): Thunk<Promise<void>> => async (dispatch, getState, { reactions, storage }) => {
   const swipe = selectLastSwipe(getState())
   // Android stops timers in the background, so the time itself decides.
   if (!swipe || Date.now() > getState().reactions.undoUntil) {
@@ -23,11 +24,11 @@ export const undoSwipe = (): Thunk<Promise<void>> => async (dispatch, getState, 
     return
   }
 
-  const reverted = ledger.revert(swipe.card.song.id)
+  const undone = reactions.undoRecord()
   storage.withNextWrite(() => {
     dispatch(swipeUndone())
     dispatch(returnCard(swipe.card))
     dispatch(takeOverWithDeck())
   })
-  dispatch(reactionsChanged(await reverted))
+  await dispatch(reportUnsaved('undoing a swipe', undone))
 }

@@ -19,10 +19,10 @@ function selectCandidates (state: RootState): Candidate[] {
 const selectNeedsPicks = (state: RootState): boolean => selectActiveFeed(state) === FOR_YOU && state.feeds.picks.length < CARDS_ON_SCREEN
 
 /** Keeps the reasons on screen true, and picks from the songs that the other feeds have queued until the deck is full. */
-const deal = (): Thunk<Promise<void>> => async (dispatch, getState, { ledger }) => {
+const deal = (): Thunk<Promise<void>> => async (dispatch, getState, { reactions }) => {
   const dealt = getState().feeds.picks
   const keys = new Set([...dealt, ...selectCandidates(getState())].flatMap(({ song }) => evidenceKeys(song)))
-  const tallies = await ledger.readTallies([...keys])
+  const tallies = await reactions.readTallies([...keys])
 
   const checked = getState().feeds.picks.map(card => dealt.includes(card) ? withTrueReason(card, tallies) : card)
   if (!shallowEqual(checked, getState().feeds.picks)) dispatch(picksChanged(checked))

@@ -42,8 +42,8 @@ const dropRecording = (gone: Song): Edit => song => isSameRecording(song, gone) 
 const selectDeckCursor = (state: RootState) => selectCursor(state, selectActiveFeed(state).id)
 
 /** The songs that have no reaction, under any id, and no hidden artist. */
-export const offerable = (songs: readonly Song[]): Thunk<Promise<Song[]>> => async (_, getState, { ledger }) => {
-  const unreacted = await ledger.unheard(songs)
+export const offerable = (songs: readonly Song[]): Thunk<Promise<Song[]>> => async (_, getState, { reactions }) => {
+  const unreacted = await reactions.withoutReacted(songs)
   const isHidden = selectIsHidden(getState())
   return unreacted.filter(song => !isHidden(song))
 }

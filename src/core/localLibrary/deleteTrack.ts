@@ -15,7 +15,7 @@ export const deleteTrack = (track: LocalTrack): Thunk<Promise<void>> => async (d
   dispatch(dropFromQueue(songId))
   await dispatch(loadLocalLibrary())
   // If Recent can't be read, its row stays and says that it can't play.
-  await dispatch(forgetPlaysOf(songId)).catch(() => {})
+  await dispatch(forgetPlaysOf([songId])).catch(() => {})
 
   // On a full disk the mark has to wait for the room that deleting the file makes.
   const mark = [put(records.track.at(track.id), UNSETTLED)]

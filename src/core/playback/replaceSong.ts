@@ -2,7 +2,7 @@ import { songRenamed } from '@/store/player/slice'
 import { listQueued } from '@/store/queue/slice'
 import type { Song } from '@/types/song'
 import type { Thunk } from '../context'
-import { renamePlaysOf } from '../history'
+import { updatePlaysOf } from '../history'
 
 /** Shows a song's new details in the player, the queue and Recent. It never rejects. */
 export const replaceSong = (song: Song): Thunk<Promise<void>> => async (dispatch, getState) => {
@@ -11,5 +11,5 @@ export const replaceSong = (song: Song): Thunk<Promise<void>> => async (dispatch
 
   dispatch(songRenamed(song))
   if (list) dispatch(listQueued({ ...list, index, songs: replaced(list.songs), unshuffled: list.unshuffled && replaced(list.unshuffled) }))
-  await dispatch(renamePlaysOf(song)).catch(() => {})
+  await dispatch(updatePlaysOf([song])).catch(() => {})
 }

@@ -1,35 +1,37 @@
 import { t } from '@/lang'
-import { reactionsChanged, undoEnded } from '@/store/reactions/slice'
+import { undoEnded } from '@/store/reactions/slice'
 import type { Reaction, ReactionKind } from '@/types/reaction'
 import type { Song } from '@/types/song'
-import { nowIso } from '@/utils/time'
 import type { Thunk } from '../context'
-import { fillDeck } from '../deck/fillDeck'
-import { saveQueues, withdrawRecording } from '../feeds/queues'
+import { saveReaction } from '../deck/saveReaction'
+import { saveQueues } from '../feeds/queues'
 import { notify } from '../notices'
+import { reportUnsaved } from '../storage/reportUnsaved'
+import { dropReactedCards } from './bulk'
 
-/** A reaction given away from the deck has no feed. */
-export const reactionTo = (song: Song, kind: ReactionKind, feedId = ''): Reaction =>
-  ({ songId: song.id, kind, at: nowIso(), feedId, snapshot: song })
+/** A heart away from the deck. */
+export const like = (song: Song) => saveReaction(song, 'like')
 
-/** The song leaves every feed at once, and the ledger follows. */
-export const saveReaction = (reaction: Reaction): Thunk<Promise<void>> => async (dispatch, _, { ledger }) => {
-  const recorded = ledger.record(reaction)
-  dispatch(undoEnded())
-  dispatch(withdrawRecording(reaction.snapshot))
-  void dispatch(fillDeck())
-  dispatch(reactionsChanged(await recorded))
-}
-
-/** A heart away from the deck. The song plays on. */
-export const like = (song: Song) => saveReaction(reactionTo(song, 'like'))
-
-export const unlike = (song: Song): Thunk<Promise<void>> => async (dispatch, _, { ledger }) => {
+/** Likes that were removed a moment ago join the new toast, so that its Undo puts back all of them. */
+export const unlikeAll = (songs: readonly Song[]): Thunk<Promise<void>> => async (dispatch, getState, context) => {
   dispatch(undoEnded())
   dispatch(saveQueues())
-  const change = await ledger.remove(song.id)
-  dispatch(reactionsChanged(change))
-  if (change.previous) dispatch(notify(t.notices.unliked, { like: change.previous }))
+  const removed = await dispatch(reportUnsaved('removing likes', context.reactions.removeLikes(songs)))
+  if (!removed?.length) return
+
+  const likes = [...getState().notices.current?.removed?.likes ?? [], ...removed]
+  dispatch(notify(t.notices.unliked(likes.length), { likes }))
 }
 
-export const readIsLiked = (song: Song): Thunk<Promise<boolean>> => (_dispatch, _getState, { ledger }) => ledger.isLiked(song)
+export const unlike = (song: Song) => unlikeAll([song])
+
+export const putBackLikes = (likes: readonly Reaction[]): Thunk<Promise<void>> => async (dispatch, _, context) => {
+  await dispatch(reportUnsaved('putting likes back', context.reactions.putBack(likes)))
+  await dispatch(dropReactedCards())
+}
+
+export const readReactionKinds = (songs: readonly Song[]): Thunk<Promise<Array<ReactionKind | undefined>>> =>
+  (_dispatch, _getState, { reactions }) => reactions.kindsOf(songs)
+
+export const readIsLiked = (song: Song): Thunk<Promise<boolean>> => async dispatch =>
+  (await dispatch(readReactionKinds([song]))).includes('like')

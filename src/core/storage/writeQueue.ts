@@ -1,4 +1,5 @@
 import type { KeyValueStore } from '@/types/device'
+import type { Log } from '@/types/log'
 import { backoffMs } from '@/utils/time'
 
 /** Older Android takes no more in one call. */
@@ -24,11 +25,12 @@ const fitOneCall = (a: Values, b: Values) => a.size + b.size <= KEYS_PER_CALL
 const copy = (from: Values, to: Values) => from.forEach((text, key) => to.set(key, text))
 
 /** Saves writes in order, one call at a time, each write whole. A failed call is retried until it succeeds. */
-export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
+export function createWriteQueue (store: KeyValueStore, log: Log, onTrouble: () => void) {
   const waiting: Write[] = []
   /** The latest text of each key in `waiting`. */
   const unsaved = new Map<string, string>()
   let isFlushing = false
+  let lastFlush = Promise.resolve()
   let failures = 0
   let retry: ReturnType<typeof setTimeout> | undefined
 
@@ -45,14 +47,15 @@ export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
 
   async function save (values: Values) {
     const removed = [...values.keys()].filter(key => values.get(key) === REMOVED)
-    if (removed.length < values.size) await store.setMany(Object.fromEntries(values))
-    if (removed.length === values.size) await store.removeMany(removed)
-    // They already read as absent, so this is only tidying.
-    else if (removed.length > 0) await store.removeMany(removed).catch(() => {})
+    if (removed.length === values.size) return await store.removeMany(removed)
+
+    await store.setMany(Object.fromEntries(values))
+    // They already read as absent, so a failure here doesn't fail the write.
+    if (removed.length > 0) await store.removeMany(removed).catch(error => log.error('removing emptied keys', error))
   }
 
   /** Call it when writes have left the queue. */
-  function recount () {
+  function updateUnsaved () {
     unsaved.clear()
     waiting.forEach(write => copy(write.values, unsaved))
   }
@@ -65,14 +68,16 @@ export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
       else if (last && fitOneCall(last.values, values)) copy(values, last.values)
       else waiting.push({ values })
     }
-    recount()
+    updateUnsaved()
     if (waiting.length === 0) return
-    if (++failures === 1) onTrouble()
+    if (++failures === 1) {
+      log.error('writing to storage', error)
+      onTrouble()
+    }
     retry = setTimeout(flush, backoffMs(failures))
   }
 
-  async function flush () {
-    if (isFlushing) return
+  async function saveWaiting () {
     isFlushing = true
     clearTimeout(retry)
     try {
@@ -81,7 +86,7 @@ export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
         await save(values)
         failures = 0
         waiting.splice(0, count).forEach(write => write.onSaved?.())
-        recount()
+        updateUnsaved()
       }
     } catch (error) {
       fail(error)
@@ -90,17 +95,22 @@ export function createWriteQueue (store: KeyValueStore, onTrouble: () => void) {
     }
   }
 
+  function flush () {
+    if (!isFlushing) lastFlush = saveWaiting()
+  }
+
   function flushAll () {
     waiting.forEach(write => { write.canWait = false })
-    void flush()
+    flush()
   }
 
   return {
     flushAll,
+    idle: () => lastFlush,
     add (write: Write) {
       waiting.push(write)
       copy(write.values, unsaved)
-      if (!write.canWait) void flush()
+      if (!write.canWait) flush()
       else setTimeout(() => waiting.includes(write) && flushAll(), LONGEST_WAIT_MS)
     },
     /** What is on its way to the disk, which reads must see. */

@@ -16,7 +16,7 @@ const toRow = ({ title, artist, album, isrc }: Song) => [title, artist, album, t
 const ROWS_PER_STEP = 1000
 const NEWLINE = '\r\n'
 
-// The library's own pattern misses a formula that holds a line break, and the full-width signs of East Asian spreadsheets.
+// The library's own pattern misses a formula that holds a line break, and one that starts with a full-width sign.
 const AS_TEXT: UnparseConfig = { newline: NEWLINE, quotes: true, escapeFormulae: /^\s*[=+\-@＝＋－＠]/ }
 
 export const exportLikes = () => runTransfer('exportLikes', () => async (dispatch, _, { files, dialogs }) => {

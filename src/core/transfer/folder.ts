@@ -6,7 +6,10 @@ const FOLDER = 'transfer'
 export const transferPath = (name: string): string => `${FOLDER}/${name}`
 
 /** Runs around each transfer, and at launch for what a kill left. It never rejects, since the next run tries again. */
-export const emptyTransferFolder = (): Thunk<Promise<void>> => async (_dispatch, _getState, { files }) => {
-  const names = await files.list(FOLDER).catch(() => [])
-  await Promise.allSettled(names.map(name => files.remove(transferPath(name))))
+export const emptyTransferFolder = (): Thunk<Promise<void>> => async (_dispatch, _getState, { files, log }) => {
+  try {
+    for (const name of await files.list(FOLDER)) await files.remove(transferPath(name))
+  } catch (error) {
+    log.error('emptying the transfer folder', error)
+  }
 }

@@ -12,9 +12,10 @@ export interface OutgoingFile {
   close: () => Promise<number>
 }
 
-/** A text file such as `riffdeck-likes-2027-01-31.csv`, which is never in memory whole. */
+/** A text file such as `riffdeck-likes-2027-01-31.csv`, which is written in pieces. */
 export function createOutgoingFile (files: FileStore, subject: string, extension: string): OutgoingFile {
-  const path = transferPath(`riffdeck-${subject}-${formatISO(Date.now(), { representation: 'date' })}.${extension}`)
+  const today = formatISO(Date.now(), { representation: 'date' })
+  const path = transferPath(`riffdeck-${subject}-${today}.${extension}`)
   let piece = ''
 
   async function flush () {

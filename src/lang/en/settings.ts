@@ -28,7 +28,7 @@ export const settings = {
     title: 'Your listening',
     hiddenCount: (count: number) => count === 0 ? 'None' : formatCount(count, 'artist'),
     clear: 'Clear',
-    clearFailed: "Couldn't clear that. Try again.",
+    clearFailed: "Couldn't clear that. Free up some space and try again.",
     history: {
       label: 'Clear history',
       hint: 'Empties Recent',
@@ -48,6 +48,7 @@ export const settings = {
   hiddenArtists: {
     intro: 'These artists are kept out of your feeds. You can still search for them and play the songs you liked.',
     empty: { title: 'No hidden artists', message: "To keep an artist out of your feeds, choose Hide artist in a song's menu." },
+    question: { title: 'Hide which artist?', subtitle: "Their songs won't appear in your feeds" },
     unhide: 'Unhide',
     unhideArtist: (artist: string) => `Unhide ${artist}`,
     unhidden: (artist: string) => `${artist} can appear in your feeds again`,

@@ -4,7 +4,6 @@ import { Button } from '@/components/common/Button'
 import { Text } from '@/components/common/Text'
 import { useDispatch } from '@/components/useDispatch'
 import { unhideArtist } from '@/core/hiddenArtists'
-import { notify } from '@/core/notices'
 import { t } from '@/lang'
 import { radii, sizes, spacing } from '@/theme'
 
@@ -15,7 +14,6 @@ export function ArtistRow ({ name }: { name: string }) {
 
   function unhide () {
     void dispatch(unhideArtist(name))
-    dispatch(notify(words.unhidden(name)))
   }
 
   return (

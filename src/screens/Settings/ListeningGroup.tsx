@@ -4,6 +4,7 @@ import { Icon } from '@/components/common/Icon'
 import { useDispatch } from '@/components/useDispatch'
 import type { Thunk } from '@/core/context'
 import { clearHistory } from '@/core/history'
+import { logError } from '@/core/log'
 import { notify } from '@/core/notices'
 import { clearSkips } from '@/core/reactions/bulk'
 import { t } from '@/lang'
@@ -22,9 +23,16 @@ function ClearLine ({ icon, label, hint, question, consequence, done, clear }: C
   const [isBusy, start] = useTransition()
 
   const onConfirm = () => start(async () => {
-    dispatch(notify(await dispatch(clear()).then(() => done, () => words.clearFailed)))
+    try {
+      await dispatch(clear())
+      dispatch(notify(done))
+    } catch (error) {
+      dispatch(logError('clearing', error))
+      dispatch(notify(words.clearFailed))
+    }
   })
-  const ask = () => navigator.open('Confirm', { title: question, message: consequence, confirmLabel: words.clear, onConfirm })
+  const ask = () =>
+    navigator.open('Confirm', { title: question, message: consequence, confirmLabel: words.clear, onConfirm })
 
   return <Line icon={icon} accent='pink' title={label} note={hint} isBusy={isBusy} onPress={ask} />
 }

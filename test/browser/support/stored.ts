@@ -33,5 +33,6 @@ export async function relaunchWith (page: Page, record, change) {
 export const relaunchWithCards = (page: Page, ...changes) =>
   relaunchWith(page, FIRST_CURSOR, ({ queue }) => ({ queue: queue.map((song, place) => ({ ...song, ...changes[place] })) }))
 
-export const expectStoredReactions = (page: Page, counts: { likes: number, skips: number }) =>
-  expect.poll(() => readStored(page, records.ledger), 'the stored reactions').toMatchObject(counts)
+export const expectStoredReactions = (page: Page, { likes, skips }: { likes: number, skips: number }) =>
+  expect.poll(() => readStored(page, records.reactions), 'the stored reactions')
+    .toMatchObject({ like: { count: likes }, skip: { count: skips } })

@@ -1,4 +1,3 @@
-import { mergeReactions } from '@/core/reactions/bulk'
 import { range } from '@/utils/lists'
 import { createDisk } from './disk'
 import { song } from './music'
@@ -17,25 +16,52 @@ export const pastReactions = (count, fields = {}) => range(0, count).map(index =
     ...fields,
   })
   const like = index % 4 === 0 ? { kind: 'like', order: index / 4 } : { kind: 'skip' }
-  return { songId: snapshot.id, at: new Date(Date.UTC(2020, 0) + index * 1000).toISOString(), feedId: 'fresh-all', snapshot, ...like }
+  const at = new Date(Date.UTC(2020, 0) + index * 1000).toISOString()
+  return { songId: snapshot.id, at, feedId: 'fresh-all', snapshot, ...like }
 })
 
+/** Adds reactions as a restore does, with no file. */
+export const mergeReactions = arriving => (_dispatch, _getState, { reactions }) => reactions.merge(arriving)
+
 /** What is on the disk of a listener with this many reactions, as the app itself writes it. */
-export async function storedPast (count, fields = {}) {
+export async function storedPast (count, fields = {}): Promise<Record<string, string>> {
   const world = createWorld()
   await (await world.launch({ onboarding: false })).run(mergeReactions(pastReactions(count, fields)))
-  return Object.fromEntries([...world.disk.values].filter(([key]) => /^(like|skip|ledger|tallies)/.test(key)))
+  const isOfReactions = ([key]) => /^(reactions|likes:|skips:|recordings:|taste:)/.test(key)
+  return Object.fromEntries([...world.disk.values].filter(isOfReactions))
 }
 
-function readIndex (disk) {
-  const parsed = prefix => [...disk.values].filter(([key, text]) => key.startsWith(prefix) && text).flatMap(([, text]) => JSON.parse(text))
-  const [{ likes = 0, skips = 0 } = {}] = parsed('ledger')
-  return { likes, skips, tallies: parsed('tallies:').sort(), liked: parsed('likedPage:').sort((a, b) => a.order - b.order) }
-}
+const readHead = disk => JSON.parse(disk.values.get('reactions') ?? 'null')
+
+/** The values whose key is this prefix and a number, by that number. */
+const readNumbered = (disk, prefix) => Object.fromEntries([...disk.values]
+  .filter(([key, text]) => text && key.startsWith(prefix) && !key.endsWith(':copy'))
+  .map(([key, text]) => [key.slice(prefix.length), JSON.parse(text)]))
+
+/** The likes or the skips that a relaunch would find, the oldest first. */
+export const storedReactions = (disk, kind) =>
+  Object.values(readNumbered(disk, `${kind}s:${readHead(disk)?.[kind].generation}:`))
+    .flat()
+    .sort((a, b) => a.order - b.order)
+
+/** A rebuild numbers the reactions anew, so song ids stand in for orders. */
+const readIndex = disk => ['like', 'skip'].map(kind => {
+  const { generation, count = 0 } = readHead(disk)?.[kind] ?? {}
+  const ids = new Map(storedReactions(disk, kind).map(({ order, songId }) => [String(order), songId]))
+  const entries = name => Object.entries(readNumbered(disk, `${name}:${kind}:${generation}:`))
+    .flatMap(([bucket, text]) => text.slice(1, -1).split(')(').map(entry => [bucket, ...entry.split(',')]))
+  return {
+    count,
+    ids: [...ids.values()],
+    recordings: entries('recordings').map(([bucket, hash, order, ms]) => [bucket, hash, ids.get(order), ms]).sort(),
+    taste: entries('taste').sort(),
+  }
+})
 
 /** The index on a disk, and the one that its reactions give when it is rebuilt. They must be equal. */
 export async function indexAndRebuilt (disk) {
-  const copy = createDisk({ ...Object.fromEntries(disk.values), ledger: 'damaged' })
-  await (await createWorld({ disk: copy }).launch()).likes()
+  const copy = createDisk(Object.fromEntries(disk.values))
+  if (readHead(disk)) copy.values.set('reactions', JSON.stringify({ ...readHead(disk), needsRebuild: true }))
+  await createWorld({ disk: copy }).launch()
   return [readIndex(disk), readIndex(copy)]
 }

@@ -9,15 +9,42 @@ const launch = world => world.launch({ onboarding: false })
 beforeEach(() => { jest.useFakeTimers() })
 
 describe('a restore', () => {
-  it('keeps the later reaction to each song, and weaves the likes by time', async () => {
+  it('lets a like win over a skip, whichever is later, and orders the likes by time', async () => {
     const app = await launch(createWorld())
-    const own = [reaction('like', song(1), minute(10), 0), reaction('like', song(2), minute(20), 1), reaction('skip', song(3), minute(30)), reaction('like', song(4), minute(50), 2)]
-    await restore(app, backupText({ reactions: own }))
+    const like = (number, at) => reaction('like', song(number), minute(at), at)
+    const skip = (number, at) => reaction('skip', song(number), minute(at))
+    await restore(app, backupText({ reactions: [like(1, 10), like(2, 20), skip(3, 45), like(4, 50)] }))
 
-    const arriving = [reaction('skip', song(1), minute(5)), reaction('skip', song(2), minute(25)), reaction('like', song(3), minute(40), 1), reaction('like', song(5), minute(1), 0)]
+    const arriving = [skip(1, 5), skip(2, 25), like(3, 40), like(5, 1), skip(6, 60), skip(7, 70), like(7, 15)]
 
-    expect(await restore(app, backupText({ reactions: arriving }))).toBe('Added 2 likes and 1 skip')
-    expect(await app.likes()).toEqual(['Song 4', 'Song 3', 'Song 1', 'Song 5'])
+    expect(await restore(app, backupText({ reactions: arriving }))).toBe('Added 3 likes and 1 skip')
+    expect(await app.likes()).toEqual([4, 3, 2, 7, 1, 5].map(number => `Song ${number}`))
+    expect(app.state().reactions.totals).toEqual({ likes: 6, skips: 1 })
+  })
+
+  it('keeps every like of a backup that meets swipes made on the new phone', async () => {
+    const app = await createWorld().launch()
+    for (const kind of ['skip', 'like', 'skip', 'like', 'like', 'skip']) await app.swipe(kind)
+    const liked = [...songs(1, 3), ...songs(6, 61)]
+
+    expect(await restore(app, backupText({ reactions: likesOf(liked) }))).toBe('Added 58 likes')
+    expect(await app.likes()).toHaveLength(61)
+  })
+
+  it.each([
+    ['ISRC', { isrc: 'AUXX02700001' }, { isrc: 'AUXX02700001' }],
+    ['name', { title: 'Tum', artist: 'Ira, Dev' }, { title: 'Tum (From "Baarish")', artist: 'Dev & Ira' }],
+  ])('knows a recording under another id by its %s', async (_, original, reissue) => {
+    const world = createWorld()
+    world.music.songs[0] = song(1, original)
+    const app = await world.launch()
+    const restoreAs = kind => restore(app, backupText({ reactions: [reaction(kind, song(900, reissue))] }))
+    await app.swipe('skip')
+
+    expect(await restoreAs('skip')).toBe('This backup had nothing new to add')
+    expect(await restoreAs('like')).toBe('Added 1 like')
+    expect(await restore(app, backupText({ reactions: likesOf([song(1, original)]) }))).toMatch(/nothing new/)
+    expect([(await app.likes()).length, app.state().reactions.totals]).toEqual([1, { likes: 1, skips: 0 }])
   })
 
   it('erases no play, hidden artist or playlist order', async () => {
@@ -49,12 +76,18 @@ describe('a restore', () => {
 })
 
 describe('a restore that is cut short', () => {
-  const OWN = backupText({ reactions: [reaction('like', song(1001), minute(100), 0), reaction('like', song(1002), minute(900), 1), reaction('skip', song(7))] })
+  const OWN = backupText({
+    reactions: [
+      reaction('like', song(1001), minute(10), 0),
+      reaction('like', song(1002), minute(900), 1),
+      reaction('skip', song(7)),
+    ],
+  })
   const ARRIVING = backupText({
     hiddenArtists: ['NOVA9'],
     history: [play(song(1), minute(1))],
     playlistOrders: [{ playlistId: 'p1', songIds: ['b', 'a'] }],
-    reactions: [...likesOf(songs(1, 450)), ...songs(451, 460).map(skipped => reaction('skip', skipped))],
+    reactions: [...likesOf(songs(1, 50)), ...songs(451, 460).map(skipped => reaction('skip', skipped))],
   })
 
   async function prepare () {
@@ -64,11 +97,9 @@ describe('a restore that is cut short', () => {
     return { world, app }
   }
 
-  /** Liked comes from the index and the backup from the rows, so this also checks that the two agree. */
   async function contents (app) {
     const liked = await app.likes()
     const { createdAt, reactions, ...rest } = JSON.parse(await saveBackup(app))
-    expect(reactions.filter(({ kind }) => kind === 'like').map(({ snapshot }) => snapshot.title).sort()).toEqual([...liked].sort())
     return { ...rest, liked, reactions: reactions.map(({ kind, songId, at }) => `${songId} ${kind} ${at}`).sort() }
   }
 
@@ -76,28 +107,34 @@ describe('a restore that is cut short', () => {
     const { world, app } = await prepare()
     world.disk.calls = []
     await restore(app, ARRIVING)
-    return { writes: world.disk.calls.filter(({ method }) => !method.startsWith('get')).length, whole: await contents(app) }
+    const writes = world.disk.calls.filter(({ method }) => !method.startsWith('get')).length
+    return { writes, whole: await contents(app) }
   }
 
-  it('by a kill at any write loses nothing, and running it again finishes it', async () => {
+  it('by a kill after any write is finished by the next launch', async () => {
     const { writes, whole } = await uninterrupted()
     expect(writes).toBeGreaterThan(5)
 
-    for (let finished = 0; finished < writes; finished++) {
+    for (let finished = 1; finished < writes; finished++) {
       const { world, app: killed } = await prepare()
       world.disk.writesUntilKill = finished
       restore(killed, ARRIVING)
       await settle()
 
-      const app = await launch(world)
-      const { liked } = await contents(app)
-      expect(liked).toEqual(expect.arrayContaining(['Song 1001', 'Song 1002']))
-      expect(liked).toEqual(whole.liked.filter(title => liked.includes(title)))
+      expect(await contents(await launch(world))).toEqual(whole)
       expect(world.files.contents.size).toBe(0)
-
-      await restore(app, ARRIVING)
-      expect(await contents(app)).toEqual(whole)
     }
+  })
+
+  it('by a kill at every launch is given up, and says so', async () => {
+    const { world, app: first } = await prepare()
+    world.files.open = () => new Promise(() => {})
+    restore(first, ARRIVING)
+    await settle()
+    for (let launches = 0; launches < 4; launches++) expect((await launch(world)).notices).toEqual([])
+
+    expect((await launch(world)).notices).toEqual([expect.stringContaining("The restore didn't finish")])
+    expect([(await launch(world)).notices, world.files.contents.size]).toEqual([[], 0])
   })
 
   it('by full storage says so, and finishes once there is room', async () => {

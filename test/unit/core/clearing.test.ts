@@ -64,7 +64,7 @@ it('Clear skips leaves nothing of a damaged skip, and keeps what else was set as
   world.music.songs[0] = song(101)
   await (await world.launch()).swipe('skip')
   world.music.songs.shift()
-  cutShort(/^(skip|tallies|cursor|preferences)/)
+  cutShort(/^(skips|cursor|preferences)/)
   await (await world.launch()).run(clearSkips())
 
   expect(keysHolding('song-101').filter(key => !key.startsWith('play:'))).toEqual([])

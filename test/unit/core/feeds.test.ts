@@ -1,7 +1,7 @@
 import { FIRST_FEED } from '@/config/feeds'
 import { showScreen } from '@/core/boot'
 import { chooseFeed, retryFeed } from '@/core/deck/feeds'
-import { hideArtist, unhideArtist } from '@/core/hiddenArtists'
+import { hideArtistNamed, unhideArtist } from '@/core/hiddenArtists'
 import { playNext } from '@/core/playback/transport'
 import { clearSkips } from '@/core/reactions/bulk'
 import { selectCursor, selectDeckStatus, selectQueue } from '@/store/feeds/selectors'
@@ -245,7 +245,7 @@ describe('a hidden artist', () => {
 
   it('leaves the deck at once and stays out of later pages and launches, also as a co-artist', async () => {
     const app = await world.launch()
-    await app.run(hideArtist(app.cards()[0]))
+    await app.run(hideArtistNamed('Mara'))
     expect(app.heard()).toBe('Song 2')
 
     expect(await swipeToTheEnd(await world.launch())).toEqual(titles(world.music.songs.filter((_, index) => index % 2 === 1)))
@@ -253,7 +253,7 @@ describe('a hidden artist', () => {
 
   it('can be brought back, with the songs that were dropped meanwhile', async () => {
     const app = await world.launch()
-    await app.run(hideArtist(app.cards()[0]))
+    await app.run(hideArtistNamed('Mara'))
     await app.swipe('skip', 8)
     await app.run(unhideArtist('Mara'))
 

@@ -1,6 +1,6 @@
 import { tapCard } from '@/core/deck/play'
 import { clearHistory, loadHistory, mergeHistory, removePlay } from '@/core/history'
-import { undoRemoval } from '@/core/undoRemoval'
+import { undoRemoval } from '@/core/reactions/undoRemoval'
 import { createWorld, song, songs, titles } from '../../support/core'
 
 let world

@@ -16,7 +16,7 @@ import { selectWantsSound } from '@/store/player/selectors'
 import { selectList } from '@/store/queue/selectors'
 import { delay } from '@/utils/time'
 import { createWorld, settle, song, songs, SUBSCRIBER } from '../../support/core'
-import { indexAndRebuilt } from '../../support/core/history'
+import { indexAndRebuilt, storedReactions } from '../../support/core/history'
 
 // Songs 201 to 230 are songs 1 to 30 again under other ids, so here a title names a recording.
 const TWINS = songs(1, 30).map(({ title, artist }, index) => song(201 + index, { title, artist }))
@@ -100,7 +100,8 @@ const steps = {
     run.app = await run.world.launch()
 
     // What is on the disk must be the listener's actions up to some point, and no earlier than the last one known to be saved.
-    const rows = [...run.world.disk.values].filter(([key, text]) => /^(like|skip):/.test(key) && text).map(([key]) => key).sort().join()
+    const stored = ['like', 'skip'].flatMap(kind => storedReactions(run.world.disk, kind))
+    const rows = stored.map(({ kind, songId }) => `${kind}:${songId}`).sort().join()
     const likes = (await run.app.likes()).reverse().join()
     const matches = () => rowsAfter(run.changes) === rows && likesAfter(run.changes).map(({ title }) => title).join() === likes
     while (run.changes.length > run.saved && !matches()) run.changes.pop()

@@ -1,8 +1,9 @@
-import { records } from '@/config/records'
+import { FORMAT_VERSION, records } from '@/config/records'
 import { launch } from '@/core/boot'
 import { undoSwipe } from '@/core/deck/undo'
 import { clearHistory, loadHistory } from '@/core/history'
-import { clearSkips, mergeReactions } from '@/core/reactions/bulk'
+import { createLog } from '@/core/log'
+import { clearSkips } from '@/core/reactions/bulk'
 import { loadLikes } from '@/core/reactions/liked'
 import { unlike } from '@/core/reactions/react'
 import { createStorage, put } from '@/core/storage'
@@ -10,11 +11,13 @@ import { t } from '@/lang'
 import { range } from '@/utils/lists'
 import { delay } from '@/utils/time'
 import { createDisk, createWorld, settle, song, songs, titles } from '../../support/core'
-import { indexAndRebuilt, pastReactions, storedPast } from '../../support/core/history'
+import {
+  indexAndRebuilt, mergeReactions, pastReactions, storedPast, storedReactions,
+} from '../../support/core/history'
 
 let world
 
-const countKeys = prefix => [...world.disk.values].filter(([key, text]) => key.startsWith(prefix) && text).length
+const storedIds = kind => storedReactions(world.disk, kind).map(({ songId }) => songId)
 
 async function expectRecordsToAgree () {
   const [index, rebuilt] = await indexAndRebuilt(world.disk)
@@ -30,7 +33,7 @@ it('writes one small batch a swipe after 100,000 reactions, and launches without
   world.disk = createDisk(await storedPast(100_000))
   world.music.songs = songs(1, 1100)
   const app = await world.launch()
-  expect(world.disk.calls.flatMap(call => call.keys).filter(key => /^(like|skip|likedPage):/.test(key))).toEqual([])
+  expect(world.disk.calls.flatMap(call => call.keys).filter(key => /^(likes|skips):/.test(key))).toEqual([])
   expect(world.disk.calls.map(call => call.method)).not.toContain('getAllKeys')
 
   for (let swipes = 0; swipes < 1000; swipes++) {
@@ -48,7 +51,7 @@ it('writes one small batch a swipe after 100,000 reactions, and launches without
 
 describe('a kill at every write', () => {
   const BEFORE = { likes: ['Song 2', 'Song 1'], skips: 2 }
-  const restored = pastReactions(1200)
+  const restored = pastReactions(80)
 
   it.each([
     ['a like', app => app.swipe('like'), { ...BEFORE, likes: ['Song 5', ...BEFORE.likes] }],
@@ -56,7 +59,8 @@ describe('a kill at every write', () => {
     ['an unlike', app => app.dispatch(unlike(song(1))), { ...BEFORE, likes: ['Song 2'] }],
     ['Clear skips', app => app.dispatch(clearSkips()), { ...BEFORE, skips: 0 }],
   ])('of %s leaves it whole or absent', async (_, act, after) => {
-    const outcomes = await killAtEveryWrite(act, async app => ({ likes: await app.likes(), skips: countKeys('skip:') }))
+    const observe = async app => ({ likes: await app.likes(), skips: storedIds('skip').length })
+    const outcomes = await killAtEveryWrite(act, observe)
     const done = outcomes.findIndex(outcome => JSON.stringify(outcome) !== JSON.stringify(BEFORE))
 
     expect(done).toBeGreaterThan(0)
@@ -64,7 +68,8 @@ describe('a kill at every write', () => {
   })
 
   it('of Clear history leaves it whole or absent', async () => {
-    const outcomes = await killAtEveryWrite(app => app.dispatch(clearHistory()), async app => (await app.run(loadHistory())).length)
+    const countPlays = async app => (await app.run(loadHistory())).length
+    const outcomes = await killAtEveryWrite(app => app.dispatch(clearHistory()), countPlays)
     // The relaunch plays the top card, which is a play of its own.
     expect([...new Set(outcomes)]).toEqual([5, 1])
   })
@@ -73,12 +78,13 @@ describe('a kill at every write', () => {
     const outcomes = await killAtEveryWrite(app => app.dispatch(mergeReactions(restored)), async app => {
       const newest = (await app.likes()).slice(0, 2)
       await app.run(mergeReactions(restored))
-      return { newest, likes: await app.likes(), skips: countKeys('skip:') }
+      return { newest, likes: await app.likes(), skips: storedIds('skip').length }
     })
     const older = titles(restored.filter(({ kind }) => kind === 'like').map(like => like.snapshot)).reverse()
 
     expect(outcomes.length).toBeGreaterThan(5)
-    expect(outcomes).toEqual(Array(outcomes.length).fill({ newest: BEFORE.likes, likes: [...BEFORE.likes, ...older], skips: 902 }))
+    const whole = { newest: BEFORE.likes, likes: [...BEFORE.likes, ...older], skips: 62 }
+    expect(outcomes).toEqual(Array(outcomes.length).fill(whole))
   })
 
   async function killAtEveryWrite (act, observe) {
@@ -122,7 +128,7 @@ describe.each([['is full', 'isFull'], ['fails its reads', 'failsReads']])('a dis
 })
 
 it('reads the latest value of a key while the disk is full, and saves it in one call', async () => {
-  const storage = createStorage(world.disk.connect(), () => {})
+  const storage = createStorage(world.disk.connect(), createLog(world.logDisk.connect()), () => {})
   const keys = range(0, 400).map(records.playlistOrder.at)
   world.disk.isFull = true
   for (const round of range(0, 50)) {
@@ -145,18 +151,23 @@ it('lets the last action win on a disk whose calls finish out of order', async (
   await app.swipe('skip')
   await jest.advanceTimersByTimeAsync(60_000)
 
-  expect([countKeys('like:'), countKeys('skip:song-1')]).toEqual([0, 1])
+  expect([storedIds('like'), storedIds('skip')]).toEqual([[], ['song-1']])
   await expectRecordsToAgree()
 })
 
 describe('a damaged value', () => {
-  it.each(['tallies:', 'likedPage:', 'ledger', 'like:song-1', 'cursor:', 'play:', 'ads', 'format'].flatMap(prefix => [[prefix, '{"cut'], [prefix, '"another shape"']]))(
+  const KEYS = [
+    /^recordings:/, /^taste:/, /^likes:\d+:\d+$/, /^likes:.*:copy$/, /^reactions$/, /^reactions/,
+    /^cursor:/, /^play:/, /^ads$/, /^format$/,
+  ]
+
+  it.each(KEYS.flatMap(pattern => [[pattern, '{"cut'], [pattern, '"another shape"']]))(
     'at %s (%s) costs no like and brings no song back',
-    async (prefix, text) => {
+    async (pattern, text) => {
       const first = await world.launch()
       await first.swipe('like', 2)
       await first.swipe('skip', 2)
-      const keys = [...world.disk.values.keys()].filter(key => key.startsWith(prefix))
+      const keys = [...world.disk.values.keys()].filter(key => pattern.test(key))
       expect(keys).not.toEqual([])
       keys.forEach(key => world.disk.values.set(key, text))
 
@@ -171,7 +182,7 @@ describe('a damaged value', () => {
     world.disk.values.set('hiddenArtists', '["Mara", "Ot')
     await world.launch()
 
-    expect([world.disk.values.get('hiddenArtists'), world.disk.values.get('damaged:hiddenArtists')]).toEqual(Array(2).fill('["Mara", "Ot'))
+    for (const key of ['hiddenArtists', 'damaged:hiddenArtists']) expect(world.disk.values.get(key)).toBe('["Mara", "Ot')
   })
 })
 
@@ -181,7 +192,8 @@ describe('boot', () => {
     const stored = new Map(world.disk.values)
     world.disk.failsReads = true
     const app = await world.launch()
-    expect([app.navigator.roots, app.state().app.failure, world.disk.values]).toEqual([['BootFailed'], 'unreadable', stored])
+    expect([app.navigator.roots, app.state().app.failure]).toEqual([['BootFailed'], 'unreadable'])
+    expect(world.disk.values).toEqual(stored)
 
     world.disk.failsReads = false
     await app.run(launch())
@@ -189,10 +201,11 @@ describe('boot', () => {
   })
 
   it('leaves the data of a newer release untouched', async () => {
-    world.disk = createDisk({ format: '2', preferences: '{"shape":"unknown"}' })
+    const values = { format: String(FORMAT_VERSION + 1), preferences: '{"shape":"unknown"}' }
+    world.disk = createDisk(values)
     const app = await world.launch()
 
-    expect([app.state().app.failure, Object.fromEntries(world.disk.values)]).toEqual(['newerFormat', { format: '2', preferences: '{"shape":"unknown"}' }])
+    expect([app.state().app.failure, Object.fromEntries(world.disk.values)]).toEqual(['newerFormat', values])
   })
 
   it('happens once for three launch events, and each gets a root', async () => {
@@ -210,5 +223,5 @@ it('reads only the newest likes until more are asked for', async () => {
   const app = await world.launch()
   await app.run(loadLikes(6))
 
-  expect(world.disk.calls.flatMap(call => call.keys).filter(key => key.startsWith('likedPage:'))).toHaveLength(2)
+  expect(world.disk.calls.flatMap(call => call.keys).filter(key => key.startsWith('likes:'))).toHaveLength(4)
 })

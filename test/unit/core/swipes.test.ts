@@ -3,11 +3,12 @@ import { chooseFeed } from '@/core/deck/feeds'
 import { touchCard } from '@/core/deck/play'
 import { swipe } from '@/core/deck/swipe'
 import { undoSwipe } from '@/core/deck/undo'
-import { mergeReactions } from '@/core/reactions/bulk'
-import { like, reactionTo, readIsLiked, unlike } from '@/core/reactions/react'
-import { undoRemoval } from '@/core/undoRemoval'
+import { returnCard } from '@/core/feeds/queues'
+import { like, readIsLiked, unlike } from '@/core/reactions/react'
+import { undoRemoval } from '@/core/reactions/undoRemoval'
 import { delay } from '@/utils/time'
 import { createWorld, song, songs, titles } from '../../support/core'
+import { storedReactions } from '../../support/core/history'
 
 let world
 
@@ -100,14 +101,15 @@ describe('undo', () => {
 
   it('puts back an earlier reaction, in its place', async () => {
     const app = await world.launch()
-    const earlier = [101, 1, 102].map((number, order) => ({ ...reactionTo(song(number), 'like'), order }))
-    // A card has a reaction only while a restore that brings one is under way.
-    app.dispatch(mergeReactions(earlier))
-    app.dispatch(swipe('song-1', 'skip'))
-    await app.run(undoSwipe())
+    await app.swipe('like', 3)
+    const before = storedReactions(world.disk, 'like')
+    await app.run(returnCard({ song: song(2) }))
+    await app.swipe('skip')
+    expect(await app.likes()).toEqual(['Song 3', 'Song 1'])
 
-    expect(await app.likes()).toEqual(['Song 102', 'Song 1', 'Song 101'])
-    expect([JSON.parse(world.disk.values.get('like:song-1')), world.disk.values.has('skip:song-1')]).toEqual([earlier[1], false])
+    await app.run(undoSwipe())
+    expect(await app.likes()).toEqual(['Song 3', 'Song 2', 'Song 1'])
+    expect([storedReactions(world.disk, 'like'), storedReactions(world.disk, 'skip')]).toEqual([before, []])
   })
 
   it('takes back only the last swipe', async () => {
@@ -130,7 +132,7 @@ describe('a heart away from the deck', () => {
     expect(await app.run(readIsLiked(song(1)))).toBe(true)
 
     await app.run(unlike(song(1)))
-    expect([...world.disk.values.keys()].filter(key => /^(like|skip|tallies|likedPage):/.test(key))).toEqual([])
+    expect([...world.disk.values.keys()].filter(key => /^(likes|skips|recordings|taste):/.test(key))).toEqual([])
   })
 
   it('takes the card away and lets its song play on', async () => {
@@ -172,7 +174,7 @@ describe('a card with nothing to play', () => {
 
     await jest.advanceTimersByTimeAsync(1)
     expect(app.heard()).toBe('Song 2')
-    expect(world.disk.values.has('skip:song-1')).toBe(false)
+    expect(storedReactions(world.disk, 'skip')).toEqual([])
   })
 
   it('stays when it is the fifth in a row, until the listener acts', async () => {

@@ -1,0 +1,48 @@
+import type { Log } from '@/types/log'
+import type { Reaction, Tally } from '@/types/reaction'
+import { createSerial } from '@/utils/serial'
+import type { Database } from './database'
+import { rebuild, scanAll } from './rebuild'
+import { tidy } from './tidy'
+
+/** Work that visits every reaction. Jobs run one at a time, in short steps that give way to swipes. */
+export interface Jobs {
+  scan: (visit: (reactions: Reaction[]) => Promise<void>) => Promise<void>
+  /** Adds all of these that are new, or none. It removes no like, and resolves to how many it added. */
+  merge: (reactions: readonly Reaction[]) => Promise<Tally>
+  /** Takes up a migration, a repair or the tidying after one. A failure is logged, and the next launch tries again. */
+  resume: () => Promise<void>
+}
+
+export function createJobs (database: Database, log: Log, onRebuilt: () => void) {
+  const inOrder = createSerial()
+  let rebuilding: Promise<void> | undefined
+
+  const tidyIfNeeded = () => inOrder(async () => {
+    if (database.needs.needsTidying) await tidy(database)
+  }).catch(error => log.error('tidying the reactions', error))
+
+  async function rebuildWith (arriving: readonly Reaction[]): Promise<Tally> {
+    try {
+      return await rebuild(database, arriving, onRebuilt)
+    } finally {
+      void tidyIfNeeded()
+    }
+  }
+
+  function rebuildIfNeeded (): Promise<void> {
+    rebuilding ??= inOrder(async () => {
+      await database.open()
+      if (database.needs.needsRebuild) await rebuildWith([])
+      rebuilding = undefined
+    }).catch(error => log.error('rebuilding the reactions', error))
+    return rebuilding
+  }
+
+  const jobs: Jobs = {
+    scan: visit => inOrder(async () => scanAll(database, await database.read(async current => current), visit)),
+    merge: reactions => inOrder(() => rebuildWith(reactions)),
+    resume: () => rebuildIfNeeded().then(tidyIfNeeded),
+  }
+  return { jobs, rebuildIfNeeded, tidyIfNeeded }
+}

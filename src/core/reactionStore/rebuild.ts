@@ -1,0 +1,123 @@
+import { type Reaction, REACTION_KINDS, type ReactionChange, type Tally } from '@/types/reaction'
+import { chunk } from '@/utils/lists'
+import type { Change } from '../storage'
+import { type Collection, type Collections, prefixesOf } from './collection'
+import type { Database } from './database'
+import { applyPlan, planMerge } from './edits'
+import { emptyHead } from './head'
+import { type ForEachInSteps, mergeLists, type ReactionLists } from './merge'
+
+// A restore, the migration from format 1 and the repair of damage are one job, which works beside the listener:
+// 1. Read every reaction, and merge in any that arrive.
+// 2. Write them as the next generation, which nothing reads yet. Swipes are still saved in the current one.
+// 3. Repeat on the next generation the edits that were made meanwhile.
+// 4. Switch to it with one write. Until then, a kill or a full disk leaves the current generation whole.
+
+const REACTIONS_PER_STEP = 200
+const VALUES_PER_STEP = 24
+
+const oldestFirst = (a: Reaction, b: Reaction) => a.order - b.order
+
+const toLists = (reactions: readonly Reaction[]): ReactionLists => ({
+  like: reactions.filter(({ kind }) => kind === 'like').sort(oldestFirst),
+  skip: reactions.filter(({ kind }) => kind === 'skip'),
+})
+
+const inSteps = (database: Database): ForEachInSteps => async (reactions, visit) => {
+  for (const step of chunk(reactions, REACTIONS_PER_STEP)) {
+    step.forEach(visit)
+    await database.pause()
+  }
+}
+
+export async function scanAll (
+  database: Database,
+  collections: Collections,
+  visit: (reactions: Reaction[]) => unknown,
+): Promise<void> {
+  for (const kind of REACTION_KINDS) {
+    await collections[kind].scan(async reactions => {
+      await visit(reactions)
+      await database.pause()
+    })
+  }
+}
+
+/** What a run that was killed has written already is passed over, and what it wrote in vain is removed. */
+async function writeCollection (database: Database, collection: Collection, storedKeys: string[]): Promise<void> {
+  const { storage } = database
+  const prefixes = prefixesOf(collection.kind, collection.head.generation)
+  const leftOver = new Set(storedKeys.filter(key => prefixes.some(prefix => key.startsWith(prefix))))
+
+  async function write (step: Change[]) {
+    const isResumed = step.some(([key]) => leftOver.has(key))
+    step.forEach(([key]) => leftOver.delete(key))
+    await storage.writeOrFail(isResumed ? await storage.withoutSaved(step) : step)
+    await database.pause()
+  }
+
+  const waiting: Change[] = []
+  for (const change of collection.takeChanges()) {
+    if (waiting.push(change) === VALUES_PER_STEP) await write(waiting.splice(0))
+  }
+  await write(waiting)
+  await storage.discard([...leftOver])
+}
+
+async function writeNext (database: Database, current: Collections, lists: ReactionLists): Promise<Collections> {
+  const storedKeys = await database.storage.listIds({ prefix: '' })
+  const next = { ...current }
+  for (const kind of REACTION_KINDS) {
+    const collection = database.createCollection(kind, emptyHead(current[kind].head.generation + 1))
+    await inSteps(database)(lists[kind], reaction => collection.add({ ...reaction, order: collection.head.nextOrder }))
+    await writeCollection(database, collection, storedKeys)
+    next[kind] = collection
+  }
+  return next
+}
+
+async function catchUp ({ storage }: Database, next: Collections, journal: ReactionChange[]): Promise<void> {
+  for (let change = journal.shift(); change; change = journal.shift()) {
+    const { writes } = await applyPlan(next, await planMerge(next, change))
+    await storage.writeOrFail(writes)
+  }
+}
+
+/** Resolves to nothing if what it read is no longer in use, as after Clear skips. */
+async function attempt (database: Database, arriving: ReactionLists, onSwitched: () => void) {
+  const journal: ReactionChange[] = []
+  const current = await database.edit(() => {
+    database.journal = journal
+    return database.open()
+  })
+
+  const own: Reaction[] = []
+  await scanAll(database, current, reactions => own.push(...reactions))
+  const { merged, added } = await mergeLists(toLists(own), arriving, inSteps(database))
+  if (await database.open() !== current) return undefined
+  if (added.likes + added.skips === 0 && !database.needs.needsRebuild) return added
+
+  await database.edit(async () => database.commit(await database.open(), { needsTidying: true }))
+  const next = await writeNext(database, current, merged)
+  await catchUp(database, next, journal)
+  return await database.edit(async () => {
+    if (await database.open() !== current) return undefined
+    await catchUp(database, next, journal)
+    await database.commit(next, { needsRebuild: false })
+    onSwitched()
+    return added
+  })
+}
+
+/** Resolves to how many of the arriving reactions were added. If it rejects, none were. */
+export async function rebuild (
+  database: Database,
+  arriving: readonly Reaction[],
+  onSwitched: () => void,
+): Promise<Tally> {
+  try {
+    return await attempt(database, toLists(arriving), onSwitched) ?? await rebuild(database, arriving, onSwitched)
+  } finally {
+    database.journal = undefined
+  }
+}
