@@ -35,7 +35,7 @@ async function readSong (path: string, media: MediaBatch): Promise<ImportRow> {
     title: tags.title ?? (tidy(name.normalize()) || base),
     artist: tags.artist ?? UNKNOWN_ARTIST,
     album: tags.album,
-    genres: splitList(tags.genre ?? ''),
+    genres: splitList(tags.genres?.[0] ?? ''),
     releaseDate: readReleaseDate(tags.releaseDate ?? '').date,
     durationMs: tags.durationMs && tags.durationMs <= MAX_DURATION_MS ? tags.durationMs : undefined,
     isrc: isrcSchema.safeParse(tags.isrc).data,

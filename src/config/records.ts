@@ -3,6 +3,7 @@ import { adStateSchema } from '@/types/ads'
 import { entitlementsSchema } from '@/types/billing'
 import { feedCursorSchema } from '@/types/feed'
 import { storedTrackSchema } from '@/types/localTrack'
+import { mixSchema } from '@/types/mix'
 import { authStateSchema } from '@/types/music'
 import { historyEntrySchema, listOriginSchema } from '@/types/playback'
 import { preferencesSchema } from '@/types/preferences'
@@ -53,6 +54,8 @@ export const records = {
   track: family('track', storedTrackSchema),
   /** The ids at the top of the Offline Library, which are read first. Only a hint. */
   firstTracks: single('firstTracks', z.array(z.string())),
+  /** By mix id. */
+  mix: family('mix', mixSchema),
 
   reactions: single('reactions', reactionsHeadSchema),
   /** Pages of reactions, by `<generation>:<page number>`. */

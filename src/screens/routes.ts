@@ -54,10 +54,15 @@ export const ROUTES: { [Name in ScreenName]: Name extends TabName ? Tab : Presen
   HiddenArtists: page(titles.HiddenArtists),
   Search: page(titles.Search),
   Playlist: { ...page(titles.Playlist), hasAds: true },
+  LocalAlbum: page(titles.LocalAlbum),
+  LocalArtist: page(titles.LocalArtist),
+  Mix: page(titles.Mix),
 
   NowPlaying: { ...sheet, fillsWindow: true },
   AddToPlaylist: sheet,
+  AddToMix: sheet,
   Menu: sheet,
+  EditTrack: dialog,
   Confirm: dialog,
   Prompt: dialog,
 }

@@ -1,4 +1,5 @@
 import type { IconName } from './icon'
+import type { LocalTrack } from './localTrack'
 import type { Song } from './song'
 
 export type RootName = 'Onboarding' | 'BootFailed' | 'Tabs'
@@ -21,8 +22,13 @@ export interface RouteProps {
   HiddenArtists: undefined
   Search: undefined
   Playlist: { playlistId: string }
+  LocalAlbum: { id: string }
+  LocalArtist: { id: string }
+  Mix: { id: string }
   NowPlaying: undefined
   AddToPlaylist: { songs: readonly Song[] }
+  AddToMix: { songs: readonly Song[] }
+  EditTrack: { track: LocalTrack }
   /** `shortcuts` are up to four buttons in a row, above the items. */
   Menu: { title: string, subtitle?: string, song?: Song, shortcuts?: MenuItem[], items: MenuItem[] }
   Confirm: { title: string, message: string, confirmLabel: string, onConfirm: () => void }

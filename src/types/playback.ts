@@ -21,7 +21,7 @@ export type HistoryEntry = z.infer<typeof historyEntrySchema>
 
 export const listOriginSchema = z.union([
   z.object({ kind: z.enum(['liked', 'recent', 'library', 'offline', 'search']) }),
-  z.object({ kind: z.literal('playlist'), id: z.string(), name: z.string() }),
+  z.object({ kind: z.enum(['playlist', 'localAlbum', 'localArtist', 'mix']), id: z.string(), name: z.string() }),
 ])
 
 /** The list that a queue was taken from. */

@@ -1,3 +1,4 @@
+import type { Cover, TagFields } from '../../common/tags/fields'
 import type { AudioFormat } from './localTrack'
 
 /** A file that can be read in ranges. A read that runs past the end comes back short. */
@@ -6,19 +7,21 @@ export interface ByteSource {
   read: (position: number, length: number) => Promise<Uint8Array>
 }
 
-export interface AudioTags {
+export interface AudioTags extends TagFields {
   /** What the bytes are, whatever the file is called. Audio of any other kind has none. */
   format?: AudioFormat
-  title?: string
-  artist?: string
-  album?: string
-  genre?: string
-  isrc?: string
-  /** A year, a year and month, or a full ISO date. */
-  releaseDate?: string
+  /** Set only where it is not the format's usual one, so that a device may lack it. */
+  codec?: string
   durationMs?: number
-  cover?: { mimeType: string, extension: string, bytes: Uint8Array }
+  trackGainDb?: number
+  albumGainDb?: number
+  /** Plain text, or LRC where they are timed. */
+  lyrics?: string
+  cover?: Cover
 }
 
-/** Resolves to `undefined` if the file is empty or its leading bytes show that it is not audio. A bad tag only leaves fields out. */
+/**
+ * Resolves to `undefined` if the file holds no sound, and rejects if it can't be read.
+ * A bad tag only leaves fields out.
+ */
 export type TagReader = (source: ByteSource) => Promise<AudioTags | undefined>

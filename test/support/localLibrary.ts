@@ -2,7 +2,7 @@ import { showScreen } from '@/core/boot'
 import { importFiles } from '@/core/localLibrary/importBatch'
 import { loadLocalLibrary } from '@/core/localLibrary/load'
 import { playList } from '@/core/playback/list'
-import { selectBatch, selectSortedTracks } from '@/store/localLibrary/selectors'
+import { selectBatch, selectTracks } from '@/store/localLibrary/selectors'
 import { songOf } from '@/utils/localSongs'
 import { createLocalBilling } from '../../dev/services/billing'
 import { DEFAULT_SWITCHES } from '../../dev/switches'
@@ -11,7 +11,8 @@ import { createDisk, createWorld } from './core'
 /** A world with the local app store, whose `switches` a test can change. */
 export function createPaidWorld (switchesAtFirst = {}) {
   const switches = { ...DEFAULT_SWITCHES, ...switchesAtFirst }
-  return createWorld({ switches, billing: createLocalBilling({ switches: () => switches, store: createDisk().connect() }) })
+  const billing = createLocalBilling({ switches: () => switches, store: createDisk().connect() })
+  return createWorld({ switches, billing })
 }
 
 export const createUnlockedWorld = () => createPaidWorld({ owned: ['offline_library'] })
@@ -22,12 +23,14 @@ export async function openLibrary (world) {
   app.dispatch(showScreen('LocalLibrary'))
   await app.run(loadLocalLibrary())
 
-  const tracks = () => selectSortedTracks(app.state())
+  const tracks = () => selectTracks(app.state())
   const names = () => tracks().map(track => track.displayName)
+  const track = name => tracks()[names().indexOf(name)]
   return Object.assign(app, {
     tracks,
     names,
-    track: name => tracks()[names().indexOf(name)],
+    track,
+    songs: (...titles) => titles.map(track).map(songOf),
     play: name => app.run(playList({ kind: 'offline' }, tracks().map(songOf), names().indexOf(name))),
 
     /** Resolves to each file's outcome. */
@@ -46,6 +49,7 @@ export async function openLibrary (world) {
 export function expectNothingLeftOver (world, app) {
   const paths = app.tracks().flatMap(({ fileUri, coverUri }) => coverUri ? [fileUri, coverUri] : fileUri)
   expect([...world.files.contents.keys()].sort()).toEqual(paths.sort())
-  expect([...world.disk.values.keys()].filter(key => key.startsWith('track:')).sort()).toEqual(app.tracks().map(({ id }) => `track:${id}`).sort())
+  const keys = [...world.disk.values.keys()].filter(key => key.startsWith('track:'))
+  expect(keys.sort()).toEqual(app.tracks().map(({ id }) => `track:${id}`).sort())
   expect([...app.dialogs.unreleased]).toEqual([])
 }

@@ -1,26 +1,38 @@
-import { COVERS_FOLDER } from '@/config/imports'
+import { TAGS_VERSION } from '@/config/imports'
 import { t } from '@/lang'
 import type { LocalTrack } from '@/types/localTrack'
 import { SONG_LIMITS } from '@/types/song'
-import type { Context } from '../context'
-import { formatOf, stemOf } from './fileNames'
+import type { AudioTags } from '@/types/tags'
+import { coverPath, stemOf } from './trackFiles'
 
-type Origin = Pick<LocalTrack, 'id' | 'fileUri' | 'originalName' | 'importedAt'>
+type StoredFile = Pick<LocalTrack, 'id' | 'fileUri' | 'format' | 'originalName' | 'sizeBytes' | 'importedAt'>
 
-/** Makes the record of a file in the documents folder, and saves its cover. Resolves to nothing if the file is not audio. */
-export async function describeFile ({ files, readTags }: Context, origin: Origin): Promise<LocalTrack | undefined> {
-  const source = await files.open(origin.fileUri)
-  const tags = await readTags(source)
-  const format = tags?.format ?? formatOf(origin.fileUri)
-  if (!tags || !format) return undefined
+export const hasOldTags = ({ tagsVersion = 1 }: LocalTrack): boolean => tagsVersion < TAGS_VERSION
 
-  const { title, artist, durationMs, cover } = tags
-  const displayName = title ?? (stemOf(origin.originalName).slice(0, SONG_LIMITS.text) || t.localLibrary.untitled)
-  const track = { ...origin, displayName, artist, durationMs, format, sizeBytes: source.size }
-  if (!cover) return track
+/** Adds what a track has not yet taken from its tags. Its name, artist and album may be edits, so they stay. */
+export function withTags (track: LocalTrack, tags: AudioTags = {}): LocalTrack {
+  if (!hasOldTags(track)) return track
+  const artist = track.artist ?? tags.artist
+  return {
+    ...track,
+    tagsVersion: TAGS_VERSION,
+    codec: tags.codec,
+    durationMs: tags.durationMs ?? track.durationMs,
+    artist,
+    artists: artist === tags.artist ? tags.artists : undefined,
+    album: track.album ?? tags.album,
+    albumArtist: track.albumArtist ?? tags.albumArtist,
+    isCompilation: tags.isCompilation,
+    discNumber: tags.disc,
+    trackNumber: tags.track,
+    year: tags.releaseDate?.slice(0, 4),
+    trackGainDb: tags.trackGainDb,
+    albumGainDb: tags.albumGainDb,
+  }
+}
 
-  const coverUri = `${COVERS_FOLDER}/${origin.id}.${cover.extension}`
-  await files.remove(coverUri)
-  await files.append(coverUri, cover.bytes)
-  return { ...track, coverUri }
+export function describeFile (file: StoredFile, tags: AudioTags): LocalTrack {
+  const fileName = stemOf(file.originalName).slice(0, SONG_LIMITS.text)
+  const displayName = tags.title ?? (fileName || t.localLibrary.untitled)
+  return withTags({ ...file, displayName, coverUri: coverPath(file.id, tags) }, tags)
 }

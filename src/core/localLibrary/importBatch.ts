@@ -1,7 +1,7 @@
 import { t } from '@/lang'
 import { selectScreen } from '@/store/app/selectors'
 import { selectIsImporting } from '@/store/localLibrary/selectors'
-import { batchCancelled, batchDismissed, fileSettled, pickerClosed, pickerOpened } from '@/store/localLibrary/slice'
+import { batchCancelled, batchDismissed, fileFinished, pickerClosed, pickerOpened } from '@/store/localLibrary/slice'
 import { selectOwns } from '@/store/purchases/selectors'
 import type { PickedFile } from '@/types/files'
 import { nowIso } from '@/utils/time'
@@ -12,9 +12,10 @@ import { loadLocalLibrary } from './load'
 
 const nameOf = (file: PickedFile): string => file.name || t.localLibrary.untitled
 
-const pickFiles = (): Thunk<Promise<PickedFile[]>> => async (dispatch, _, { dialogs }) => {
+const pickFiles = (): Thunk<Promise<PickedFile[]>> => async (dispatch, _, { dialogs, log }) => {
   dispatch(pickerOpened())
-  const picked = await dialogs.pickAudio().catch(() => {
+  const picked = await dialogs.pickAudio().catch((error: unknown) => {
+    log.error('opening the file picker', error)
     dispatch(notify(t.localLibrary.pickerFailed))
     return []
   })
@@ -35,14 +36,15 @@ export const importFiles = (): Thunk<Promise<void>> => async (dispatch, getState
   for (const file of picked) {
     const outcome = isLoaded ? await dispatch(importFile(file, importedAt)) : 'unreadable'
     await dialogs.release(file)
-    dispatch(fileSettled({ name: nameOf(file), outcome }))
+    dispatch(fileFinished({ name: nameOf(file), outcome }))
     if (outcome === 'imported') imported++
   }
 
   // A batch with refusals leaves its report on the screen, which says the same.
   const hasReport = imported < picked.length
   if (!hasReport) dispatch(batchDismissed())
-  if (!hasReport || selectScreen(getState()) !== 'LocalLibrary') dispatch(notify(t.localLibrary.batch.summary(imported, picked.length)))
+  const isReportInSight = hasReport && selectScreen(getState()) === 'LocalLibrary'
+  if (!isReportInSight) dispatch(notify(t.localLibrary.batch.summary(imported, picked.length)))
 }
 
 /** Files that are already in stay in. */

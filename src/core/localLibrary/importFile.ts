@@ -1,66 +1,98 @@
-import { MAX_IMPORT_BYTES, TRACKS_FOLDER } from '@/config/imports'
+import { MAX_IMPORT_BYTES } from '@/config/imports'
 import { records } from '@/config/records'
 import { selectBatch, selectIsMissing, selectTracks } from '@/store/localLibrary/selectors'
+import { fileRestored } from '@/store/localLibrary/slice'
 import { selectOwns } from '@/store/purchases/selectors'
 import type { RootState } from '@/store/reducer'
 import { DiskFullError, type PickedFile } from '@/types/files'
 import { type ImportOutcome, type LocalTrack, UNSETTLED } from '@/types/localTrack'
+import { foldFileName } from '@/utils/localSongs'
 import type { Context, Thunk } from '../context'
 import { put } from '../storage'
-import { deleteTrack } from './deleteTrack'
-import { describeFile } from './describeFile'
-import { discard } from './discard'
-import { formatOf, isSameName } from './fileNames'
-import { setTracks } from './tracks'
+import { describeFile, withTags } from './describeFile'
+import { coverPath, discard, formatOf, readTagsAt, saveCover, trackPath } from './trackFiles'
+import { listTracks } from './tracks'
 
-const pathOf = (id: string, extension: string) => `${TRACKS_FOLDER}/${id}.${extension}`
+// A file is checked by its name and size, marked as unsettled, copied in, checked by its bytes, and then given its
+// record. If it is the missing file of a track, it goes back under that track, which keeps its edits and its plays.
 
-function findTwin (state: RootState, { name, size }: PickedFile): LocalTrack | undefined {
-  return name ? selectTracks(state).find(track => track.sizeBytes === size && isSameName(track.originalName, name)) : undefined
+interface Attempt {
+  picked: PickedFile
+  id: string
+  importedAt: string
+  /** The files under `id` that it may have made so far. */
+  paths: Array<string | undefined>
 }
 
-/** Why a file can't be taken, as far as its name and size tell. A file with no name is judged by its bytes. */
-function objectionTo (state: RootState, file: PickedFile): ImportOutcome | undefined {
+function findSameFile (state: RootState, { name, size }: PickedFile): LocalTrack | undefined {
+  if (!name) return undefined
+  const folded = foldFileName(name)
+  return selectTracks(state).find(track => track.sizeBytes === size && foldFileName(track.originalName) === folded)
+}
+
+/** A file with no name is judged by its bytes alone. */
+function reasonToRefuse (state: RootState, file: PickedFile): ImportOutcome | undefined {
   if (selectBatch(state)?.isCancelled || !selectOwns(state, 'offline_library')) return 'cancelled'
   if (file.name && !formatOf(file.name)) return 'unsupported'
   if ((file.size ?? 0) > MAX_IMPORT_BYTES) return 'tooLarge'
-  const twin = findTwin(state, file)
-  return twin && !selectIsMissing(state, twin.id) ? 'duplicate' : undefined
+  const existing = findSameFile(state, file)
+  return existing && !selectIsMissing(state, existing.id) ? 'duplicate' : undefined
 }
 
-function save ({ storage }: Context, id: string, value: LocalTrack | typeof UNSETTLED): Promise<void> {
-  return storage.writeOrFail([put(records.track.at(id), value)]).catch((cause: unknown) => { throw new DiskFullError({ cause }) })
+async function save ({ storage }: Context, id: string, value: LocalTrack | typeof UNSETTLED): Promise<void> {
+  try {
+    await storage.writeOrFail([put(records.track.at(id), value)])
+  } catch (cause) {
+    throw new DiskFullError({ cause })
+  }
 }
 
-const takeIn = (picked: PickedFile, id: string, importedAt: string): Thunk<Promise<ImportOutcome>> => async (dispatch, getState, context) => {
-  const copyUri = pathOf(id, formatOf(picked.name ?? '') ?? 'unknown')
+const copyAndList = (attempt: Attempt): Thunk<Promise<ImportOutcome>> => async (dispatch, getState, context) => {
+  const { picked, id, importedAt, paths } = attempt
+  const originalName = picked.name ?? ''
+  const copyUri = trackPath(id, formatOf(originalName) ?? 'unknown')
   await save(context, id, UNSETTLED)
+  paths.push(copyUri)
 
-  // Providers withhold sizes or get them wrong, so the copy is judged again.
+  // Providers withhold sizes or get them wrong, so the copy is checked again.
   const file = { ...picked, size: await context.files.copyIn(picked, copyUri) }
-  const objection = objectionTo(getState(), file)
-  if (objection) return objection
+  const refusal = reasonToRefuse(getState(), file)
+  if (refusal) return refusal
 
-  const described = await describeFile(context, { id, fileUri: copyUri, originalName: file.name ?? '', importedAt })
-  if (!described) return 'unsupported'
+  const tags = await readTagsAt(context, copyUri)
+  if (!tags?.format) return 'unsupported'
   // iOS picks its decoder by the extension, and downloaded files often have the wrong one.
-  const track = { ...described, fileUri: pathOf(id, described.format) }
-  if (track.fileUri !== copyUri) await context.files.move(copyUri, track.fileUri)
+  const fileUri = trackPath(id, tags.format)
+  paths.push(fileUri, coverPath(id, tags))
 
-  await save(context, id, track)
-  const missingTwin = findTwin(getState(), file)
-  dispatch(setTracks([...selectTracks(getState()), track]))
-  if (missingTwin) await dispatch(deleteTrack(missingTwin))
+  const missing = findSameFile(getState(), file)
+  const track = missing
+    ? { ...withTags(missing, tags), importedAt }
+    : describeFile({ id, fileUri, format: tags.format, originalName, sizeBytes: file.size, importedAt }, tags)
+  if (track.coverUri) await saveCover(context, track.id, tags)
+  if (track.fileUri !== copyUri) await context.files.move(copyUri, track.fileUri)
+  await save(context, track.id, track)
+  dispatch(listTracks([track]))
+
+  if (missing) {
+    dispatch(fileRestored(missing.id))
+    await discard(context, [id], [])
+  }
   return 'imported'
 }
 
 /** Leaves either a whole track or nothing at all. It needs the library loaded, and never rejects. */
-export const importFile = (file: PickedFile, importedAt: string): Thunk<Promise<ImportOutcome>> => async (dispatch, getState, context) => {
-  const objection = objectionTo(getState(), file)
-  if (objection) return objection
+export const importFile = (picked: PickedFile, importedAt: string): Thunk<Promise<ImportOutcome>> =>
+  async (dispatch, getState, context) => {
+    const refusal = reasonToRefuse(getState(), picked)
+    if (refusal) return refusal
 
-  const id = context.device.createUuid()
-  const outcome = await dispatch(takeIn(file, id, importedAt)).catch((error: unknown) => error instanceof DiskFullError ? 'noSpace' : 'unreadable')
-  if (outcome !== 'imported') await discard(context, id)
-  return outcome
-}
+    const attempt: Attempt = { picked, importedAt, id: context.device.createUuid(), paths: [] }
+    const outcome = await dispatch(copyAndList(attempt)).catch((error: unknown): ImportOutcome => {
+      if (error instanceof DiskFullError) return 'noSpace'
+      context.log.error('importing a file', error)
+      return 'unreadable'
+    })
+    if (outcome !== 'imported') await discard(context, [attempt.id], attempt.paths)
+    return outcome
+  }

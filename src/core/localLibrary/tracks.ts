@@ -1,27 +1,42 @@
 import { shallowEqual } from 'react-redux'
 import { records } from '@/config/records'
-import { selectSortedTracks } from '@/store/localLibrary/selectors'
+import { insertSorted, TRACK_ORDERS, type TrackOrder } from '@/store/localLibrary/order'
+import { selectTrackOrder, selectTracks } from '@/store/localLibrary/selectors'
 import { tracksChanged } from '@/store/localLibrary/slice'
 import { preferencesChanged } from '@/store/preferences/slice'
-import type { RootState } from '@/store/reducer'
 import type { LocalTrack } from '@/types/localTrack'
-import type { Preferences } from '@/types/preferences'
+import { songOf } from '@/utils/localSongs'
 import type { Thunk } from '../context'
+import { replaceSong } from '../playback/replaceSong'
 import { put } from '../storage'
 
 /** More than the tallest screen shows. */
 const FIRST_ROWS = 30
 
-const selectFirstIds = (state: RootState) => selectSortedTracks(state).slice(0, FIRST_ROWS).map(track => track.id)
+const firstIds = (tracks: readonly LocalTrack[]) => tracks.slice(0, FIRST_ROWS).map(track => track.id)
 
-/** Notes which tracks head the list after a change, so that the next launch can show them before it has read the rest. */
-const changeList = (change: ReturnType<typeof tracksChanged | typeof preferencesChanged>): Thunk => (dispatch, getState, { storage }) => {
-  const before = selectFirstIds(getState())
-  dispatch(change)
-  const after = selectFirstIds(getState())
-  if (!shallowEqual(before, after)) storage.write([put(records.firstTracks, after)])
+/** Also notes which tracks head the list, so that the next launch can show them before it has read the rest. */
+export const showTracks = (sorted: LocalTrack[]): Thunk => (dispatch, getState, { storage }) => {
+  const hasNewTop = !shallowEqual(firstIds(selectTracks(getState())), firstIds(sorted))
+  dispatch(tracksChanged(sorted))
+  if (hasNewTop) storage.write([put(records.firstTracks, firstIds(sorted))])
 }
 
-export const setTracks = (tracks: LocalTrack[]): Thunk => changeList(tracksChanged(tracks))
+export const sortTracksBy = (order: TrackOrder): Thunk => (dispatch, getState) => {
+  dispatch(preferencesChanged({ offlineSort: order }))
+  dispatch(showTracks([...selectTracks(getState())].sort(TRACK_ORDERS[order])))
+}
 
-export const sortTracksBy = (offlineSort: Preferences['offlineSort']): Thunk => changeList(preferencesChanged({ offlineSort }))
+/** Puts tracks into the list, each in place of any that has its id. */
+export const listTracks = (tracks: readonly LocalTrack[]): Thunk => (dispatch, getState) => {
+  const ids = new Set(tracks.map(track => track.id))
+  const others = selectTracks(getState()).filter(track => !ids.has(track.id))
+  dispatch(showTracks(insertSorted(others, tracks, TRACK_ORDERS[selectTrackOrder(getState())])))
+}
+
+/** Saves changed tracks, and shows the change in the library, the player, the queue and Recent. */
+export const updateTracks = (tracks: readonly LocalTrack[]): Thunk<Promise<void>> => async (dispatch, _, context) => {
+  context.storage.write(tracks.map(track => put(records.track.at(track.id), track)))
+  dispatch(listTracks(tracks))
+  for (const track of tracks) await dispatch(replaceSong(songOf(track)))
+}

@@ -18,6 +18,7 @@ const isSurelyReadable = ([, text]: Change) => text.length * 3 < 1024 * 1024
 
 const TAB_OF: Record<ListOrigin['kind'], TabName | undefined> = {
   liked: 'Liked', recent: 'Liked', playlist: 'Playlists', library: 'Playlists', offline: 'LocalLibrary', search: undefined,
+  localAlbum: 'LocalLibrary', localArtist: 'LocalLibrary', mix: 'LocalLibrary',
 }
 
 /** The tab to come back to, if one of its lists is unfinished. */

@@ -6,7 +6,7 @@ import type { PlayMode, Progress } from '@/types/playback'
 import type { Song } from '@/types/song'
 import type { Thunk } from '../context'
 import { checkConnection } from '../network'
-import { locateTrack } from '../localLibrary/locate'
+import { locateTrack } from '../localLibrary/playing'
 import { locateArtwork } from './artwork'
 
 interface StartOptions {

@@ -8,6 +8,9 @@ export const navigation = {
     HiddenArtists: 'Hidden artists',
     Search: 'Search',
     Playlist: 'Playlist',
+    LocalAlbum: 'Album',
+    LocalArtist: 'Artist',
+    Mix: 'Mix',
   },
   back: 'Back',
   discard: {

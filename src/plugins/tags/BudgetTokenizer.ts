@@ -1,4 +1,6 @@
-import { AbstractRandomAccessTokenizer, EndOfStreamError, type INormalizedReadChunkOptions, type IRandomAccessFileInfo } from 'strtok3'
+import {
+  AbstractRandomAccessTokenizer, EndOfStreamError, type INormalizedReadChunkOptions, type IRandomAccessFileInfo,
+} from 'strtok3'
 import type { ByteSource } from '@/types/tags'
 import { range } from '@/utils/lists'
 
@@ -21,6 +23,7 @@ export class BudgetTokenizer extends AbstractRandomAccessTokenizer {
 
   private readonly source: ByteSource
   private readonly blocks = new Map<number, Uint8Array>()
+  private readFailure?: Error
 
   constructor (source: ByteSource) {
     super({ maxBufferSize: MAX_BUFFER_BYTES })
@@ -28,7 +31,13 @@ export class BudgetTokenizer extends AbstractRandomAccessTokenizer {
     this.fileInfo = { size: source.size }
   }
 
-  protected async readAt (target: Uint8Array, { position, length, mayBeLess }: INormalizedReadChunkOptions): Promise<number> {
+  /** Parsers take any error for damage in the file, so a failure of the disk has to be raised again. */
+  throwIfUnreadable (): void {
+    if (this.readFailure) throw this.readFailure
+  }
+
+  protected async readAt (target: Uint8Array, options: INormalizedReadChunkOptions): Promise<number> {
+    const { position, length, mayBeLess } = options
     const available = Math.max(0, Math.min(length, this.source.size - position))
     if (available < length && !mayBeLess) throw new EndOfStreamError()
     if (available === 0) return 0
@@ -55,7 +64,10 @@ export class BudgetTokenizer extends AbstractRandomAccessTokenizer {
       this.endedEarly = true
       throw new EndOfStreamError()
     }
-    const block = await this.source.read(index * BLOCK_BYTES, BLOCK_BYTES)
+    const block = await this.source.read(index * BLOCK_BYTES, BLOCK_BYTES).catch((cause: unknown) => {
+      this.readFailure = new Error('The file could not be read', { cause })
+      throw this.readFailure
+    })
     this.blocks.set(index, block)
     return block
   }

@@ -1,40 +1,52 @@
 import { type IAudioMetadata, parseFromTokenizer } from 'music-metadata'
-import type { AudioFormat } from '@/types/localTrack'
 import type { TagReader } from '@/types/tags'
-import { coverOf, textFields } from '../../../common/tags/fields'
+import { coverOf, tagFields } from '../../../common/tags/fields'
 import { BudgetTokenizer } from './BudgetTokenizer'
-import { signatureOf } from './signature'
+import { detectContainer, FORMATS, leadingText, unusualCodec } from './format'
+import { gainsOf, lyricsOf } from './playerTags'
 
-// Recorders and encoders stamp an M4A with any brand of the MP4 family.
-const FORMATS: Partial<Record<string, AudioFormat>> = { mp3: 'mp3', wav: 'wav', m4a: 'm4a', m4b: 'm4a', m4v: 'm4a', mp4: 'm4a', mov: 'm4a', '3gp': 'm4a' }
-const OTHER_AUDIO = /^audio\/|^video\/webm$/
+/** Anything shorter is a header and a stray frame. */
+const MIN_SOUND_SECONDS = 0.05
+const ID3_HEADER_BYTES = 10
 
-/** Only an MP3 can lack a signature. Any bytes hold a few seeming frames by chance, so it has to show this much. */
-const MIN_UNSIGNED_MS = 1000
+const hasSound = ({ format }: IAudioMetadata) => format.hasAudio && (format.duration ?? 0) >= MIN_SOUND_SECONDS
 
-/** If the parser gives up, this keeps what it had found by then. */
-async function parse (tokenizer: BudgetTokenizer): Promise<IAudioMetadata | undefined> {
-  let soFar: IAudioMetadata | undefined
-  return parseFromTokenizer(tokenizer, { duration: true, observer: event => { soFar = event.metadata } }).catch(() => soFar)
+/** The parser gives up on some damaged files that play, so the result is what it had found by its end. */
+async function parseFrom (position: number, tokenizer: BudgetTokenizer): Promise<IAudioMetadata | undefined> {
+  let found: IAudioMetadata | undefined
+  const observer = (event: { metadata: IAudioMetadata }) => { found = event.metadata }
+  tokenizer.setPosition(position)
+  await Promise.allSettled([parseFromTokenizer(tokenizer, { duration: true, observer })])
+  tokenizer.throwIfUnreadable()
+  return found
+}
+
+/** A damaged ID3 tag can hide the sound behind it, which then shows when the file is read as if it had no tag. */
+async function parsePastTag (tokenizer: BudgetTokenizer): Promise<IAudioMetadata | undefined> {
+  const hasTag = tokenizer.fileInfo.size > ID3_HEADER_BYTES && (await leadingText(tokenizer)).startsWith('ID3')
+  return hasTag ? parseFrom(ID3_HEADER_BYTES, tokenizer) : undefined
 }
 
 export const readTags: TagReader = async source => {
   const tokenizer = new BudgetTokenizer(source)
-  const type = await signatureOf(tokenizer)
-  const format = FORMATS[type?.ext ?? 'mp3']
-  if (type && !format && !OTHER_AUDIO.test(type.mime)) return undefined
+  const container = await detectContainer(tokenizer)
+  const format = FORMATS[container]
 
-  // The path chooses the parser.
-  tokenizer.fileInfo.path = `audio.${format ?? type?.ext}`
-  const metadata = await parse(tokenizer)
-  const durationMs = Math.round((metadata?.format.duration ?? 0) * 1000)
-  if (!type && !(durationMs >= MIN_UNSIGNED_MS)) return undefined
-  if (!metadata) return { format }
+  // The path chooses the parser. There is none for a file that is not audio.
+  tokenizer.fileInfo.path = `audio.${format ?? container}`
+  const whole = await parseFrom(0, tokenizer)
+  const sound = whole && hasSound(whole) ? whole : await parsePastTag(tokenizer)
+  if (!sound || !hasSound(sound)) return undefined
 
+  const tags = whole ?? sound
+  const durationMs = Math.round((sound.format.duration ?? 0) * 1000)
   return {
     format,
-    ...textFields(metadata.common),
-    durationMs: Number.isFinite(durationMs) && durationMs > 0 && !tokenizer.endedEarly ? durationMs : undefined,
-    cover: tokenizer.hasGap ? undefined : await coverOf(metadata.common),
+    codec: unusualCodec(sound.format, format),
+    durationMs: Number.isFinite(durationMs) && !tokenizer.endedEarly ? durationMs : undefined,
+    ...tagFields(tags),
+    ...gainsOf(tags),
+    lyrics: lyricsOf(tags),
+    cover: tokenizer.hasGap ? undefined : await coverOf(tags.common),
   }
 }

@@ -1,63 +1,59 @@
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SearchField } from '@/components/common/SearchField'
-import { StateView } from '@/components/common/StateView'
+import { Segments } from '@/components/common/Segments'
 import { useLayout } from '@/components/common/useLayout'
-import { PlayAllBar } from '@/components/song/PlayAllBar'
 import { t } from '@/lang'
-import { useTrackOrder } from '@/store/localLibrary/hooks'
+import { useImportedNames } from '@/store/localLibrary/hooks'
 import { sizes, spacing } from '@/theme'
-import type { LocalTrack } from '@/types/localTrack'
-import { songOf } from '@/utils/localSongs'
-import { createSearch } from '../../../common/matching/search'
-import { ImportButton } from './ImportButton'
-import { ImportPanel } from './ImportPanel'
-import { SortButton } from './SortButton'
-import { Summary } from './Summary'
-import { TrackList } from './TrackList'
+import { AllTracks } from './AllTracks'
+import { GroupList } from './GroupList'
+import { ImportButton, ImportPanel } from './ImportPanel'
 
-const ORIGIN = { kind: 'offline' } as const
+const SEGMENTS = ['tracks', 'localAlbum', 'localArtist', 'mix'] as const
+const WORDS = { tracks: t.localLibrary.tracks, ...t.localLibrary.groups }
+const OPTIONS = SEGMENTS.map(value => ({ value, label: WORDS[value].label }))
 
-const trackSearch = createSearch<LocalTrack>(track => [track.displayName, track.artist])
-
-export function Collection ({ tracks }: { tracks: LocalTrack[] }) {
-  const { width, isWide, isShort } = useLayout()
-  const order = useTrackOrder()
+/** An import clears the search, which would hide what it brings. */
+function useQuery () {
   const [query, setQuery] = useState('')
-  const settledQuery = useDeferredValue(query)
-  const matches = useMemo(() => trackSearch.filter(tracks, settledQuery), [tracks, settledQuery])
-  const songs = useMemo(() => matches.map(songOf), [matches])
+  const importedNames = useImportedNames()
+  const [lastImport, setLastImport] = useState(importedNames)
+  if (importedNames && importedNames !== lastImport) {
+    setLastImport(importedNames)
+    setQuery('')
+  }
+  return [query, setQuery] as const
+}
 
-  const hasSidebar = isWide || (isShort && width >= sizes.column)
-  const toolbar = (
-    <View style={styles.bar}>
-      <SearchField placeholder={t.localLibrary.search} value={query} onChangeText={setQuery} style={styles.fill} />
-      {hasSidebar && <SortButton />}
-      <ImportButton variant='secondary' style={styles.import} />
-    </View>
-  )
+export function Collection () {
+  const { width } = useLayout()
+  const [segment, setSegment] = useState<typeof SEGMENTS[number]>('tracks')
+  const [query, setQuery] = useQuery()
+  const settledQuery = useDeferredValue(query)
+  const isOneLine = width >= sizes.column
 
   return (
-    <View style={[styles.fill, hasSidebar && styles.columns]}>
-      <View style={hasSidebar && styles.sidebar}>
-        {hasSidebar ? <Summary tracks={tracks} /> : toolbar}
-        <PlayAllBar songs={songs} origin={ORIGIN} style={styles.bar}>{!hasSidebar && <SortButton />}</PlayAllBar>
-        <ImportPanel />
+    <>
+      <View style={[styles.controls, isOneLine && styles.line]}>
+        <Segments options={OPTIONS} value={segment} onChange={setSegment} style={isOneLine && styles.fill} />
+        <View style={[styles.toolbar, isOneLine && styles.fill]}>
+          <SearchField placeholder={WORDS[segment].search} value={query} onChangeText={setQuery} style={styles.fill} />
+          <ImportButton variant='secondary' style={styles.import} />
+        </View>
       </View>
-      <View style={styles.fill}>
-        {hasSidebar && toolbar}
-        {matches.length > 0
-          ? <TrackList tracks={matches} songs={songs} origin={ORIGIN} arrangement={`${order} ${settledQuery}`} />
-          : <StateView icon='search' {...t.localLibrary.noMatches} />}
-      </View>
-    </View>
+      <ImportPanel />
+      {segment === 'tracks'
+        ? <AllTracks query={settledQuery} />
+        : <GroupList key={segment} kind={segment} query={settledQuery} />}
+    </>
   )
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  columns: { flex: 1, flexDirection: 'row' },
-  sidebar: { width: sizes.sidebar },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  controls: { gap: spacing.md, marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   import: { paddingLeft: spacing.md, paddingRight: spacing.lg, gap: spacing.xs },
 })

@@ -32,7 +32,9 @@ function Refusal ({ name, outcome }: ImportResult) {
 export function ImportReport ({ results }: { results: ImportResult[] }) {
   const dispatch = useDispatch()
   const { height } = useLayout()
-  const refusals = results.filter(result => result.outcome !== 'imported').sort((a, b) => Number(isHarmless(a.outcome)) - Number(isHarmless(b.outcome)))
+  const refusals = results
+    .filter(result => result.outcome !== 'imported')
+    .sort((a, b) => Number(isHarmless(a.outcome)) - Number(isHarmless(b.outcome)))
   const summary = t.localLibrary.batch.summary(results.length - refusals.length, results.length)
   // It ends halfway through a row, which shows that there are more.
   const maxHeight = (Math.floor(height * MAX_SHARE / ROW_HEIGHT) + 0.5) * ROW_HEIGHT

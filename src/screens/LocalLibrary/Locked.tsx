@@ -18,7 +18,13 @@ export function Locked () {
 
   return (
     <ScrollView ref={page} alwaysBounceVertical={false} contentContainerStyle={styles.page}>
-      <Button icon='lock-closed' variant='secondary' label={t.localLibrary.import} accessibilityHint={t.localLibrary.locked.toImport} onPress={showOffer} />
+      <Button
+        icon='lock-closed'
+        variant='secondary'
+        label={t.localLibrary.import}
+        accessibilityHint={t.localLibrary.locked.toImport}
+        onPress={showOffer}
+      />
       <View style={styles.offer}>
         <PurchaseCard isHighlighted={hasTriedImport} />
       </View>

@@ -14,14 +14,17 @@ export function PurchaseCard ({ isHighlighted }: { isHighlighted: boolean }) {
   const { height, isShort } = useLayout()
   const isRoomy = height >= ROOMY_HEIGHT
   const { title, terms, toImport, benefits } = t.localLibrary.locked
+  const shape = isShort ? styles.sideways : isRoomy && styles.roomyCard
 
   return (
-    <View testID='purchase-card' style={[styles.card, isRoomy && styles.roomyCard, isShort && styles.sideways, isHighlighted && styles.highlighted]}>
+    <View testID='purchase-card' style={[styles.card, shape, isHighlighted && styles.highlighted]}>
       <View style={[styles.pitch, isRoomy && styles.roomyPitch, isShort && styles.half]}>
         {isRoomy && <View style={styles.emblem}><Emblem icon='download' /></View>}
         <View>
           <Text role='heading' variant={isRoomy ? 'title' : 'card'} isCentered>{title}</Text>
-          <Text variant={isRoomy ? 'body' : 'note'} tone={isHighlighted ? 'cyan' : 'secondary'} isCentered>{isHighlighted ? toImport : terms}</Text>
+          <Text variant={isRoomy ? 'body' : 'note'} tone={isHighlighted ? 'cyan' : 'secondary'} isCentered>
+            {isHighlighted ? toImport : terms}
+          </Text>
         </View>
         <View style={[styles.benefits, isRoomy && styles.roomyBenefits]}>
           {benefits.map(benefit => (

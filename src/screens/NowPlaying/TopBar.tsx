@@ -10,7 +10,7 @@ import { sizes, spacing } from '@/theme'
 import type { ListOrigin } from '@/types/playback'
 import type { Song } from '@/types/song'
 
-const nameOf = (origin: ListOrigin) => origin.kind === 'playlist' ? origin.name : t.player.origins[origin.kind]
+const nameOf = (origin: ListOrigin) => 'name' in origin ? origin.name : t.player.origins[origin.kind]
 
 export function TopBar ({ song }: { song: Song | undefined }) {
   const dismiss = useDismissSheet()

@@ -1,24 +1,28 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit'
 import type { ImportBatch, ImportResult, LocalTrack } from '@/types/localTrack'
+import type { Mix } from '@/types/mix'
 
-interface OfflineState {
+interface LocalLibraryState {
   /** Until it is `ready`, `tracks` holds at most the first screenful. */
   status: 'loading' | 'ready' | 'failed'
+  /** In the order that the listener chose. */
   tracks: LocalTrack[]
   /** The tracks whose file is gone, by id. */
   missing: Record<string, true>
+  mixes: Record<string, Mix>
   isPicking: boolean
   /** The import under way, or the last one until its report is dismissed. */
   batch?: ImportBatch
 }
 
-const initialState: OfflineState = { status: 'loading', tracks: [], missing: {}, isPicking: false }
+const initialState: LocalLibraryState = { status: 'loading', tracks: [], missing: {}, mixes: {}, isPicking: false }
 
+// Immer leaves a frozen value alone, and would otherwise walk every item of a long list.
 export const localLibrarySlice = createSlice({
   name: 'localLibrary',
   initialState,
   reducers: {
-    statusChanged (state, { payload }: PayloadAction<OfflineState['status']>) {
+    statusChanged (state, { payload }: PayloadAction<LocalLibraryState['status']>) {
       state.status = payload
     },
     tracksChanged (state, { payload }: PayloadAction<LocalTrack[]>) {
@@ -27,6 +31,15 @@ export const localLibrarySlice = createSlice({
     filesMissed (state, { payload }: PayloadAction<string[]>) {
       for (const id of payload) state.missing[id] = true
     },
+    fileRestored (state, { payload }: PayloadAction<string>) {
+      delete state.missing[payload]
+    },
+    mixesChanged (state, { payload }: PayloadAction<readonly Mix[]>) {
+      for (const mix of payload) state.mixes[mix.id] = freeze(mix)
+    },
+    mixDeleted (state, { payload }: PayloadAction<string>) {
+      delete state.mixes[payload]
+    },
     pickerOpened (state) {
       state.isPicking = true
     },
@@ -34,7 +47,7 @@ export const localLibrarySlice = createSlice({
       state.isPicking = false
       if (names.length > 0) state.batch = { names, results: [], isCancelled: false }
     },
-    fileSettled (state, { payload }: PayloadAction<ImportResult>) {
+    fileFinished (state, { payload }: PayloadAction<ImportResult>) {
       state.batch?.results.push(payload)
     },
     batchCancelled (state) {
@@ -47,5 +60,6 @@ export const localLibrarySlice = createSlice({
 })
 
 export const {
-  statusChanged, tracksChanged, filesMissed, pickerOpened, pickerClosed, fileSettled, batchCancelled, batchDismissed,
+  statusChanged, tracksChanged, filesMissed, fileRestored, mixesChanged, mixDeleted,
+  pickerOpened, pickerClosed, fileFinished, batchCancelled, batchDismissed,
 } = localLibrarySlice.actions

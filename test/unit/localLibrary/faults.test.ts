@@ -1,5 +1,5 @@
 import { loadHistory } from '@/core/history'
-import { deleteTrack } from '@/core/localLibrary/deleteTrack'
+import { deleteTracks } from '@/core/localLibrary/deleteTracks'
 import { importFiles } from '@/core/localLibrary/importBatch'
 import { loadLocalLibrary } from '@/core/localLibrary/load'
 import { selectIsMissing, selectLocalLibraryStatus } from '@/store/localLibrary/selectors'
@@ -58,7 +58,7 @@ test('a kill at any write of an import keeps every track that was shown, and no 
 })
 
 test('a kill at any write of a delete leaves the track whole or gone, and Recent agrees', async () => {
-  const writes = await killAtEveryWrite(() => app.dispatch(deleteTrack(app.track('A'))), async shown => {
+  const writes = await killAtEveryWrite(() => app.dispatch(deleteTracks(app.songs('A'))), async shown => {
     const played = (await app.run(loadHistory())).filter(play => play.mode === 'offline')
     expect(app.names()).toEqual(shown)
     expect(shown).toEqual(expect.arrayContaining(played.map(play => play.snapshot.title)))
@@ -89,7 +89,8 @@ test('a failed read changes nothing, and Retry opens the library', async () => {
 
   world.disk.failsReads = false
   await relaunched.run(loadLocalLibrary())
-  expect(relaunched.state().offline).toMatchObject({ status: 'ready', tracks: [{ displayName: 'A' }, { displayName: 'B' }] })
+  expect(relaunched.state().localLibrary)
+    .toMatchObject({ status: 'ready', tracks: [{ displayName: 'A' }, { displayName: 'B' }] })
 })
 
 describe('a track whose file is missing', () => {
@@ -100,7 +101,7 @@ describe('a track whose file is missing', () => {
   it('is marked when the library opens, and can be removed', async () => {
     app = await openLibrary(world)
     expect(missing()).toEqual(['A'])
-    await app.run(deleteTrack(app.track('A')))
+    await app.run(deleteTracks(app.songs('A')))
     expectNothingLeftOver(world, app)
   })
 

@@ -35,24 +35,32 @@ describe('a file', () => {
       displayName: 'Night Tram',
       artist: 'Odessa Vale',
       format: 'mp3',
+      tagsVersion: 2,
       sizeBytes: content.length,
       durationMs: 3000,
       importedAt: new Date().toISOString(),
     }])
   })
 
-  it.each([['Take 2.final.wav', 'Take 2.final'], ['100% #1?.Wav', '100% #1?'], ['../बारिश.wav', '../बारिश'], ['.wav', 'Untitled'], [null, 'Untitled']])(
-    'named %s with no title is shown as %s', async (name, shown) => {
-      await app.import(pickable(name, wav()))
-      expect(app.tracks()).toMatchObject([{ displayName: shown, fileUri: expect.stringMatching(`^tracks/${UUID}\\.wav$`) }])
-    })
+  it.each([
+    ['Take 2.final.wav', 'Take 2.final'],
+    ['100% #1?.Wav', '100% #1?'],
+    ['../बारिश.wav', '../बारिश'],
+    ['.wav', 'Untitled'],
+    [null, 'Untitled'],
+  ])('named %s with no title is shown as %s', async (name, displayName) => {
+    await app.import(pickable(name, wav()))
+    expect(app.tracks()).toMatchObject([{ displayName, fileUri: expect.stringMatching(`^tracks/${UUID}\\.wav$`) }])
+  })
 
   it('with the wrong extension is stored under the right one', async () => {
     await app.import(pickable('download.mp3', m4a()))
     expect(app.tracks()).toMatchObject([{ format: 'm4a', fileUri: expect.stringMatching(/\.m4a$/) }])
   })
 
-  it.each([['notes.pdf', PDF], ['song.flac', mp3()], ['mp3', mp3()], ['notes.mp3', PDF], ['empty.wav', ''], [null, PDF]])('named %s is unsupported', async (name, content) => {
+  it.each([
+    ['notes.pdf', PDF], ['song.flac', mp3()], ['mp3', mp3()], ['notes.mp3', PDF], ['empty.wav', ''], [null, PDF],
+  ])('named %s is unsupported', async (name, content) => {
     expect(await app.import(pickable(name, content))).toEqual(['unsupported'])
   })
 
@@ -68,7 +76,8 @@ describe('a file', () => {
   })
 
   it('is a duplicate by name, in any case or Unicode form, and size', async () => {
-    expect(await app.import(pickable('Café.wav', wav()), pickable('CAFE\u0301.WAV', wav()))).toEqual(['imported', 'duplicate'])
+    expect(await app.import(pickable('Café.wav', wav()), pickable('CAFE\u0301.WAV', wav())))
+      .toEqual(['imported', 'duplicate'])
     app = await openLibrary(world)
     const outcomes = await app.import(
       pickable('café.wav', wav(), { reported: { size: null } }),
@@ -102,13 +111,15 @@ describe('a batch', () => {
       [pickable('scan.mp3', PDF), 'unsupported'],
     ])
     await app.import(...cases.map(([file]) => file))
-    expect(selectBatch(app.state()).results).toEqual(cases.map(([{ name }, outcome]) => ({ name: name ?? 'Untitled', outcome })))
+    expect(selectBatch(app.state()).results)
+      .toEqual(cases.map(([{ name }, outcome]) => ({ name: name ?? 'Untitled', outcome })))
     expect(app.tracks()).toHaveLength(100)
   })
 
   it('goes on past a file that does not fit', async () => {
     world.files.capacity = 100_000
-    expect(await app.import(pickable('a.wav', wav()), pickable('long.wav', wav({ seconds: 60 })), pickable('c.wav', wav()))).toEqual(['imported', 'noSpace', 'imported'])
+    const files = [pickable('a.wav', wav()), pickable('long.wav', wav({ seconds: 60 })), pickable('c.wav', wav())]
+    expect(await app.import(...files)).toEqual(['imported', 'noSpace', 'imported'])
   })
 
   it('takes a file out again when its record cannot be saved', async () => {

@@ -1,9 +1,9 @@
 import { loadHistory } from '@/core/history'
-import { deleteTrack } from '@/core/localLibrary/deleteTrack'
+import { deleteTracks } from '@/core/localLibrary/deleteTracks'
 import { loadLocalLibrary } from '@/core/localLibrary/load'
-import { renameTrack } from '@/core/localLibrary/rename'
+import { editTrack } from '@/core/localLibrary/editTrack'
 import { sortTracksBy } from '@/core/localLibrary/tracks'
-import { selectSortedTracks } from '@/store/localLibrary/selectors'
+import { selectTracks } from '@/store/localLibrary/selectors'
 import { selectCurrentSong } from '@/store/player/selectors'
 import { selectList } from '@/store/queue/selectors'
 import { range } from '@/utils/lists'
@@ -14,7 +14,8 @@ import { createUnlockedWorld, expectNothingLeftOver, openLibrary } from '../../s
 
 let world, app
 
-const recent = async () => (await app.run(loadHistory())).filter(play => play.mode === 'offline').map(play => play.snapshot.title)
+const recent = async () =>
+  (await app.run(loadHistory())).filter(play => play.mode === 'offline').map(play => play.snapshot.title)
 const queue = () => titles(selectList(app.state())?.songs ?? [])
 
 beforeEach(async () => {
@@ -24,9 +25,10 @@ beforeEach(async () => {
   await app.import(...['A', 'B', 'C'].map(name => pickable(`${name}.wav`, wav({ cover: COVER }))))
 })
 
-test('by date the newest import comes first, in the order of its files; by name, case, accents and zeros are set aside', async () => {
+test('by date the newest import leads, in file order; by name, case, accents and zeros are set aside', async () => {
   jest.advanceTimersByTime(1000)
-  await app.import(...[['10', 'apple'], ['2', 'Part 10'], ['01', 'Écho'], ['3', 'Part 9']].map(([name, title]) => pickable(`${name}.wav`, wav({ title }))))
+  const files = [['10', 'apple'], ['2', 'Part 10'], ['01', 'Écho'], ['3', 'Part 9']]
+  await app.import(...files.map(([name, title]) => pickable(`${name}.wav`, wav({ title }))))
   expect(app.names()).toEqual(['Écho', 'Part 10', 'Part 9', 'apple', 'A', 'B', 'C'])
 
   await app.run(sortTracksBy('name'))
@@ -43,7 +45,10 @@ describe('a track', () => {
 
     await app.play('B')
     const { fileUri, coverUri } = app.track('B')
-    expect(app.player.sounding).toMatchObject({ source: { url: `file:///moved/${fileUri}` }, artworkUrl: `file:///moved/${coverUri}` })
+    expect(app.player.sounding).toMatchObject({
+      source: { url: `file:///moved/${fileUri}` },
+      artworkUrl: `file:///moved/${coverUri}`,
+    })
     app.player.finish()
     await settle()
     expect(await recent()).toEqual(['C', 'B'])
@@ -67,7 +72,7 @@ describe('renaming', () => {
     await app.play('A')
     const { sounding } = app.player
 
-    expect(await app.run(renameTrack(before.id, '  भोर  '))).toBeUndefined()
+    expect(await app.run(editTrack(before.id, { name: '  भोर  ' }))).toBeUndefined()
 
     expect([selectCurrentSong(app.state()).title, queue(), await recent()]).toEqual(['भोर', ['भोर', 'B', 'C'], ['भोर']])
     expect(app.player.sounding).toBe(sounding)
@@ -76,10 +81,10 @@ describe('renaming', () => {
 
   it('takes 1 to 200 characters', async () => {
     const { id } = app.track('A')
-    expect(await app.run(renameTrack(id, '  '))).toBe('Enter a name.')
-    expect(await app.run(renameTrack(id, 'a'.repeat(201)))).toBe('Use 200 characters or fewer.')
+    expect(await app.run(editTrack(id, { name: '  ' }))).toEqual({ name: 'Enter a name.' })
+    expect(app.dispatch(editTrack(id, { name: 'a'.repeat(201) })).name).toContain('200 characters')
     expect(app.names()).toEqual(['A', 'B', 'C'])
-    expect(await app.run(renameTrack(id, '🎸'.repeat(200)))).toBeUndefined()
+    expect(await app.run(editTrack(id, { name: '🎸'.repeat(200) }))).toBeUndefined()
   })
 })
 
@@ -89,7 +94,7 @@ describe('deleting', () => {
     const heardAtRemoval = []
     world.files.beforeWrite = async () => { heardAtRemoval.push(app.heard()) }
 
-    await app.run(deleteTrack(app.track('A')))
+    await app.run(deleteTracks(app.songs('A')))
 
     expect(heardAtRemoval).toEqual([undefined, undefined])
     expect([app.names(), await recent()]).toEqual([['B', 'C'], []])
@@ -99,14 +104,14 @@ describe('deleting', () => {
   it('takes it out of the queue and Recent while another plays on', async () => {
     await app.play('A')
     await app.play('B')
-    await app.run(deleteTrack(app.track('A')))
+    await app.run(deleteTracks(app.songs('A')))
     expect([app.heard(), queue(), await recent()]).toEqual(['B', ['B', 'C'], ['B']])
   })
 
   it('makes room on a full disk', async () => {
     world.disk.isFull = true
     world.files.beforeWrite = async () => { world.disk.isFull = false }
-    await app.run(deleteTrack(app.track('A')))
+    await app.run(deleteTracks(app.songs('A')))
     app = await openLibrary(world)
     expect(app.names()).toEqual(['B', 'C'])
     expectNothingLeftOver(world, app)
@@ -130,7 +135,7 @@ test('of 5,000 tracks, launch reads none, and opening shows the first 30 before 
   })
   expect(cost()).toEqual({ rows: 0, scans: 0 })
 
-  const shown = () => selectSortedTracks(relaunched.state())
+  const shown = () => selectTracks(relaunched.state())
   let first
   relaunched.store.subscribe(() => { if (shown().length > 0) first ??= { tracks: shown(), cost: cost() } })
   await relaunched.run(loadLocalLibrary())
