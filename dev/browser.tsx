@@ -1,7 +1,7 @@
 import 'expo'
 import { createRoot } from 'react-dom/client'
 import { start } from '@/app'
-import { clips } from './browser/clips'
+import { cacheFolder } from './browser/cacheFolder'
 import { cover } from './browser/cover'
 import { dialogs } from './browser/dialogs'
 import { files } from './browser/files'
@@ -22,7 +22,7 @@ if (fillsPage) {
   if (window.frameElement) obeyAirplaneMode(window.frameElement)
   start(
     createStandIns({ switches, origin: location.origin, usesCatalog: document.body.dataset.catalog === 'true', cover }),
-    { shell: createBrowserShell(root), Gradient, files, dialogs, clips },
+    { shell: createBrowserShell(root), Gradient, files, dialogs, cacheFolder },
   )
 } else {
   root.render(<Workbench initialSwitches={switches()} />)

@@ -1,7 +1,7 @@
 import { createElement } from 'react'
 import LinearGradient from 'react-native-linear-gradient'
 import { createNativeShell } from '@/navigation'
-import { createClipStore } from '@/plugins/clips'
+import { createCacheFolder } from '@/plugins/cacheFolder'
 import { dialogs } from '@/plugins/dialogs'
 import { files } from '@/plugins/files'
 import type { GradientProps } from '@/types/host'
@@ -10,4 +10,5 @@ import type { Platform } from '@/types/platform'
 const Gradient = (props: GradientProps) => createElement(LinearGradient, props)
 
 /** The parts of the app that need Android or iOS. */
-export const createPhone = (): Platform => ({ shell: createNativeShell(), Gradient, files, dialogs, clips: createClipStore() })
+export const createPhone = (): Platform =>
+  ({ shell: createNativeShell(), Gradient, files, dialogs, cacheFolder: createCacheFolder() })

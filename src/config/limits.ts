@@ -11,9 +11,7 @@ export const UNAVAILABLE_PAUSE_MS = 2000
 export const MISSES_TO_STOP = 5
 export const RESTART_AFTER_MS = 3000
 export const HISTORY_LENGTH = 200
-
-export const SONGS_AHEAD = 2
-export const CLIP_CACHE = { clips: 8, bytesPerClip: 8 * 1024 * 1024 } as const
+export const MAX_QUEUE_LENGTH = 100_000
 
 export const SWIPES_PER_AD = 25
 export const AD_GAP_MS = 5 * 60_000

@@ -5,7 +5,7 @@ import { feedCursorSchema } from '@/types/feed'
 import { storedTrackSchema } from '@/types/localTrack'
 import { mixSchema } from '@/types/mix'
 import { authStateSchema } from '@/types/music'
-import { historyEntrySchema, listOriginSchema } from '@/types/playback'
+import { historyEntrySchema, queueEntrySchema, storedPositionSchema, storedQueueSchema } from '@/types/playback'
 import { preferencesSchema } from '@/types/preferences'
 import { reactionSchema, reactionsHeadSchema } from '@/types/reaction'
 import { songSchema } from '@/types/song'
@@ -40,9 +40,14 @@ export const records = {
   entitlements: single('entitlements', entitlementsSchema),
   ads: single('ads', adStateSchema),
   hiddenArtists: single('hiddenArtists', z.array(z.string())),
-  /** While shuffled, `unshuffled` lists places in `songs` in the list's own order. */
-  queue: single('queue', z.object({ origin: listOriginSchema, songs: z.array(songSchema), index: count, unshuffled: z.array(count).optional() })),
-  position: single('position', z.object({ songId: z.string(), positionMs: z.number(), durationMs: z.number() })),
+  /** The latest likes, whose previews the cache keeps. */
+  cachedLikes: single('cachedLikes', z.array(z.string())),
+
+  /** The current song and those around it. A longer queue also has an order of entry keys, and pages by number. */
+  queue: single('queue', storedQueueSchema),
+  queueOrder: single('queueOrder', z.array(count)),
+  queuePage: family('queuePage', z.object({ id: z.string(), entries: z.array(queueEntrySchema) })),
+  position: single('position', storedPositionSchema),
 
   /** By `<storefront>:<feed id>`. */
   cursor: family('cursor', feedCursorSchema),

@@ -1,17 +1,18 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit'
 import type { RootState } from '@/store/reducer'
-import type { ClipStore, Device, KeyValueStore } from '@/types/device'
+import type { CacheFolder, Device, KeyValueStore } from '@/types/device'
 import type { FileDialogs, FileStore } from '@/types/files'
 import type { Services } from '@/types/host'
 import type { Log } from '@/types/log'
 import type { Navigator } from '@/types/navigation'
-import type { Player } from '@/types/player'
+import type { LocalSource, Player } from '@/types/player'
 import type { Sharing } from '@/types/sharing'
+import type { Song } from '@/types/song'
 import type { TagReader } from '@/types/tags'
 import type { Serial } from '@/utils/serial'
 import type { Timers } from '@/utils/timers'
 import type { ReactionStore } from './reactionStore'
-import type { Lookahead } from './playback/lookahead'
+import type { QueueStore } from './playback/queueStore'
 import type { Storage } from './storage'
 
 /** Everything outside that the core talks to. */
@@ -20,7 +21,7 @@ export interface Ports extends Services {
   logStore: KeyValueStore
   player: Player
   device: Device
-  clips: ClipStore
+  cacheFolder: CacheFolder
   files: FileStore
   dialogs: FileDialogs
   sharing: Sharing
@@ -29,14 +30,18 @@ export interface Ports extends Services {
 }
 
 /** The thunks' extra argument. */
-export interface Context extends Omit<Ports, 'keyValueStore' | 'logStore' | 'clips'> {
+export interface Context extends Omit<Ports, 'keyValueStore' | 'logStore'> {
   log: Log
   storage: Storage
   reactions: ReactionStore
-  lookahead: Lookahead
+  queueStore: QueueStore
+  /** The downloads under way, by file name. */
+  downloads: Map<string, AbortController>
+  /** How playback opens an imported song without knowing the Offline Library. */
+  locateTrack: (song: Song) => Thunk<Promise<LocalSource>>
   /** For work that must not overlap other work on the same thing. */
   inTurn: Record<'history' | 'localLibrary' | 'playlists', Serial>
-  timers: Timers<'notice' | 'undo' | 'unavailable' | 'stall' | 'sleep' | 'connection' | 'feed'>
+  timers: Timers<'notice' | 'undo' | 'unavailable' | 'stall' | 'slowStart' | 'giveWay' | 'sleep' | 'connection' | 'feed'>
 }
 
 export type Thunk<Result = void> = ThunkAction<Result, RootState, Context, UnknownAction>

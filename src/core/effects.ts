@@ -1,37 +1,41 @@
-import { createListenerMiddleware } from '@reduxjs/toolkit'
+import { type ActionCreatorWithPayload, createListenerMiddleware, type UnknownAction } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
 import { selectIsDeckOnScreen, selectIsForeground, selectIsReady, selectScreen } from '@/store/app/selectors'
 import { selectIsSubscriber, selectStorefront } from '@/store/auth/selectors'
+import { cacheFailuresForgotten, cachingResumed } from '@/store/cache/slice'
+import { selectIsPlayerBusy } from '@/store/cache/wanted'
 import { songsReceived, songsRemoved } from '@/store/catalog/actions'
 import { selectTopCard } from '@/store/feeds/selectors'
 import { selectLibraryOwner } from '@/store/library/selectors'
 import { selectIsOffline } from '@/store/network/selectors'
 import { selectIsLockedTrackCurrent } from '@/store/localLibrary/selectors'
-import { selectProgress, selectStatus } from '@/store/player/selectors'
-import { sourceFailed } from '@/store/player/slice'
-import { likesOutdated } from '@/store/reactions/slice'
+import { likesOutdated, reactionsChanged } from '@/store/reactions/slice'
+import { selectCurrentSong, selectProgress, selectStatus } from '@/store/player/selectors'
+import { lengthMeasured, playbackEvent, songNeeded } from '@/store/player/slice'
 import type { RootState } from '@/store/reducer'
+import { resumeAfterAd, selectIsAdOver } from './ads'
 import { refreshAuth } from './auth'
 import { SAVED_STATE } from './boot/saved'
 import type { Dispatch, Thunk } from './context'
 import { reopenFeeds } from './deck/feeds'
-import { offerTopCard } from './deck/play'
+import { followTopCard, supplySong, touchCard } from './deck/play'
 import { fillDeck } from './deck/fillDeck'
 import { correctQueuedSongs, dropRemovedSongs } from './feeds/queues'
 import { forgetLibrary, outdateLibrary, retryLibrary } from './library/upkeep'
 import { checkConnection, checkConnectionLater } from './network'
-import { stopLockedTrack } from './localLibrary/playing'
-import { savePosition, saveQueue, selectBookmarkedQueue } from './playback/bookmark'
-import { fetchAhead, selectSongsAhead } from './playback/fetchAhead'
-import { releasePlayback, selectIsHoldOver } from './playback/hold'
-import { stopMovingOn } from './playback/pause'
-import { dropToPreviews, playWaitingSong, retrySource, superviseSong } from './playback/recovery'
+import { rememberLength, stopLockedTrack } from './localLibrary/playing'
+import { keepLikesInCache, removeFromCache } from './playback/cache'
+import { drivePlayer } from './playback/driver'
+import { fetchAhead, giveWayToPlayer, selectFetchAheadInputs } from './playback/fetchAhead'
+import { markQueuedSongsRemoved, updateQueuedSongs } from './playback/queue'
+import { savePosition, saveQueue, selectUnfinishedQueue } from './playback/savedQueue'
+import { dropToPreviews, playWaitingSong } from './playback/transport'
 import { refreshEntitlements } from './purchases/entitlements'
 import { dropReactedCards } from './reactions/bulk'
 import { correctLikedAndRecent, markRemovedInLikedAndRecent } from './reactions/storedSongs'
 
 type Selector<Value> = (state: RootState) => Value
-type Effect = () => Thunk<unknown>
+type Effect<Payload = void> = (payload: Payload) => Thunk<unknown> | UnknownAction
 
 const POSITION_SAVE_MS = 5000
 
@@ -48,21 +52,30 @@ export function createEffects () {
   const onChange = (select: Selector<unknown>, ...effects: Effect[]) => listen((now, before) => !shallowEqual(select(now), select(before)), effects)
   const onStart = (select: Selector<boolean>, ...effects: Effect[]) => listen((now, before) => select(now) && !select(before), effects)
   const onEnd = (select: Selector<boolean>, ...effects: Effect[]) => onStart(state => !select(state), ...effects)
+  const onAction = <Payload>(actionCreator: ActionCreatorWithPayload<Payload>, ...effects: Array<Effect<Payload>>) =>
+    startListening({
+      actionCreator,
+      effect: ({ payload }, { dispatch }) => effects.forEach(effect => dispatch(effect(payload))),
+    })
 
-  onChange(selectTopCard, offerTopCard)
-  onChange(state => [state.player.loadId, selectStatus(state)], superviseSong, savePosition)
-  onChange(state => [selectIsSubscriber(state), ...selectSongsAhead(state)], fetchAhead)
-  onStart(selectIsHoldOver, releasePlayback)
-  startListening({ actionCreator: sourceFailed, effect: (_, { dispatch }) => dispatch(retrySource()) })
+  // First, so that nothing comes between an event and the player's command.
+  startListening({
+    actionCreator: playbackEvent,
+    effect: (_, { dispatch, getOriginalState }) => dispatch(drivePlayer(getOriginalState().player)),
+  })
+  onAction(songNeeded, supplySong)
+  onChange(state => [selectTopCard(state)?.song.id, selectStatus(state) === 'empty'], followTopCard)
+  onStart(selectIsAdOver, resumeAfterAd)
+  onAction(lengthMeasured, ({ song, durationMs }) => rememberLength(song, durationMs))
 
-  startListening({
-    actionCreator: songsReceived,
-    effect: ({ payload }, { dispatch }) => dispatch(correctQueuedSongs(payload)),
-  })
-  startListening({
-    actionCreator: songsRemoved,
-    effect: ({ payload }, { dispatch }) => dispatch(dropRemovedSongs(payload)),
-  })
+  onChange(selectFetchAheadInputs, fetchAhead)
+  onChange(selectIsPlayerBusy, giveWayToPlayer)
+  listen((now, before) => now.cache.isCleared && selectCurrentSong(now) !== selectCurrentSong(before), [cachingResumed])
+  onEnd(selectIsOffline, cacheFailuresForgotten)
+  onAction(reactionsChanged, keepLikesInCache)
+
+  onAction(songsReceived, correctQueuedSongs, updateQueuedSongs)
+  onAction(songsRemoved, dropRemovedSongs, markQueuedSongsRemoved, removeFromCache)
 
   startListening({
     actionCreator: songsReceived,
@@ -83,12 +96,13 @@ export function createEffects () {
 
   onChange(selectScreen, checkConnection)
   onStart(selectIsDeckOnScreen, fillDeck)
-  onEnd(selectIsDeckOnScreen, stopMovingOn)
+  onEnd(selectIsDeckOnScreen, touchCard)
   onStart(selectIsForeground, refreshAuth, refreshEntitlements, checkConnection, outdateLibrary)
   onEnd(selectIsForeground, savePosition, saveNow)
 
   SAVED_STATE.forEach(({ select, save }) => onChange(select, save))
-  onChange(selectBookmarkedQueue, saveQueue)
+  onChange(selectUnfinishedQueue, saveQueue)
+  onChange(selectStatus, savePosition)
   onChange(state => Math.floor(selectProgress(state).positionMs / POSITION_SAVE_MS), savePosition)
 
   return middleware

@@ -9,7 +9,6 @@ import type { Song } from '@/types/song'
 import { artistChoices, artistKey } from '../../common/matching/artists'
 import type { Thunk } from './context'
 import { fillDeck } from './deck/fillDeck'
-import { changeDeck } from './deck/play'
 import { offerable, returnCard, withdrawSongs } from './feeds/queues'
 import { rereadFeeds } from './feeds/storedCursors'
 import { notify } from './notices'
@@ -22,7 +21,7 @@ export const hideArtists = (names: readonly string[]): Thunk<string[]> => (dispa
 
   dispatch(hiddenArtistsChanged([...added.values(), ...hidden]))
   dispatch(undoEnded())
-  dispatch(changeDeck(() => dispatch(withdrawSongs(selectIsHidden(getState())))))
+  dispatch(withdrawSongs(selectIsHidden(getState())))
   void dispatch(fillDeck())
   return [...added.values()]
 }
@@ -58,7 +57,7 @@ export const unhideArtist = (name: string): Thunk<Promise<void>> => dispatch => 
 
 const returnHiddenCard = ({ card, feedId }: HiddenCard): Thunk<Promise<void>> => async (dispatch, getState) => {
   const [song] = await dispatch(offerable([card.song]))
-  if (song && feedId === selectActiveFeed(getState()).id) dispatch(changeDeck(() => dispatch(returnCard(card))))
+  if (song && feedId === selectActiveFeed(getState()).id) dispatch(returnCard(card))
 }
 
 export const undoHiding = (names: readonly string[], card?: HiddenCard): Thunk<Promise<void>> =>

@@ -2,7 +2,7 @@ import { HISTORY_LENGTH } from '@/config/limits'
 import { records } from '@/config/records'
 import { t } from '@/lang'
 import { historyChanged } from '@/store/history/slice'
-import { listQueued } from '@/store/queue/slice'
+import { listChanged, listCleared } from '@/store/queue/slice'
 import type { HistoryEntry, PlayEvent, PlayMode } from '@/types/playback'
 import type { Song } from '@/types/song'
 import { isPresent, range } from '@/utils/lists'
@@ -57,6 +57,8 @@ export const recordPlay = (song: Song, mode: PlayMode) => editHistory(entries =>
 export const removePlay = (entry: HistoryEntry): Thunk<Promise<void>> => async (dispatch, getState) => {
   async function remove () {
     await dispatch(editHistory(entries => entries.filter(({ order }) => order !== entry.order)))
+    const isListed = getState().history.entries?.some(({ songId }) => songId === entry.songId)
+    if (!isListed) dispatch(listChanged({ list: { kind: 'recent' }, removed: [entry.songId] }))
     const plays = [...new Set([entry, ...getState().notices.current?.removed?.plays ?? []])]
     dispatch(notify(t.notices.removedFromHistory(plays.length), { plays }))
   }
@@ -91,10 +93,9 @@ export const updatePlaysOf = (songs: readonly Song[]) => updatePlays(takeDetails
  * It rejects, and Recent stays, if that can't be stored.
  */
 export const clearHistory = (): Thunk<Promise<void>> =>
-  (dispatch, getState, { storage, inTurn }) => inTurn.history(async () => {
+  (dispatch, _, { storage, inTurn }) => inTurn.history(async () => {
     await storage.writeOrFail(allSlots().flatMap(slot => [drop(slot), drop({ key: damagedKey(slot.key) })]))
-    const { list, index } = getState().queue
-    if (list?.origin.kind === 'recent') dispatch(listQueued({ origin: list.origin, songs: list.songs.slice(index, index + 1), index: 0 }))
+    dispatch(listCleared({ kind: 'recent' }))
     dispatch(historyChanged([]))
   })
 

@@ -12,12 +12,13 @@ import { createEffects } from './effects'
 import { guardMusic } from './guardMusic'
 import { createLog } from './log'
 import { notify } from './notices'
-import { createLookahead } from './playback/lookahead'
 import { createReactionStore } from './reactionStore'
+import { locateTrack } from './localLibrary/playing'
+import { createQueueStore } from './playback/queueStore'
 import { createStorage } from './storage'
 
 /** The whole app but its screens: a store whose thunks act on the given ports. */
-export function createCore ({ keyValueStore, logStore, clips, ...ports }: Ports) {
+export function createCore ({ keyValueStore, logStore, ...ports }: Ports) {
   const log = createLog(logStore)
   const onStorageTrouble = (): void => store.dispatch(notify(t.notices.storageTrouble))
   const storage = createStorage(keyValueStore, log, onStorageTrouble)
@@ -38,7 +39,9 @@ export function createCore ({ keyValueStore, logStore, clips, ...ports }: Ports)
     music,
     storage,
     reactions,
-    lookahead: createLookahead(clips, music),
+    queueStore: createQueueStore(storage),
+    downloads: new Map(),
+    locateTrack,
     inTurn: { history: createSerial(), localLibrary: createSerial(), playlists: createSerial() },
     timers: createTimers(),
   }

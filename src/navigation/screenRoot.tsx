@@ -30,6 +30,11 @@ function isCovered (stage: Stage, id: string) {
   return top !== undefined && top.id !== id && isModal(top.name)
 }
 
+/** Only another tab is out of sight. A screen of the same stack shows while a page slides in or out over it. */
+function isOutOfSight ([shown]: Stage, id: string) {
+  return shown !== undefined && tabOf(id) !== undefined && tabOf(id) !== tabOf(shown.id)
+}
+
 /** Makes the React root of one screen. */
 export function createScreenRoot (name: ScreenName, Providers: ShellHooks['Providers'], { stage, visitedTabs }: Tracker) {
   return function ScreenRoot ({ componentId, routeProps }: { componentId: string, routeProps?: object }) {
@@ -38,6 +43,7 @@ export function createScreenRoot (name: ScreenName, Providers: ShellHooks['Provi
     // iOS 26 mounts every tab at launch, and each would read its lists while the first song is starting.
     const isWanted = useSyncExternalStore(visitedTabs.subscribe, () => !tab || visitedTabs.get().has(tab))
     const isInFront = useSyncExternalStore(stage.subscribe, () => frontOf(stage.get())?.id === componentId)
+    const isHidden = useSyncExternalStore(stage.subscribe, () => isOutOfSight(stage.get(), componentId))
     // What a transparent modal covers stays in the window, where a screen reader would still find it.
     const isUnderModal = useSyncExternalStore(stage.subscribe, () => isCovered(stage.get(), componentId))
 
@@ -51,7 +57,9 @@ export function createScreenRoot (name: ScreenName, Providers: ShellHooks['Provi
     return (
       <View aria-hidden={isUnderModal} collapsable={false} style={styles.fill}>
         <Providers>
-          {isWanted && <RoutedScreen handle={handle} isInFront={isInFront} routeProps={routeProps} />}
+          {isWanted && (
+            <RoutedScreen handle={handle} isInFront={isInFront} isHidden={isHidden} routeProps={routeProps} />
+          )}
         </Providers>
       </View>
     )

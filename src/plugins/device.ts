@@ -1,13 +1,18 @@
 import NetInfo from '@react-native-community/netinfo'
-import { Image } from 'expo-image'
-import { Linking } from 'react-native'
+import { Linking, Platform, Settings } from 'react-native'
 import DeviceInfo from 'react-native-device-info'
 import type { Device } from '@/types/device'
 import { isForeground, onForegroundChange } from './foreground'
 
-/** Hermes has no `Intl.Locale`. A region chosen apart from the language comes as `rg`, as in `en-US-u-rg-auzzzz`. */
+/** On iOS, Hermes drops the region that is set apart from the language, as in `en_US@rg=auzzzz`. */
+function readLocale (): string {
+  const appleLocale: unknown = Platform.OS === 'ios' && Settings.get('AppleLocale')
+  return typeof appleLocale === 'string' ? appleLocale : new Intl.DateTimeFormat().resolvedOptions().locale
+}
+
+/** Hermes has no `Intl.Locale`. */
 function readRegion () {
-  const { locale } = new Intl.DateTimeFormat().resolvedOptions()
+  const locale = readLocale().replaceAll('_', '-')
   const match = /\brg[-=]([a-z]{2})/i.exec(locale) ?? /^[a-z]+(?:-[a-z]{4})?-([a-z]{2})\b/i.exec(locale)
   return match?.[1]?.toUpperCase()
 }
@@ -29,6 +34,10 @@ async function openSystemSettings () {
 export function createDevice (): Device {
   // Left alone, netinfo calls a Google address to test the connection.
   NetInfo.configure({ reachabilityShouldRun: () => false })
+  let isMetered = true
+  NetInfo.addEventListener(({ type, details }) => {
+    isMetered = type === 'cellular' || details?.isConnectionExpensive === true
+  })
 
   return {
     region: readRegion(),
@@ -40,8 +49,8 @@ export function createDevice (): Device {
       // Phones call a connection of unknown type "not connected". A desktop browser knows no types, but has `onLine`.
       else if (type === 'none' || globalThis.navigator?.onLine === false) listener(false)
     }),
+    isMetered: () => isMetered,
     openSystemSettings,
-    prefetchImage: async url => { await Image.prefetch(url, 'memory-disk').catch(() => false) },
     createUuid,
   }
 }

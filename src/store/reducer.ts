@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit'
 import { adsSlice } from './ads/slice'
 import { appSlice } from './app/slice'
 import { authSlice } from './auth/slice'
+import { cacheSlice } from './cache/slice'
 import { feedsSlice } from './feeds/slice'
 import { hiddenArtistsSlice } from './hiddenArtists/slice'
 import { historySlice } from './history/slice'
@@ -21,6 +22,7 @@ export const reducer = combineSlices(
   adsSlice,
   appSlice,
   authSlice,
+  cacheSlice,
   feedsSlice,
   hiddenArtistsSlice,
   historySlice,

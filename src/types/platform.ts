@@ -1,5 +1,5 @@
 import type { ComponentType, PropsWithChildren } from 'react'
-import type { ClipStore } from './device'
+import type { CacheFolder } from './device'
 import type { FileDialogs, FileStore } from './files'
 import type { Host } from './host'
 import type { Navigator, ScreenName } from './navigation'
@@ -24,5 +24,5 @@ export interface Platform {
   Gradient: Host['Gradient']
   files: FileStore
   dialogs: FileDialogs
-  clips: ClipStore
+  cacheFolder: CacheFolder
 }

@@ -1,24 +1,43 @@
 import type { AudioSource } from './music'
+import type { Progress } from './playback'
+
+export interface LocalSource extends AudioSource {
+  /** From 0 to 1, which is the default. */
+  volume?: number
+  /** The name of the file's codec, if it is one that a device may lack. */
+  codec?: string
+}
+
+export interface Source extends LocalSource {
+  /** The cover for the lock screen. */
+  artworkUrl?: string
+}
+
+/** An imported song can't be opened. The message says why, in the listener's words. */
+export class UnplayableError extends Error {
+  override name = 'UnplayableError'
+}
 
 export interface LoadRequest {
   /** Comes back on every event of this load, so that late events can be told apart. */
   loadId: number
-  source: AudioSource
+  source: Source
   title: string
   artist: string
-  artworkUrl?: string
   positionMs: number
   autoplay: boolean
 }
 
 export type RemoteCommand = 'play' | 'pause' | 'next' | 'previous'
 
+/** `playing` means sound. `loading` means that sound is wanted and not there yet. */
+export type PlayerStatus = 'loading' | 'playing' | 'paused' | 'ended'
+
 export type PlayerEvent =
-  /** `playing` means sound. `loading` means that sound is wanted and not there yet. */
-  | { type: 'status', loadId: number, status: 'loading' | 'playing' | 'paused' | 'ended' }
-  /** A `durationMs` of 0 is a length that isn't known yet. */
-  | { type: 'progress', loadId: number, positionMs: number, durationMs: number }
-  | { type: 'error', loadId: number }
+  | { type: 'status', loadId: number, status: PlayerStatus }
+  | { type: 'progress', loadId: number } & Progress
+  /** It has a cause if the player itself failed, and none if the source did. */
+  | { type: 'error', loadId: number, cause?: unknown }
   | { type: 'remote', command: RemoteCommand }
   | { type: 'remoteSeek', positionMs: number }
 
@@ -27,6 +46,8 @@ export type PlayerEvent =
  * Calls and unplugged headphones show up as a change of status, and never undo `pause`.
  */
 export interface Player {
+  /** Sets the player up, so that the first load needn't wait for that. */
+  prepare: () => void
   load: (request: LoadRequest) => void
   play: () => void
   pause: () => void

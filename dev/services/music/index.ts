@@ -65,7 +65,7 @@ export function createSampleMusic ({ switches, store, origin, sizes = {} }: Opti
     async play (song) {
       await request('play', { song: song.id })
       await account.requireSubscription()
-      return { url: locate(fullSongPath(requireEntry(song.id))) }
+      return { url: locate(fullSongPath(requireEntry(song.id))), isCacheable: true }
     },
     async listPlaylists () {
       await request('listPlaylists')

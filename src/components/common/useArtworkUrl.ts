@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useDispatch } from '@/components/useDispatch'
-import { locateArtwork } from '@/core/playback/artwork'
+import { findCachedCover, locateArtwork } from '@/core/playback/artwork'
 import type { Song } from '@/types/song'
 
 /** The address of a song's cover, if it has one. An imported song's is `null` until its file has been found. */
@@ -18,6 +18,9 @@ export function useArtworkUrl (song: Song): string | undefined | null {
     return () => { isCurrent = false }
   }, [dispatch, song, path])
 
-  if (!path) return song.artworkUrl
+  // Looked for once, because a change of address would load the picture again.
+  const cachedUrl = useMemo(() => dispatch(findCachedCover(song)), [dispatch, song])
+
+  if (!path) return cachedUrl ?? song.artworkUrl
   return found?.path === path ? found.url : null
 }

@@ -7,24 +7,24 @@ import { Bone } from '@/components/common/Skeleton'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { useDispatch } from '@/components/useDispatch'
-import { togglePlayback } from '@/core/playback/pause'
-import { playNext } from '@/core/playback/transport'
+import { playNext, togglePlayback } from '@/core/playback/transport'
 import { t } from '@/lang'
 import { useDeckStatus } from '@/store/feeds/hooks'
-import { useCurrentSong, useIsAwaitingCard, useSongMode, useSongStatus, useWantsSound } from '@/store/player/hooks'
+import { useCurrentSong, usePlaybackStatus, useSongMode, useWantsSound } from '@/store/player/hooks'
 import { useHasNext } from '@/store/queue/hooks'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
-import { playOrPause, problemOf } from './playbackWords'
+import { playOrPause, useProblem } from './playbackWords'
 import { ProgressLine } from './ProgressLine'
 
 function CurrentSong ({ song }: { song: Song }) {
   const navigator = useNavigator()
   const mode = useSongMode(song)
-  const problem = problemOf(useSongStatus(song.id))
-  const source = problem ?? (mode ? t.player.modes[mode] : t.player.problems.unavailable)
+  const problem = useProblem(song)
+  const source = problem ?? t.player.modes[mode ?? 'preview']
+  const label = t.player.open(t.common.songBy(song.title, song.artist), source)
   return (
-    <Touchable aria-label={t.player.open(t.common.songBy(song.title, song.artist), source)} onPress={() => navigator.open('NowPlaying')} style={styles.song}>
+    <Touchable aria-label={label} onPress={() => navigator.open('NowPlaying')} style={styles.song}>
       <Artwork song={song} size={sizes.miniArtwork} />
       <View style={styles.words}>
         <Text weight='semibold' isTight numberOfLines={1}>{song.title}</Text>
@@ -44,16 +44,21 @@ const Buttons = memo(function Buttons () {
   return (
     <>
       <IconButton {...playOrPause(wantsSound)} onPress={() => dispatch(togglePlayback())} />
-      <IconButton icon='play-skip-forward' label={t.player.next} isDisabled={!hasNext} onPress={() => dispatch(playNext())} />
+      <IconButton
+        icon='play-skip-forward'
+        label={t.player.next}
+        isDisabled={!hasNext}
+        onPress={() => dispatch(playNext())}
+      />
     </>
   )
 })
 
 /** Holds the bar's room while a feed loads its first song, so that the deck above doesn't change size twice. */
 function SongOnItsWay () {
-  const isAwaitingCard = useIsAwaitingCard()
+  const isExpecting = usePlaybackStatus() === 'expecting'
   const status = useDeckStatus()
-  if (!isAwaitingCard || status !== 'loading') return null
+  if (!isExpecting || status !== 'loading') return null
   return (
     <View style={styles.player}>
       <View style={styles.track} />
@@ -85,6 +90,13 @@ const styles = StyleSheet.create({
   player: { backgroundColor: colors.surface },
   track: { height: sizes.progress.thin, backgroundColor: colors.track },
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.sm },
-  song: { flex: 1, minHeight: sizes.miniPlayer - sizes.progress.thin, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.lg },
+  song: {
+    flex: 1,
+    minHeight: sizes.miniPlayer - sizes.progress.thin,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+  },
   words: { flex: 1 },
 })

@@ -12,10 +12,10 @@ export interface PlayableList {
   loadAll?: () => Promise<readonly Song[]>
 }
 
-export function usePlayList ({ songs, origin }: PlayableList) {
+export function usePlayList ({ songs, origin, loadAll }: PlayableList) {
   const dispatch = useDispatch()
   return useCallback(
-    (from: number | 'shuffle') => dispatch(playList(origin, songs, from)),
-    [dispatch, origin, songs],
+    (from: number | 'shuffle') => dispatch(playList(origin, songs, from, loadAll?.())),
+    [dispatch, origin, songs, loadAll],
   )
 }

@@ -6,9 +6,10 @@ import { delay } from '@/utils/time'
 import { connect, refreshAuth } from '../auth'
 import { resumeLongJobs } from '../backup/restore'
 import type { Thunk } from '../context'
-import { playTopCard } from '../deck/play'
+import { takeOverWithDeck } from '../deck/play'
 import { fillDeck } from '../deck/fillDeck'
-import { restoreBookmark, selectBookmarkedTab } from '../playback/bookmark'
+import { openCache } from '../playback/cache'
+import { restoreQueue, selectResumedTab } from '../playback/savedQueue'
 import { refreshEntitlements } from '../purchases/entitlements'
 import { emptyTransferFolder } from '../transfer/folder'
 import { checkFormat, NewerFormatError } from './format'
@@ -21,7 +22,7 @@ const AUTH_WAIT_MS = 300
 const showRoot = (): Thunk => (dispatch, getState, { navigator }) => {
   if (!getState().preferences.isOnboarded) return navigator.setRoot('Onboarding')
 
-  const tab = selectBookmarkedTab(getState()) ?? 'Discover'
+  const tab = selectResumedTab(getState()) ?? 'Discover'
   // The first card can be ready before the screen is, and needn't wait for it.
   dispatch(screenShown(tab))
   navigator.setRoot('Tabs', tab)
@@ -29,7 +30,7 @@ const showRoot = (): Thunk => (dispatch, getState, { navigator }) => {
 
 const enter = (): Thunk => (dispatch, getState) => {
   if (getState().preferences.isOnboarded) {
-    if (!selectBookmarkedTab(getState())) dispatch(playTopCard())
+    if (!selectResumedTab(getState())) dispatch(takeOverWithDeck())
     void dispatch(fillDeck())
   }
   dispatch(showRoot())
@@ -46,7 +47,7 @@ export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, { s
   try {
     await checkFormat(storage)
     await Promise.all(SAVED_STATE.map(({ restore }) => dispatch(restore())))
-    await dispatch(restoreBookmark())
+    await Promise.all([dispatch(restoreQueue()), dispatch(openCache())])
   } catch (error) {
     dispatch(bootFailed(error instanceof NewerFormatError ? 'newerFormat' : 'unreadable'))
     navigator.setRoot('BootFailed')

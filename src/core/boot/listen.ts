@@ -2,7 +2,7 @@ import { foregroundChanged } from '@/store/app/slice'
 import { connectionHinted } from '@/store/network/slice'
 import type { Thunk } from '../context'
 import { checkConnection } from '../network'
-import { handlePlayerEvent } from '../playback/events'
+import { handlePlayerEvent } from '../playback/playerEvents'
 
 export const listenToDevice = (): Thunk => (dispatch, _, { device, player }) => {
   dispatch(foregroundChanged(device.isForeground()))
@@ -12,4 +12,5 @@ export const listenToDevice = (): Thunk => (dispatch, _, { device, player }) => 
     dispatch(checkConnection())
   })
   player.subscribe(event => dispatch(handlePlayerEvent(event)))
+  player.prepare()
 }

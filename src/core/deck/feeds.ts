@@ -10,7 +10,7 @@ import type { Thunk } from '../context'
 import { updateCursor } from '../feeds/storedCursors'
 import { checkConnection, retryConnection } from '../network'
 import { fillDeck } from './fillDeck'
-import { changeDeck, takeOverWithDeck } from './play'
+import { takeOverWithDeck } from './play'
 
 const switchDeck = ({ feedId, seed }: { feedId?: string, seed?: Song }): Thunk => dispatch => {
   dispatch(undoEnded())
@@ -49,7 +49,7 @@ export const reopenFeeds = (): Thunk => (dispatch, getState) => {
   const isPlaying = selectIsTopCardCurrent(getState()) && selectWantsSound(getState())
   const kept = selectCards(getState()).slice(0, isPlaying ? 1 : 0)
   dispatch(undoEnded())
-  dispatch(changeDeck(() => dispatch(feedsReset(kept))))
+  dispatch(feedsReset(kept))
   void dispatch(fillDeck())
 }
 

@@ -5,7 +5,7 @@ import { UNSETTLED } from '@/types/localTrack'
 import type { Song } from '@/types/song'
 import type { Thunk } from '../context'
 import { forgetPlaysOf } from '../history'
-import { dropFromQueue } from '../playback/list'
+import { dropFromQueue } from '../playback/queue'
 import { put } from '../storage'
 import { loadLocalLibrary } from './load'
 import { putMix, withoutTracks } from './mixes'
@@ -15,7 +15,7 @@ import { showTracks } from './tracks'
 /** Takes tracks out of the queue, Recent and every mix, and then deletes their files and records. */
 export const deleteTracks = (songs: readonly Song[]): Thunk<Promise<void>> => async (dispatch, getState, context) => {
   const { storage, log } = context
-  for (const song of songs) dispatch(dropFromQueue(song.id))
+  dispatch(dropFromQueue(songs.map(song => song.id)))
   if (!await dispatch(loadLocalLibrary())) return
   // If Recent can't be read, its rows stay and say that they can't play.
   await dispatch(forgetPlaysOf(songs.map(song => song.id))).catch(error => log.error('editing Recent', error))

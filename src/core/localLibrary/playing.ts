@@ -4,7 +4,6 @@ import { mainArtistIdOf } from '@/store/localLibrary/groups'
 import { selectAlbumOf, selectIsInMix, selectTrack } from '@/store/localLibrary/selectors'
 import { filesMissed } from '@/store/localLibrary/slice'
 import { selectOwns } from '@/store/purchases/selectors'
-import { listLeft } from '@/store/queue/slice'
 import { UNSETTLED } from '@/types/localTrack'
 import { FAVOURITES_ID } from '@/types/mix'
 import type { AudioSource } from '@/types/music'
@@ -13,7 +12,7 @@ import { trackIdOf } from '@/utils/localSongs'
 import { type LyricLine, parseLyrics } from '@/utils/lyrics'
 import type { Context, Thunk } from '../context'
 import { notify } from '../notices'
-import { stop } from '../playback/start'
+import { stop } from '../playback/transport'
 import { loadLocalLibrary } from './load'
 import { readTagsAt } from './trackFiles'
 import { updateTracks } from './tracks'
@@ -70,6 +69,5 @@ export const lookUpTrack = (song: Song) => (async (dispatch, getState) => {
 
 export const stopLockedTrack = (): Thunk => dispatch => {
   dispatch(stop())
-  dispatch(listLeft())
   dispatch(notify(t.localLibrary.locked.toPlay))
 }

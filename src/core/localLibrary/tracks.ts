@@ -7,7 +7,8 @@ import { preferencesChanged } from '@/store/preferences/slice'
 import type { LocalTrack } from '@/types/localTrack'
 import { songOf } from '@/utils/localSongs'
 import type { Thunk } from '../context'
-import { replaceSong } from '../playback/replaceSong'
+import { updatePlaysOf } from '../history'
+import { updateQueuedSongs } from '../playback/queue'
 import { put } from '../storage'
 
 /** More than the tallest screen shows. */
@@ -38,5 +39,7 @@ export const listTracks = (tracks: readonly LocalTrack[]): Thunk => (dispatch, g
 export const updateTracks = (tracks: readonly LocalTrack[]): Thunk<Promise<void>> => async (dispatch, _, context) => {
   context.storage.write(tracks.map(track => put(records.track.at(track.id), track)))
   dispatch(listTracks(tracks))
-  for (const track of tracks) await dispatch(replaceSong(songOf(track)))
+  const songs = tracks.map(track => songOf(track))
+  dispatch(updateQueuedSongs(songs))
+  await dispatch(updatePlaysOf(songs)).catch(error => context.log.error('updating tracks in Recent', error))
 }

@@ -1,64 +1,88 @@
-import { selectIsCurrent } from '@/store/player/selectors'
-import { missesForgotten } from '@/store/player/slice'
+import { MAX_QUEUE_LENGTH } from '@/config/limits'
+import { t } from '@/lang'
+import { playbackEvent } from '@/store/player/slice'
 import { preferencesChanged } from '@/store/preferences/slice'
-import { selectIndexAt, selectList, selectRepeat } from '@/store/queue/selectors'
-import { listLeft, listQueued, queueMoved } from '@/store/queue/slice'
+import {
+  EMPTY_QUEUE, inListOrder, inRandomOrder, withCurrent, withListOrder, withRestShuffled, withSongsAt,
+} from '@/store/queue/edits'
+import { queueChanged } from '@/store/queue/slice'
+import { MusicError } from '@/types/music'
 import type { ListOrigin, RepeatMode } from '@/types/playback'
 import type { Song } from '@/types/song'
-import { shuffled } from '@/utils/lists'
 import type { Thunk } from '../context'
-import { startSong, stop } from './start'
+import { notify } from '../notices'
 
-export const playListAt = (index: number, { isGoingBack = false } = {}): Thunk => (dispatch, getState) => {
-  const song = selectList(getState())?.songs[index]
-  if (!song) return
-  dispatch(queueMoved({ index, isGoingBack }))
-  dispatch(startSong(song))
+const NEXT_REPEAT: Record<RepeatMode, RepeatMode> = { off: 'all', all: 'one', one: 'off' }
+
+/** Plays the entry at this place of the queue. */
+export const playEntry = (index: number, { isAutomatic = false, isGoingBack = false } = {}): Thunk =>
+  (dispatch, getState) => {
+    const { queue } = getState()
+    const song = queue.entries[index]?.song
+    if (!song) return
+    dispatch(queueChanged({ ...withCurrent(queue, index), isGoingBack }))
+    dispatch(playbackEvent({ type: 'play', song, isAutomatic }))
+  }
+
+const queueRest = (shown: readonly Song[], whole: readonly Song[]): Thunk => (dispatch, getState) => {
+  const { queue } = getState()
+  const shownIds = new Set(shown.map(song => song.id))
+  const rest = whole.slice(0, MAX_QUEUE_LENGTH).filter(song => !shownIds.has(song.id))
+  if (rest.length === 0) return
+
+  const joined = withListOrder(withSongsAt(queue, queue.entries.length, rest), whole.map(song => song.id))
+  dispatch(queueChanged(joined.isShuffled ? withRestShuffled(joined) : joined))
 }
 
-/** Plays the song `step` places away, and returns whether there was one. */
-export const stepInList = (step: 1 | -1): Thunk<boolean> => (dispatch, getState) => {
-  const index = selectIndexAt(getState(), step)
-  if (index !== undefined) dispatch(playListAt(index, { isGoingBack: step < 0 }))
-  return index !== undefined
-}
+const queueRestWhenLoaded = (shown: readonly Song[], whole: Promise<readonly Song[]>): Thunk<Promise<void>> =>
+  async (dispatch, getState, { log }) => {
+    const { id } = getState().queue
+    const isStillQueued = () => getState().queue.id === id
+    try {
+      const songs = await whole
+      if (isStillQueued()) dispatch(queueRest(shown, songs))
+    } catch (error) {
+      if (!(error instanceof MusicError)) log.error('loading the rest of the queue', error)
+      if (isStillQueued()) dispatch(notify(t.player.partlyQueued(shown.length)))
+    }
+  }
 
-/** Makes a list, as it is shown, the queue. It plays from the row at `from`, or shuffled. */
-export const playList = (origin: ListOrigin, songs: readonly Song[], from: number | 'shuffle' = 0): Thunk => dispatch => {
+/**
+ * Makes a list, as it is shown, the queue. It plays from the row at `from`, or shuffled.
+ * For a list that is still loading, `whole` resolves to all of it, and the rest then joins the queue.
+ */
+export const playList = (
+  origin: ListOrigin,
+  songs: readonly Song[],
+  from: number | 'shuffle' = 0,
+  whole?: Promise<readonly Song[]>,
+): Thunk => (dispatch, _, { device }) => {
   if (songs.length === 0) return
-  const queue = from === 'shuffle' ? { songs: shuffled(songs), unshuffled: songs, index: 0 } : { songs, index: from }
-  dispatch(missesForgotten())
-  dispatch(listQueued({ origin, ...queue }))
-  dispatch(playListAt(queue.index))
+  const tapped = from === 'shuffle' ? Math.floor(Math.random() * songs.length) : from
+  const start = Math.min(tapped, Math.max(0, songs.length - MAX_QUEUE_LENGTH))
+  const listed = withSongsAt(EMPTY_QUEUE, 0, songs.slice(start, start + MAX_QUEUE_LENGTH))
+  const inOrder = { ...listed, id: device.createUuid(), origin, index: tapped - start }
+  const queue = from === 'shuffle' ? inRandomOrder(inOrder) : inOrder
+
+  dispatch(queueChanged(queue))
+  dispatch(playEntry(queue.index))
+  if (whole) void dispatch(queueRestWhenLoaded(songs, whole))
+}
+
+/** Call it before playing a song that is not from the queue. What the listener added and hasn't heard stays queued. */
+export const leaveList = (): Thunk => (dispatch, getState, { device }) => {
+  const { entries, index } = getState().queue
+  if (index < 0) return
+  const added = entries.slice(index + 1).filter(entry => entry.isAdded).map(entry => entry.song)
+  dispatch(queueChanged({ ...withSongsAt(EMPTY_QUEUE, 0, added, true), id: device.createUuid() }))
 }
 
 /** The current song plays on, and only what follows it changes. */
 export const toggleShuffle = (): Thunk => (dispatch, getState) => {
-  const { list, index } = getState().queue
-  const current = list?.songs[index]
-  if (!list || !current) return
-
-  const { origin, songs, unshuffled } = list
-  dispatch(listQueued(unshuffled
-    ? { origin, songs: unshuffled, index: unshuffled.indexOf(current) }
-    : { origin, songs: [current, ...shuffled(songs.filter((_, place) => place !== index))], unshuffled: songs, index: 0 }))
+  const { queue } = getState()
+  if (queue.origin) dispatch(queueChanged(queue.isShuffled ? inListOrder(queue) : inRandomOrder(queue)))
 }
-
-const NEXT_REPEAT: Record<RepeatMode, RepeatMode> = { off: 'all', all: 'one', one: 'off' }
 
 export const cycleRepeat = (): Thunk => (dispatch, getState) => {
-  dispatch(preferencesChanged({ repeat: NEXT_REPEAT[selectRepeat(getState())] }))
-}
-
-/** Takes a song out of the queue. If it is the one playing, playback stops. */
-export const dropFromQueue = (songId: string): Thunk => (dispatch, getState) => {
-  const { list, index } = getState().queue
-  if (selectIsCurrent(getState(), songId)) {
-    dispatch(stop())
-    dispatch(listLeft())
-  } else if (list) {
-    const others = (songs: readonly Song[]) => songs.filter(song => song.id !== songId)
-    const { origin, songs, unshuffled } = list
-    dispatch(listQueued({ origin, songs: others(songs), unshuffled: unshuffled && others(unshuffled), index: others(songs.slice(0, index)).length }))
-  }
+  dispatch(preferencesChanged({ repeat: NEXT_REPEAT[getState().preferences.repeat] }))
 }

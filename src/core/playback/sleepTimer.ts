@@ -1,6 +1,6 @@
-import { sleepTimerChanged } from '@/store/player/slice'
+import { playbackEvent } from '@/store/player/slice'
 import type { Thunk } from '../context'
-import { pause } from './pause'
+import { pause } from './transport'
 
 const fallAsleep = (): Thunk => dispatch => {
   dispatch(setSleepTimer(undefined))
@@ -11,15 +11,15 @@ const fallAsleep = (): Thunk => dispatch => {
 export const setSleepTimer = (minutes: number | 'endOfSong' | undefined): Thunk => (dispatch, _, { timers }) => {
   timers.clear('sleep')
   if (typeof minutes !== 'number') {
-    dispatch(sleepTimerChanged(minutes))
+    dispatch(playbackEvent({ type: 'setSleepTimer', sleepTimer: minutes }))
     return
   }
   const delayMs = minutes * 60_000
-  dispatch(sleepTimerChanged({ endsAt: Date.now() + delayMs }))
+  dispatch(playbackEvent({ type: 'setSleepTimer', sleepTimer: { endsAt: Date.now() + delayMs } }))
   timers.set('sleep', delayMs, () => dispatch(fallAsleep()))
 }
 
-/** Android stops timers in the background, where the player's events still come. */
+/** A timer stands still while the app is suspended, so the time itself decides. */
 export const checkSleepTimer = (): Thunk => (dispatch, getState) => {
   const { sleepTimer } = getState().player
   if (typeof sleepTimer === 'object' && Date.now() >= sleepTimer.endsAt) dispatch(fallAsleep())

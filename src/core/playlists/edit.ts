@@ -1,7 +1,7 @@
 import { MAX_PLAYLIST_NAME_LENGTH } from '@/config/playlists'
 import { t } from '@/lang'
 import { playlistCreated, playlistEdited } from '@/store/playlists/slice'
-import { listQueued } from '@/store/queue/slice'
+import { listChanged } from '@/store/queue/slice'
 import { MusicError, type PlaylistRef } from '@/types/music'
 import { countCharacters } from '../../../common/matching/text'
 import type { Thunk } from '../context'
@@ -31,10 +31,7 @@ export const createPlaylist = (typed: string): Thunk<Promise<{ playlist: Playlis
   })).catch((error: unknown) => ({ problem: t.playlists.writeProblems[MusicError.kindOf(error)] }))
 }
 
-const renameQueue = (id: string, name: string): Thunk => (dispatch, getState) => {
-  const { list, index } = getState().queue
-  if (list?.origin.kind === 'playlist' && list.origin.id === id) dispatch(listQueued({ ...list, index, origin: { ...list.origin, name } }))
-}
+const renameQueue = (id: string, name: string) => listChanged({ list: { kind: 'playlist', id, name } })
 
 /** Resolves to what went wrong, if anything did. */
 export const renamePlaylist = ({ id, ...playlist }: PlaylistRef, typed: string): Thunk<Promise<string | undefined>> => async (dispatch, _, { music }) => {

@@ -1,4 +1,5 @@
 import { t } from '@/lang'
+import { listChanged } from '@/store/queue/slice'
 import { undoEnded } from '@/store/reactions/slice'
 import type { Reaction, ReactionKind } from '@/types/reaction'
 import type { Song } from '@/types/song'
@@ -19,6 +20,7 @@ export const unlikeAll = (songs: readonly Song[]): Thunk<Promise<void>> => async
   const removed = await dispatch(reportUnsaved('removing likes', context.reactions.removeLikes(songs)))
   if (!removed?.length) return
 
+  dispatch(listChanged({ list: { kind: 'liked' }, removed: removed.map(like => like.songId) }))
   const likes = [...getState().notices.current?.removed?.likes ?? [], ...removed]
   dispatch(notify(t.notices.unliked(likes.length), { likes }))
 }

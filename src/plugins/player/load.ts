@@ -1,4 +1,4 @@
-import TrackPlayer, { type Track } from 'react-native-track-player'
+import TrackPlayer from 'react-native-track-player'
 import type { LoadRequest, PlayerEvent } from '@/types/player'
 import { readPlayer, type Status } from './reading'
 
@@ -6,13 +6,13 @@ import { readPlayer, type Status } from './reading'
 const SILENCE_MS = 1500
 
 /** An empty `url` or `artwork` crashes Android, where an address that leads nowhere only fails. */
-const toTrack = ({ source, title, artist, artworkUrl }: LoadRequest): Track => ({
-  url: source.url.trim() || 'about:blank',
-  title,
-  artist,
-  ...(source.headers && { headers: source.headers }),
-  ...(artworkUrl?.trim() && { artwork: artworkUrl }),
-})
+function describeTrack ({ source: { url, headers, artworkUrl }, title, artist }: LoadRequest) {
+  return {
+    track: { url: url.trim() || 'about:blank', title, artist, ...(headers && { headers }) },
+    // Given with the track, a slow cover could land on a later song in iOS. Given apart, the next one cancels it.
+    lockScreen: { title, artist, ...(artworkUrl?.trim() && { artwork: artworkUrl }) },
+  }
+}
 
 /** One song's time in the player. Once closed, it sends and reports nothing more. */
 export class Load {
@@ -21,8 +21,9 @@ export class Load {
 
   private readonly loadId: number
   private readonly emit: (event: PlayerEvent) => void
-  private commands: Promise<unknown>
-  private unanswered = 0
+  /** What the next command has to wait for, if anything. */
+  private pending: Promise<unknown> | undefined
+  private commandCount = 0
   private isClosed = false
   private wantsSound = false
   private status?: Status
@@ -30,64 +31,68 @@ export class Load {
   private soughtMs?: number
   private silenceTimer?: ReturnType<typeof setTimeout>
 
-  constructor (loadId: number, playerReady: Promise<unknown>, emit: (event: PlayerEvent) => void) {
+  constructor (loadId: number, playerReady: Promise<unknown> | undefined, emit: (event: PlayerEvent) => void) {
     this.loadId = loadId
-    this.commands = playerReady
+    this.pending = playerReady
     this.emit = emit
   }
 
+  /** The player takes calls in order, so these are sent together and none waits for an answer to the last. */
   start (request: LoadRequest, inheritsPosition: boolean) {
-    this.mayLeavePosition = inheritsPosition
+    const { track, lockScreen } = describeTrack(request)
     const mustSeek = request.positionMs > 0 || inheritsPosition
-    // A phone that was playing goes straight on with the new song.
-    if (mustSeek || !request.autoplay) this.send(() => TrackPlayer.pause())
-    this.send(() => TrackPlayer.load(toTrack(request)))
-    if (mustSeek) this.seek(request.positionMs)
-    this.setWantsSound(request.autoplay)
+    this.mayLeavePosition = inheritsPosition
+    this.wantsSound = request.autoplay
+    if (mustSeek) this.soughtMs = request.positionMs
+
+    this.send(() => Promise.all([
+      // A phone that was playing goes straight on with the new song.
+      (mustSeek || !this.wantsSound) && TrackPlayer.pause(),
+      TrackPlayer.load(track),
+      TrackPlayer.setVolume(request.source.volume ?? 1),
+      mustSeek && this.seekNow(request.positionMs),
+      this.playOrPause(),
+      TrackPlayer.updateNowPlayingMetadata(lockScreen),
+    ]))
+    this.report(request.autoplay ? 'loading' : 'paused')
   }
 
   setWantsSound (wantsSound: boolean) {
     this.wantsSound = wantsSound
-    this.send(async () => {
-      // A browser answers `play` only once there is sound, and a pause can't wait for that.
-      if (this.wantsSound) TrackPlayer.play().catch(() => this.report('failed'))
-      else await TrackPlayer.pause()
-    })
-    if (!wantsSound) this.report('paused')
-    else if (this.status !== 'playing') this.report('loading')
+    this.send(() => this.playOrPause())
+    this.report(wantsSound ? 'loading' : 'paused')
   }
 
   seek (positionMs: number) {
     this.soughtMs = positionMs
-    this.send(() => {
-      this.mayLeavePosition = positionMs > 0
-      return TrackPlayer.seekTo(positionMs / 1000)
-    })
+    this.send(() => this.seekNow(positionMs))
   }
 
   onTick () {
-    if (this.status === 'playing' && this.unanswered === 0) this.soughtMs = undefined
+    if (this.status === 'playing' && !this.pending) this.soughtMs = undefined
     void this.refresh()
   }
 
   /** The library's events name no song and can come late, so they only prompt this fresh reading. */
   async refresh (lastHeardAtMs?: number) {
-    if (this.isClosed || this.unanswered > 0) return
-    const { commands } = this
-    const reading = await readPlayer().catch(() => undefined)
-    if (this.isClosed || commands !== this.commands) return
-    if (!reading || reading.status === 'failed') return this.report('failed')
+    if (this.isClosed || this.pending) return
+    const { commandCount } = this
+    const isOutdated = () => this.isClosed || commandCount !== this.commandCount
+    const reading = await readPlayer().catch(error => this.report('failed', error))
+    if (!reading || isOutdated()) return
+    if (reading.status === 'failed') return this.report('failed')
 
-    const { status, positionMs, durationMs } = reading
+    const { status, positionMs, durationMs, bufferedMs } = reading
     // During a call Android goes on saying `Playing`. Only its clock stops.
-    const isHeld = status === 'playing' && positionMs === lastHeardAtMs
+    const isInCall = status === 'playing' && positionMs === lastHeardAtMs
     clearTimeout(this.silenceTimer)
-    if (status === 'playing' && !isHeld) this.silenceTimer = setTimeout(() => this.refresh(positionMs), SILENCE_MS)
+    if (status === 'playing' && !isInCall) this.silenceTimer = setTimeout(() => this.refresh(positionMs), SILENCE_MS)
 
-    const shownMs = status === 'ended' ? durationMs : this.soughtMs ?? positionMs
-    this.emit({ type: 'progress', loadId: this.loadId, positionMs: Math.min(shownMs, durationMs || Infinity), durationMs })
+    const reachedMs = status === 'ended' ? durationMs : this.soughtMs ?? positionMs
+    const progress = { positionMs: Math.min(reachedMs, durationMs || Infinity), durationMs, bufferedMs }
+    this.emit({ type: 'progress', loadId: this.loadId, ...progress })
     // A listener may have answered the progress with a command.
-    if (commands === this.commands) this.report(isHeld ? 'paused' : status)
+    if (!isOutdated()) this.report(isInCall ? 'paused' : status)
   }
 
   close () {
@@ -95,24 +100,36 @@ export class Load {
     clearTimeout(this.silenceTimer)
   }
 
-  /** Commands go one at a time. A newer load has its own line, so it never waits for these. */
+  private async playOrPause () {
+    // A browser answers `play` only once there is sound, and a pause can't wait for that.
+    if (this.wantsSound) TrackPlayer.play().catch(() => this.report('failed'))
+    else await TrackPlayer.pause()
+  }
+
+  private seekNow (positionMs: number) {
+    this.mayLeavePosition = positionMs > 0
+    return TrackPlayer.seekTo(positionMs / 1000)
+  }
+
+  /** A command goes at once, unless an earlier one is unanswered. A newer load never waits for this one's. */
   private send (command: () => Promise<unknown>) {
-    this.unanswered++
-    this.commands = this.commands
-      .then(() => this.isClosed ? undefined : command())
-      .catch(() => this.report('failed'))
+    const run = async () => this.isClosed ? undefined : command()
+    const number = ++this.commandCount
+    this.pending = (this.pending?.then(run) ?? run())
+      .catch(error => this.report('failed', error))
       .then(() => {
-        this.unanswered--
+        if (number !== this.commandCount) return
+        this.pending = undefined
         void this.refresh()
       })
   }
 
-  private report (status: Status) {
+  private report (status: Status, cause?: unknown) {
     if (this.isClosed || status === this.status) return
     this.status = status
     this.mayLeavePosition ||= status === 'failed'
     if (status === 'failed' || status === 'ended') this.close()
     const { loadId } = this
-    this.emit(status === 'failed' ? { type: 'error', loadId } : { type: 'status', loadId, status })
+    this.emit(status === 'failed' ? { type: 'error', loadId, cause } : { type: 'status', loadId, status })
   }
 }

@@ -1,7 +1,7 @@
 import TrackPlayer, { type Progress, State } from 'react-native-track-player'
-import type { PlayerEvent } from '@/types/player'
+import type { PlayerStatus } from '@/types/player'
 
-export type Status = Extract<PlayerEvent, { type: 'status' }>['status'] | 'failed'
+export type Status = PlayerStatus | 'failed'
 
 function statusOf (state: State, playWhenReady: boolean, { position, duration }: Progress): Status {
   if (state === State.Error) return 'failed'
@@ -27,5 +27,6 @@ export async function readPlayer () {
     status: statusOf(state, playWhenReady, progress),
     positionMs: toMs(progress.position),
     durationMs: toMs(progress.duration),
+    bufferedMs: toMs(progress.buffered),
   }
 }

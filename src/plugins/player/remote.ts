@@ -6,6 +6,7 @@ const commands = [
   [Event.RemotePlay, 'play'],
   [Event.RemotePause, 'pause'],
   [Event.RemoteNext, 'next'],
+  [Event.RemoteJumpForward, 'next'],
   [Event.RemotePrevious, 'previous'],
 ] as const
 

@@ -5,10 +5,10 @@ import { Badge } from '@/components/common/Badge'
 import { IconButton } from '@/components/common/IconButton'
 import { Text } from '@/components/common/Text'
 import { useLayout } from '@/components/common/useLayout'
-import { problemOf } from '@/components/player/playbackWords'
+import { useProblem } from '@/components/player/playbackWords'
 import { Heart } from '@/components/song/Heart'
 import { t } from '@/lang'
-import { useSongMode, useSongStatus } from '@/store/player/hooks'
+import { useSongMode } from '@/store/player/hooks'
 import { spacing } from '@/theme'
 import type { Song } from '@/types/song'
 import { SeekBar } from './SeekBar'
@@ -17,7 +17,7 @@ import { Transport } from './Transport'
 
 function Source ({ song }: { song: Song }) {
   const mode = useSongMode(song)
-  const problem = problemOf(useSongStatus(song.id))
+  const problem = useProblem(song)
   if (problem) return <Badge tone='pink' label={problem} />
   return mode && <Badge label={t.player.modes[mode]} />
 }

@@ -1,54 +1,111 @@
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list'
-import { useCallback, useEffect, useRef } from 'react'
+import type { ListRenderItem } from '@shopify/flash-list'
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ScrollView } from 'react-native-gesture-handler'
+import { IconButton } from '@/components/common/IconButton'
 import { List } from '@/components/common/List'
 import { SectionTitle } from '@/components/common/SectionTitle'
 import { useLayout } from '@/components/common/useLayout'
+import { useReorder } from '@/components/reorder/useReorder'
 import { SongRow } from '@/components/song/SongRow'
 import { useDispatch } from '@/components/useDispatch'
-import { jumpInQueue } from '@/core/playback/transport'
+import { playCard } from '@/core/deck/play'
+import { playEntry } from '@/core/playback/list'
+import { moveInQueue, removeFromQueue } from '@/core/playback/queue'
 import { t } from '@/lang'
-import { useQueueIndex, useQueueOrigin, useQueueSongs } from '@/store/queue/hooks'
+import { useCards } from '@/store/feeds/hooks'
+import { useQueue } from '@/store/queue/hooks'
 import { colors, radii, sizes, spacing } from '@/theme'
+import type { Card } from '@/types/feed'
+import type { QueueEntry } from '@/types/playback'
 import type { Song } from '@/types/song'
 
-/** The songs in play order, with the current one kept in view. */
+/** The deck decides the order of its cards, so these rows can't be moved. */
+function CardRows ({ cards, areUpcoming }: { cards: readonly Card[], areUpcoming?: boolean }) {
+  const dispatch = useDispatch()
+  return cards.map(({ song }) => (
+    <SongRow
+      key={song.id}
+      song={song}
+      isDuplicate={areUpcoming}
+      onPress={() => dispatch(playCard(song.id))}
+      style={styles.cardRow}
+    />
+  ))
+}
+
+function RemoveButton ({ entry }: { entry: QueueEntry }) {
+  const dispatch = useDispatch()
+  const label = t.player.removeFromQueue(entry.song.title)
+  const remove = () => dispatch(removeFromQueue(entry.key))
+  return <IconButton icon='remove-circle-outline' size='sm' tone='secondary' label={label} onPress={remove} />
+}
+
+/** The songs in play order, with the current one kept in view. Without a list, the deck's cards lie around them. */
 export function Queue () {
   const dispatch = useDispatch()
-  const songs = useQueueSongs()
-  const current = useQueueIndex()
-  const isList = useQueueOrigin() !== undefined
-  const isLaidOut = useRef(false)
   const { fontScale } = useLayout()
-  const list = useRef<FlashListRef<Song>>(null)
-  const renderItem = useCallback<ListRenderItem<Song>>(
-    ({ item, index }) => <SongRow song={item} onPress={() => dispatch(jumpInQueue(index))} style={styles.row} />,
-    [dispatch],
-  )
+  const { origin, entries, index: current } = useQueue()
+  const deck = useCards()
+  const cards = origin ? [] : deck
+  const cardsBefore = current < 0 ? 1 : 0
 
-  useEffect(() => {
-    const inView = isLaidOut.current && list.current?.computeVisibleIndices()
-    if (inView && (current <= inView.startIndex || current >= inView.endIndex)) void list.current?.scrollToIndex({ index: current })
-  }, [current])
+  const songs = useMemo(() => entries.map(entry => entry.song), [entries])
+  const move = useCallback((from: number, to: number) => {
+    if (entries[from]) dispatch(moveInQueue(entries[from].key, to))
+  }, [dispatch, entries])
+  const { listProps, renderRow, liftedRow } = useReorder(songs, move)
 
+  const renderItem = useCallback<ListRenderItem<Song>>(({ item: song, index }) => renderRow({
+    song,
+    isDuplicate: index !== current,
+    onPress: () => dispatch(playEntry(index)),
+    trailing: index !== current && entries[index] && <RemoveButton entry={entries[index]} />,
+  }, index), [dispatch, renderRow, entries, current])
+
+  const isLaidOut = useRef(false)
+  const showCurrent = useEffectEvent(() => {
+    const list = listProps.ref.current
+    const inView = isLaidOut.current && current >= 0 && list?.computeVisibleIndices()
+    if (!inView || (current > inView.startIndex && current < inView.endIndex)) return
+    void list?.scrollToIndex({ index: current })
+  })
+  const currentKey = entries[current]?.key
+  useEffect(() => showCurrent(), [currentKey])
+
+  const maxHeight = ((songs.length + cards.length) * sizes.row + sizes.rowArtwork) * Math.max(1, fontScale)
   return (
-    <View testID='queue' style={[styles.queue, { maxHeight: (songs.length * sizes.row + sizes.rowArtwork) * Math.max(1, fontScale) }]}>
-      <SectionTitle>{isList ? t.player.queuePlace(current + 1, songs.length) : t.player.queue}</SectionTitle>
-      <List
-        ref={list}
-        data={songs}
-        renderItem={renderItem}
-        initialScrollIndex={current}
-        onLoad={() => { isLaidOut.current = true }}
-        // This scroll view keeps its drags from the sheet, which would take them as a wish to close.
-        renderScrollComponent={ScrollView}
-      />
+    <View testID='queue' style={[styles.queue, { maxHeight }]}>
+      <SectionTitle>{origin ? t.player.queuePlace(current + 1, songs.length) : t.player.queue}</SectionTitle>
+      <View style={styles.rows}>
+        <List
+          {...listProps}
+          data={songs}
+          renderItem={renderItem}
+          initialScrollIndex={current > 0 ? current : undefined}
+          onLoad={() => { isLaidOut.current = true }}
+          ListHeaderComponent={<CardRows cards={cards.slice(0, cardsBefore)} />}
+          ListFooterComponent={<CardRows cards={cards.slice(cardsBefore)} areUpcoming />}
+          // This scroll view keeps its drags from the sheet, which would take them as a wish to close.
+          renderScrollComponent={ScrollView}
+        />
+        {liftedRow}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  queue: { flex: 1, overflow: 'hidden', marginHorizontal: spacing.lg, marginTop: spacing.sm, marginBottom: spacing.md, paddingTop: spacing.sm, borderRadius: radii.card, backgroundColor: colors.scrim },
-  row: { paddingRight: spacing.lg },
+  queue: {
+    flex: 1,
+    overflow: 'hidden',
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
+    paddingTop: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.scrim,
+  },
+  rows: { flex: 1 },
+  cardRow: { paddingRight: spacing.lg },
 })

@@ -4,6 +4,7 @@ import { useLayout } from '@/components/common/useLayout'
 import { t } from '@/lang'
 import { sizes, spacing } from '@/theme'
 import { BackupGroup } from './BackupGroup'
+import { CacheGroup } from './CacheGroup'
 import { ListeningGroup } from './ListeningGroup'
 import { PrivacyGroup } from './PrivacyGroup'
 import { PurchasesGroup } from './PurchasesGroup'
@@ -24,6 +25,7 @@ export function SettingsScreen () {
           <ListeningGroup />
         </View>
         <View style={column}>
+          <CacheGroup />
           <BackupGroup />
           <PrivacyGroup appVersion={APP_VERSION} />
         </View>

@@ -4,12 +4,14 @@ import type { Progress } from '@/types/playback'
 import type { Song } from '@/types/song'
 import type { RootState } from '../reducer'
 import { useSelector } from '../useSelector'
-import { selectCurrentSong, selectIsCurrent, selectModeFor, selectProgress, selectStatus, selectWantsSound } from './selectors'
+import {
+  selectCurrentSong, selectIsCurrent, selectModeFor, selectProgress, selectStatus, selectWantsSound,
+} from './selectors'
 
 export const useCurrentSong = () => useSelector(selectCurrentSong)
 export const usePlaybackStatus = () => useSelector(selectStatus)
 export const useWantsSound = () => useSelector(selectWantsSound)
-export const useIsAwaitingCard = () => useSelector(state => state.player.isAwaitingCard)
+export const usePlaybackFailure = () => useSelector(state => state.player.failure)
 export const useSleepTimer = () => useSelector(state => state.player.sleepTimer)
 export const useIsCurrent = (songId: string) => useSelector(state => selectIsCurrent(state, songId))
 
@@ -20,7 +22,10 @@ export const useSongStatus = (songId: string | undefined) => useSelector(state =
 })
 
 /** What is really playing if this is the current song, and otherwise what would. */
-export const useSongMode = (song: Song) => useSelector(state => selectIsCurrent(state, song.id) ? state.player.mode : selectModeFor(state, song))
+export const useSongMode = (song: Song) => useSelector(state => {
+  const isLoaded = selectIsCurrent(state, song.id) && state.player.source !== undefined
+  return isLoaded ? state.player.mode : selectModeFor(state, song)
+})
 
 /** Renders on every tick, so keep it to the leaf that shows the time. */
 export const useProgress = () => useSelector(selectProgress)

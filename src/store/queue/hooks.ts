@@ -1,10 +1,8 @@
 import { useSelector } from '../useSelector'
-import { selectHasNext, selectList, selectQueueSongs, selectRepeat } from './selectors'
+import { selectHasNext, selectIsShuffled, selectQueueOrigin, selectRepeat } from './selectors'
 
-/** The list being played, or `undefined` for the deck. */
-export const useQueueOrigin = () => useSelector(state => selectList(state)?.origin)
-export const useQueueSongs = () => useSelector(selectQueueSongs)
-export const useQueueIndex = () => useSelector(state => state.queue.index)
+export const useQueue = () => useSelector(state => state.queue)
+export const useQueueOrigin = () => useSelector(selectQueueOrigin)
 export const useHasNext = () => useSelector(selectHasNext)
-export const useIsShuffled = () => useSelector(state => selectList(state)?.unshuffled !== undefined)
+export const useIsShuffled = () => useSelector(selectIsShuffled)
 export const useRepeat = () => useSelector(selectRepeat)

@@ -28,11 +28,11 @@ describe.each(platforms)('loading songs on %s', platform => {
     expect(player.statuses()).toEqual(['loading', 'playing', 'ended'])
   })
 
-  test('a load reaches the native player, and silences the old song, with no timer between', async () => {
-    player.load('second', { source: { url: 'second', headers: { Authorization: 'Bearer 1' } }, artworkUrl: 'cover' })
-    await settle(0)
+  test('a load reaches the native player, and silences the old song, before it returns', () => {
+    const headers = { Authorization: 'Bearer 1' }
+    player.load('second', { source: { url: 'second', headers } })
     expect(engine.heard).toBeUndefined()
-    expect(engine.track).toEqual({ url: 'second', title: 'Night Tram', artist: 'Odessa Vale', artwork: 'cover', headers: { Authorization: 'Bearer 1' } })
+    expect(engine.track).toEqual({ url: 'second', title: 'Night Tram', artist: 'Odessa Vale', headers })
   })
 
   test('a stalled load holds up neither a pause nor the next song', async () => {
@@ -57,10 +57,10 @@ describe.each(platforms)('loading songs on %s', platform => {
   })
 
   test.each([undefined, '', ' '])('artwork of %p is left out', async artworkUrl => {
-    player.load('plain', { artworkUrl })
+    player.load('plain', { source: { url: 'plain', artworkUrl } })
     await settle()
     expect(engine.heard).toBe('plain')
-    expect(Object.keys(engine.track)).toEqual(['url', 'title', 'artist'])
+    expect(engine.lockScreen).toEqual({ title: 'Night Tram' })
   })
 
   test('an empty address is an error, and never reaches the native player', async () => {

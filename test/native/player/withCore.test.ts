@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo'
 import { swipe } from '@/core/deck/swipe'
-import { togglePlayback } from '@/core/playback/pause'
-import { createClipStore } from '@/plugins/clips'
+import { togglePlayback } from '@/core/playback/transport'
+import { createCacheFolder } from '@/plugins/cacheFolder'
 import { createDevice } from '@/plugins/device'
 import { selectIsOffline } from '@/store/network/selectors'
 import { createWorld, song, titles } from '../../support/core'
@@ -15,7 +15,8 @@ describe.each(platforms)('the core with the real plugins on %s', platform => {
   runOnPhone(platform)
   beforeEach(async () => {
     disk.reset()
-    app = await createWorld({ player: watchPlayer().plugin, device: createDevice(), clips: createClipStore() }).launch({ onboarding: 'notNow' })
+    const plugins = { player: watchPlayer().plugin, device: createDevice(), cacheFolder: createCacheFolder() }
+    app = await createWorld(plugins).launch({ onboarding: 'notNow' })
     await settle()
     engine.playFor(1)
     await settle()
@@ -62,7 +63,7 @@ describe.each(platforms)('the core with the real plugins on %s', platform => {
   })
 
   test('the button matches the sound through a long call', async () => {
-    expect(await after(engine.beginCall, 60000)).toEqual(silent(1))
+    expect(await after(engine.beginCall, 60000)).toEqual(silent(1, 'interrupted'))
     expect(await after(engine.endCall)).toEqual(playing(1))
   })
 
@@ -73,7 +74,7 @@ describe.each(platforms)('the core with the real plugins on %s', platform => {
   })
 
   test('an unplug pauses, and the headset button then toggles', async () => {
-    expect(await after(engine.unplug, 60000)).toEqual(silent(1))
+    expect(await after(engine.unplug, 60000)).toEqual(silent(1, 'interrupted'))
     expect(await after(engine.pressHeadsetButton)).toEqual(playing(1))
     expect(await after(engine.pressHeadsetButton)).toEqual(silent(1))
   })

@@ -8,7 +8,6 @@ export function createDeviceDouble (region) {
     region,
     isTablet: false,
     listeners,
-    prefetchedImages: [],
     timesSettingsOpened: 0,
     setForeground (next) {
       isForeground = next
@@ -20,24 +19,10 @@ export function createDeviceDouble (region) {
     onForegroundChange: listener => listeners.foreground.push(listener),
     onConnectionChange: listener => listeners.connection.push(listener),
     openSystemSettings () { device.timesSettingsOpened++ },
-    async prefetchImage (url) { device.prefetchedImages.push(url) },
+    isMetered: () => false,
     createUuid: randomUUID,
   }
   return device
-}
-
-export function createClipsDouble (sources) {
-  const kept = new Set()
-  return {
-    kept,
-    async keep (url) {
-      if (sources.isBroken(url)) throw new Error('404')
-      if (sources.stalls(url)) await new Promise(() => {})
-      kept.add(`kept:${url}`)
-      return `kept:${url}`
-    },
-    async discard (url) { kept.delete(url) },
-  }
 }
 
 export function createNavigatorDouble (onScreenShown) {

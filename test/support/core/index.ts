@@ -5,7 +5,8 @@ import { swipe } from '@/core/deck/swipe'
 import { readAllLikes } from '@/core/reactions/liked'
 import { selectCards } from '@/store/feeds/selectors'
 import { createDialogsDouble, createFileDouble } from '../files'
-import { createClipsDouble, createDeviceDouble, createNavigatorDouble } from './device'
+import { createCacheFolderDouble } from './cacheFolder'
+import { createDeviceDouble, createNavigatorDouble } from './device'
 import { createDisk } from './disk'
 import { createMusicDouble } from './music'
 import { createPlayerDouble } from './player'
@@ -30,6 +31,7 @@ export function createWorld (overrides = {}) {
     disk: createDisk(),
     logDisk: createDisk(),
     files: createFileDouble(),
+    cacheFolder: createCacheFolderDouble(() => world.sources),
     music: createMusicDouble(),
     region: 'AU',
     sources: { isBroken: _url => false, stalls: _url => false, lengthMs: 30_000, latency: async () => {} },
@@ -41,7 +43,6 @@ export function createWorld (overrides = {}) {
       const { disk, logDisk, sources, region, launch: _, ...ports } = world
       const doubles = {
         player: createPlayerDouble(sources),
-        clips: createClipsDouble(sources),
         device: createDeviceDouble(region),
         dialogs: createDialogsDouble(world.files),
         sharing: createSharingDouble(),
@@ -58,6 +59,8 @@ export function createWorld (overrides = {}) {
         /** The message of every toast so far. */
         notices: [],
         cards: () => selectCards(store.getState()).map(card => card.song),
+        /** The titles in the queue, in play order. */
+        queued: () => store.getState().queue.entries.map(entry => entry.song.title),
         /** The title that can be heard. */
         heard: () => doubles.player.sounding?.title,
         likes: async () => titles(await store.dispatch(readAllLikes())),

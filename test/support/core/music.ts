@@ -19,6 +19,12 @@ export const song = (number, fields = {}) => ({
 /** Songs `first` to `last`, both included. */
 export const songs = (first, last, fields = {}) => range(first, last + 1).map(number => song(number, fields))
 
+/** Songs from 101 up are in the catalog even if they are in no feed, so that lists can be made of them. */
+function unlisted (id) {
+  const number = Number(id.replace('song-', ''))
+  return number > 100 ? [song(number)] : []
+}
+
 /** A catalog whose content and failures a test scripts. Every feed holds `songs` unless `feeds` names it. */
 export function createMusicDouble () {
   const remote = (method, answer) => async (...args) => {
@@ -42,7 +48,10 @@ export function createMusicDouble () {
     readAuth: async () => music.auth,
     fetchFeed: remote('fetchFeed', (feed, offset) => (music.feeds[feed.id] ?? music.songs).slice(offset, offset + PAGE_SIZE)),
     search: remote('search', term => music.songs.filter(({ title }) => title.includes(term))),
-    fetchSongs: remote('fetchSongs', ids => music.songs.filter(({ id }) => ids.includes(id))),
+    fetchSongs: remote('fetchSongs', ids => {
+      const listed = [music.songs, ...Object.values(music.feeds)].flat()
+      return ids.flatMap(id => listed.find(each => each?.id === id) ?? unlisted(id))
+    }),
     play: remote('play', ({ id }) => {
       if (!music.auth.canPlayCatalog) throw new MusicError('refused')
       return { url: `https://catalog.test/full/${id}` }

@@ -6,12 +6,15 @@ export function createPlayerDouble (sources) {
 
   const report = (loaded, event) => sources.latency().then(() => listener({ ...event, loadId: loaded.loadId }))
 
+  const progressAt = positionMs =>
+    ({ type: 'progress', positionMs, durationMs: sources.lengthMs, bufferedMs: sources.bufferedMs ?? sources.lengthMs })
+
   function sound () {
     const { url } = request.source
     wantsSound = !sources.isBroken(url)
     if (!wantsSound) return report(request, { type: 'error' })
     if (sources.stalls(url)) return
-    report(request, { type: 'progress', positionMs: request.positionMs, durationMs: sources.lengthMs })
+    report(request, progressAt(request.positionMs))
     report(request, { type: 'status', status: 'playing' })
   }
 
@@ -21,6 +24,7 @@ export function createPlayerDouble (sources) {
     /** The request that can be heard. */
     get sounding () { return wantsSound && !sources.stalls(request.source.url) ? request : undefined },
 
+    prepare () {},
     load (next) {
       player.loads.push(request = next)
       wantsSound = false
@@ -29,7 +33,7 @@ export function createPlayerDouble (sources) {
     play () { if (request) sound() },
     pause () {
       wantsSound = false
-      if (request) report(request, { type: 'status', status: 'paused' })
+      if (request) player.emit({ type: 'status', status: 'paused' })
     },
     seek (positionMs) { player.seeks.push(positionMs) },
     stop () {
@@ -39,7 +43,7 @@ export function createPlayerDouble (sources) {
     subscribe (next) { listener = next },
 
     emit: event => listener({ ...(!event.type.startsWith('remote') && { loadId: request.loadId }), ...event }),
-    reach: positionMs => player.emit({ type: 'progress', positionMs, durationMs: sources.lengthMs }),
+    reach: positionMs => player.emit(progressAt(positionMs)),
     finish () {
       wantsSound = false
       player.emit({ type: 'status', status: 'ended' })

@@ -70,6 +70,9 @@ export async function readdir (path) {
   return [...disk.files.keys(), ...disk.folders].filter(entry => parentOf(entry) === plain(path)).map(entry => entry.split('/').pop())
 }
 
+export const readDir = async path => (await readdir(path))
+  .map(name => ({ name, size: contentOf(`${plain(path)}/${name}`).length, mtime: new Date() }))
+
 export async function read (path, length = 0, position = 0, encoding = 'utf8') {
   const content = contentOf(plain(path))
   if (!isIos() && position >= content.length) throw failure('RNFS', 'length=-1')

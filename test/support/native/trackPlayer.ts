@@ -7,11 +7,17 @@ const BUFFERING_MS = 10
 
 const failure = code => Object.assign(new Error(code), { code })
 
+function refuseEmpty (url) {
+  if (!isIos() && url?.trim() === '') throw failure('The URL cannot be empty')
+}
+
 const commands = {
   updateOptions (options) { engine.options = options },
 
   load (track) {
-    if (!isIos() && [track.url, track.artwork].some(url => url?.trim() === '')) throw failure('The URL cannot be empty')
+    refuseEmpty(track.url)
+    refuseEmpty(track.artwork)
+    if (isIos() || engine.playerOptions.autoUpdateMetadata !== false) engine.showFromTrack(track)
     // iOS first reloads a failed song where it stopped, and that seek is left waiting.
     if (isIos() && engine.state === 'error' && engine.playWhenReady) engine.pendingSeek = engine.position
     Object.assign(engine, { track, position: 0, duration: 0 })
@@ -23,6 +29,13 @@ const commands = {
       else engine.finishBuffering(source)
     }, BUFFERING_MS)
   },
+
+  updateNowPlayingMetadata (metadata) {
+    refuseEmpty(metadata.artwork)
+    engine.showFromApp(metadata)
+  },
+
+  setVolume (volume) { engine.volume = volume },
 
   play: () => engine.setPlayWhenReady(true),
   pause: () => engine.setPlayWhenReady(false),
@@ -42,7 +55,7 @@ const commands = {
 
   getPlaybackState: () => ({ state: engine.state }),
   getPlayWhenReady: () => engine.playWhenReady,
-  getProgress: () => ({ position: engine.position, duration: engine.duration, buffered: 0 }),
+  getProgress: () => ({ position: engine.position, duration: engine.duration, buffered: engine.duration }),
 }
 
 const onceSetUp = command => async (...parameters) => {
@@ -56,6 +69,7 @@ export const trackPlayerModule = {
   CAPABILITY_SEEK_TO: 'seek',
   CAPABILITY_SKIP_TO_NEXT: 'next',
   CAPABILITY_SKIP_TO_PREVIOUS: 'previous',
+  CAPABILITY_JUMP_FORWARD: 'forward',
   addListener () {},
   removeListeners () {},
 

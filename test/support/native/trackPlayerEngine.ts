@@ -3,6 +3,11 @@ import { DeviceEventEmitter, Platform } from 'react-native'
 
 export const isIos = () => Platform.OS === 'ios'
 
+/** Android decodes it on the main thread each time that it draws the notification. */
+export const EMBEDDED_COVER = 'the picture inside the audio file'
+
+const coverDelayMs = url => url.includes('slow') ? 1000 : 10
+
 const initialState = () => ({
   /** By address: a length in seconds, 'missing' or 'stalled'. Any other address lasts 30 s. */
   sources: new Map(),
@@ -22,6 +27,9 @@ const initialState = () => ({
   duration: 0,
   pendingSeek: undefined,
   isInCall: false,
+  volume: 1,
+  lockScreen: {},
+  coverFetch: undefined,
 })
 
 /** What a test sees of the phone, and does to it. */
@@ -70,6 +78,27 @@ export const engine = {
     Object.assign(engine, { duration: seconds, position: engine.pendingSeek ?? engine.position, pendingSeek: undefined })
     engine.setState('ready')
     engine.startSound()
+  },
+
+  /** What the library shows by itself. On iOS nothing cancels the fetch of a remote cover. */
+  showFromTrack ({ title, artwork }) {
+    engine.lockScreen.title = title
+    if (!isIos()) engine.lockScreen.cover = EMBEDDED_COVER
+    else if (artwork?.startsWith('http')) setTimeout(() => { engine.lockScreen.cover = artwork }, coverDelayMs(artwork))
+    else engine.lockScreen.cover = artwork
+  },
+
+  /** Android forgets it at the change of track, a moment after a load, unless automatic updates are off. */
+  showFromApp ({ title, artwork }) {
+    if (!isIos() && engine.playerOptions.autoUpdateMetadata !== false) return
+    clearTimeout(engine.coverFetch)
+    engine.lockScreen = { title }
+    if (artwork) engine.coverFetch = setTimeout(() => { engine.lockScreen.cover = artwork }, coverDelayMs(artwork))
+  },
+
+  /** Before Android 13, Next shows only if the native queue has another item, which it never has here. */
+  get notificationButtons () {
+    return engine.options.compactCapabilities.filter(button => button !== 'next' || Platform.Version >= 33)
   },
 
   fail () {

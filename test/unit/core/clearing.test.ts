@@ -1,7 +1,6 @@
 import { clearHistory, loadHistory } from '@/core/history'
 import { playList } from '@/core/playback/list'
 import { clearSkips } from '@/core/reactions/bulk'
-import { selectQueueSongs } from '@/store/queue/selectors'
 import { delay } from '@/utils/time'
 import { createWorld, song, titles } from '../../support/core'
 
@@ -35,12 +34,14 @@ describe('Clear history', () => {
     await app.run(playList({ kind: 'recent' }, (await app.run(loadHistory())).map(play => play.snapshot)))
     await app.run(clearHistory())
 
-    expect([app.heard(), titles(selectQueueSongs(app.state()))]).toEqual(['Song 102', ['Song 102']])
+    expect([app.heard(), app.queued()]).toEqual(['Song 102', ['Song 102']])
     expect(keysHolding('song-101')).toEqual([])
   })
 
   it('leaves nothing of a damaged row', async () => {
-    await (await world.launch()).run(playList({ kind: 'search' }, [song(101)]))
+    const app = await world.launch()
+    await app.run(playList({ kind: 'search' }, [song(101)]))
+    app.player.finish()
     await jest.advanceTimersByTimeAsync(3000)
     cutShort(/^play:/)
     await (await world.launch()).run(clearHistory())

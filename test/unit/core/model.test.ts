@@ -8,12 +8,11 @@ import { swipe } from '@/core/deck/swipe'
 import { undoSwipe } from '@/core/deck/undo'
 import { hideArtist } from '@/core/hiddenArtists'
 import { playList } from '@/core/playback/list'
-import { pause } from '@/core/playback/pause'
-import { playNext, playPrevious } from '@/core/playback/transport'
+import { pause, playNext, playPrevious } from '@/core/playback/transport'
 import { unlike } from '@/core/reactions/react'
 import { selectDeckStatus } from '@/store/feeds/selectors'
-import { selectWantsSound } from '@/store/player/selectors'
-import { selectList } from '@/store/queue/selectors'
+import { selectNeedsConnection, selectWantsSound } from '@/store/player/selectors'
+import { selectCurrentEntry } from '@/store/queue/selectors'
 import { delay } from '@/utils/time'
 import { createWorld, settle, song, songs, SUBSCRIBER } from '../../support/core'
 import { indexAndRebuilt, storedReactions } from '../../support/core/history'
@@ -41,7 +40,7 @@ const steps = {
     const [top] = run.app.cards()
     if (!top) return
     const kind = choice % 2 ? 'like' : 'skip'
-    run.changes.push({ song: top, kind })
+    if (kind === 'like' || !selectNeedsConnection(run.app.state(), top)) run.changes.push({ song: top, kind })
     run.app.dispatch(swipe(top.id, kind))
   },
   undo (run) {
@@ -120,7 +119,7 @@ function checkInvariants ({ app, changes, isPaused }) {
 
   if (app.heard() === undefined) return
   expect(isPaused).toBe(false)
-  const due = selectList(app.state())?.songs[app.state().queue.index].title ?? onScreen[0]
+  const due = selectCurrentEntry(app.state())?.song.title ?? onScreen[0]
   expect([app.state().player.song.title, due, selectWantsSound(app.state())]).toEqual([app.heard(), app.heard(), true])
 }
 

@@ -2,7 +2,7 @@ import { chooseFeed } from '@/core/deck/feeds'
 import { tapCard } from '@/core/deck/play'
 import { hideArtist } from '@/core/hiddenArtists'
 import { playList } from '@/core/playback/list'
-import { pause, resume, seek } from '@/core/playback/pause'
+import { pause, resume, seek } from '@/core/playback/transport'
 import { clearSkips } from '@/core/reactions/bulk'
 import { delay } from '@/utils/time'
 import { createWorld, song, songs } from '../../support/core'
@@ -26,7 +26,7 @@ describe('a paused deck', () => {
     await app.swipe('skip')
     await app.run(tapCard())
     await app.run(action)
-    expect([...miniPlayer(), app.heard()]).toEqual([top, 'paused', undefined])
+    expect([...miniPlayer(), app.heard()]).toEqual([top, 'cued', undefined])
 
     await app.run(resume())
     expect(app.heard()).toBe(top)
@@ -38,7 +38,7 @@ describe('a paused deck', () => {
     await app.run(pause())
     await jest.advanceTimersByTimeAsync(1000)
 
-    expect([...miniPlayer(), app.heard()]).toEqual(['Song 1', 'paused', undefined])
+    expect([...miniPlayer(), app.heard()]).toEqual(['Song 1', 'cued', undefined])
   })
 })
 
@@ -68,7 +68,7 @@ it('shows a call or an unplug as a pause, which only a headset or the listener e
   app.device.setForeground(false)
   app.device.setForeground(true)
   await jest.advanceTimersByTimeAsync(60_000)
-  expect([...miniPlayer(), app.heard()]).toEqual(['Song 1', 'paused', undefined])
+  expect([...miniPlayer(), app.heard()]).toEqual(['Song 1', 'interrupted', undefined])
 
   app.player.emit({ type: 'remote', command: 'play' })
   expect(app.heard()).toBe('Song 1')

@@ -30,7 +30,7 @@ describe('a device in format 1', () => {
     expect(app.navigator.roots).toEqual(['Liked'])
     expect(app.state()).toMatchObject({
       player: { song: { title: 'Déjà Vu' }, progress: { positionMs: 12_000 } },
-      queue: { list: { unshuffled: [{ id: 'song-2' }, { id: 'song-1' }] } },
+      queue: { isShuffled: true, entries: [{ key: 1, song: { id: 'song-1' } }, { key: 0, song: { id: 'song-2' } }] },
       preferences: { feedId: 'chart-global', repeat: 'all' },
       hiddenArtists: ['Artist 6'],
       ads: { counts: { swipesSinceAd: 4 } },

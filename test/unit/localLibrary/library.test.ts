@@ -5,7 +5,6 @@ import { editTrack } from '@/core/localLibrary/editTrack'
 import { sortTracksBy } from '@/core/localLibrary/tracks'
 import { selectTracks } from '@/store/localLibrary/selectors'
 import { selectCurrentSong } from '@/store/player/selectors'
-import { selectList } from '@/store/queue/selectors'
 import { range } from '@/utils/lists'
 import { COVER, mpegFrames, wav } from '../../support/audioFiles'
 import { settle, titles } from '../../support/core'
@@ -16,7 +15,7 @@ let world, app
 
 const recent = async () =>
   (await app.run(loadHistory())).filter(play => play.mode === 'offline').map(play => play.snapshot.title)
-const queue = () => titles(selectList(app.state())?.songs ?? [])
+const queue = () => app.queued()
 
 beforeEach(async () => {
   jest.useFakeTimers()
@@ -45,10 +44,8 @@ describe('a track', () => {
 
     await app.play('B')
     const { fileUri, coverUri } = app.track('B')
-    expect(app.player.sounding).toMatchObject({
-      source: { url: `file:///moved/${fileUri}` },
-      artworkUrl: `file:///moved/${coverUri}`,
-    })
+    expect(app.player.sounding.source)
+      .toMatchObject({ url: `file:///moved/${fileUri}`, artworkUrl: `file:///moved/${coverUri}` })
     app.player.finish()
     await settle()
     expect(await recent()).toEqual(['C', 'B'])

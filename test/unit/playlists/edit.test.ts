@@ -117,7 +117,7 @@ describe('renaming', () => {
     expect(await app.run(renamePlaylist(playlist, ' Nullarbor '))).toBeUndefined()
 
     expect(await world.held('Nullarbor')).toEqual([app.playlist('Nullarbor')])
-    expect(app.state().queue).toMatchObject({ index: 1, list: { origin: { name: 'Nullarbor' } } })
+    expect(app.state().queue).toMatchObject({ index: 1, origin: { name: 'Nullarbor' } })
   })
 
   it('is only for playlists that the app created', async () => {

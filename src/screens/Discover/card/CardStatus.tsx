@@ -4,11 +4,11 @@ import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
 import { TextButton } from '@/components/common/TextButton'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
-import { problemOf } from '@/components/player/playbackWords'
+import { useProblem } from '@/components/player/playbackWords'
 import { useDispatch } from '@/components/useDispatch'
 import { tapCard } from '@/core/deck/play'
 import { t } from '@/lang'
-import { useSongMode, useSongStatus } from '@/store/player/hooks'
+import { useSongStatus } from '@/store/player/hooks'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
 import type { CardFit } from '../deck/fitDeck'
@@ -26,12 +26,12 @@ function Problem ({ message, canRetry }: { message: string, canRetry: boolean })
 
 /** Over the top card's cover, whenever it is silent: why, or else a hint that a tap plays it. */
 export function CardStatus ({ song, fit: { shape, artwork } }: { song: Song, fit: CardFit }) {
-  const songStatus = useSongStatus(song.id)
-  const status = useSongMode(song) ? songStatus : 'unavailable'
+  const status = useSongStatus(song.id)
+  const reason = useProblem(song)
   if (status === 'playing') return null
 
   // The offline banner already says what a song is waiting for.
-  const problem = status === 'waiting' ? undefined : problemOf(status)
+  const problem = status === 'waiting' ? undefined : reason
   const icon = status === 'waiting' ? 'cloud-offline-outline' : 'play'
   return (
     <View style={[styles.cover, { width: artwork, height: artwork }, shape === 'poster' && styles.aboveWords]}>

@@ -1,0 +1,54 @@
+import type { Report } from '@/store/player/machine'
+import { lengthMeasured, playbackEvent } from '@/store/player/slice'
+import type { Progress } from '@/types/playback'
+import type { PlayerEvent, PlayerStatus, RemoteCommand } from '@/types/player'
+import type { Thunk } from '../context'
+import { checkSleepTimer } from './sleepTimer'
+import { failSource } from './sources'
+import { pause, playNext, playPrevious, resume, seek } from './transport'
+
+const REPORTS = {
+  loading: 'soundStalled',
+  playing: 'soundStarted',
+  paused: 'soundStopped',
+  ended: 'songEnded',
+} as const satisfies Record<PlayerStatus, Report['type']>
+
+const REMOTE_COMMANDS = {
+  play: resume,
+  pause,
+  next: playNext,
+  previous: playPrevious,
+} satisfies Record<RemoteCommand, unknown>
+
+const onStatus = (loadId: number, status: PlayerStatus): Thunk => (dispatch, getState, { player }) => {
+  dispatch(playbackEvent({ type: REPORTS[status], loadId }))
+
+  // The system can start the sound by itself, and that must not undo a pause.
+  const now = getState().player
+  if (status === 'playing' && now.loadId === loadId && now.status !== 'playing') player.pause()
+}
+
+const onProgress = (loadId: number, { positionMs, durationMs, bufferedMs }: Progress): Thunk =>
+  (dispatch, getState) => {
+    const before = getState().player.progress
+    dispatch(playbackEvent({ type: 'progressed', loadId, progress: { positionMs, durationMs, bufferedMs } }))
+
+    const { song, progress } = getState().player
+    const isNewLength = progress.durationMs !== before.durationMs
+    if (song?.source === 'local' && isNewLength) dispatch(lengthMeasured({ song, durationMs }))
+  }
+
+/** Passes what the player and the lock screen say on to the state machine. */
+export const handlePlayerEvent = (event: PlayerEvent): Thunk => (dispatch, _, { log }) => {
+  if (event.type !== 'status') dispatch(checkSleepTimer())
+  if (event.type === 'error' && event.cause !== undefined) log.error('controlling the player', event.cause)
+
+  switch (event.type) {
+    case 'status': return dispatch(onStatus(event.loadId, event.status))
+    case 'progress': return dispatch(onProgress(event.loadId, event))
+    case 'error': return dispatch(failSource(event.loadId))
+    case 'remoteSeek': return dispatch(seek(event.positionMs))
+    case 'remote': dispatch(REMOTE_COMMANDS[event.command]())
+  }
+}
