@@ -1,6 +1,6 @@
-import { CATALOG_FEEDS } from '@/config/feeds'
+import { STANDARD_FEEDS } from '../../common/feeds/definitions'
 import { type Entry, identify } from './entry'
-import { selectFeed } from './feeds'
+import { firstCards } from './feeds'
 import { cycle, type Random } from './random'
 
 // The awkward songs that every real catalog has.
@@ -33,9 +33,10 @@ const REISSUES: Change[] = [
 ]
 
 export function withOddities (originals: readonly Entry[], random: Random): Entry[] {
-  const prominent = new Set(CATALOG_FEEDS.flatMap(feed => selectFeed(originals, feed).slice(0, CLEAN_CARDS)))
+  const prominent = new Set(firstCards(originals, STANDARD_FEEDS, CLEAN_CARDS))
   const obscure = random.shuffle(originals.filter(entry => !prominent.has(entry)))
-  const deal = (changes: Change[]) => changes.flatMap(change => obscure.splice(0, EACH_KIND).map(entry => [entry, change(entry)] as const))
+  const deal = (changes: Change[]) =>
+    changes.flatMap(change => obscure.splice(0, EACH_KIND).map(entry => [entry, change(entry)] as const))
 
   const flaws = new Map(deal(FLAWS))
   const reissues = deal(REISSUES).map(([entry, change], index) =>

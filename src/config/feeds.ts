@@ -1,36 +1,23 @@
 import { feeds as labels } from '@/lang/en/feeds'
-import type { Feed, FeedKind } from '@/types/feed'
-import { GENRE_IDS, type GenreId } from './genres'
+import type { FeedDefinition, FeedKind } from '@/types/feed'
+import { ALL_NEW, STANDARD_FEEDS } from '../../common/feeds/definitions'
 
-/** A feed before the listener's region is known. */
-export interface FeedDefinition extends Omit<Feed, 'storefront'> {
-  /** Its cards are picked on the device from the catalog's feeds, so it has no query of its own. */
-  isMix?: boolean
-}
+// The catalog lists its own feeds. These are the decks that the app adds.
 
-const define = (kind: FeedKind, name: string, label: string, query: string): FeedDefinition =>
-  ({ id: `${kind}-${name}`, kind, label, query, refreshHours: 24 })
+export const FIRST_FEED = ALL_NEW
+export const CATALOG_FEEDS = STANDARD_FEEDS
 
-const FRESH_GENRES: GenreId[] = ['pop', 'electronic', 'indie', 'k-pop', 'bollywood', 'punjabi', 'hindi-pop', 'regional-indian']
+/** The id under which fetching the list of feeds is tracked. */
+export const FEED_LIST = 'feed-list'
 
-export const FIRST_FEED = define('fresh', 'all', labels.allNew, 'all')
+const withoutQuery = (id: string, kind: FeedKind, label: string): FeedDefinition =>
+  ({ ...FIRST_FEED, id, kind, label, query: '' })
 
-/** The feeds that the catalog serves. */
-export const CATALOG_FEEDS: readonly FeedDefinition[] = [
-  FIRST_FEED,
-  define('fresh', 'australia', labels.australia, 'tag:australian'),
-  ...FRESH_GENRES.map(genre => define('fresh', genre, labels.genres[genre], `genre:${genre}`)),
-  define('fresh', 'store-au', labels.australianStore, 'storefront:AU'),
-  define('fresh', 'store-in', labels.indianStore, 'storefront:IN'),
-  define('chart', 'global', labels.globalChart, 'global'),
-  define('chart', 'au', labels.australianChart, 'au'),
-  define('chart', 'in', labels.indianChart, 'in'),
-  ...GENRE_IDS.map(genre => define('genre', genre, labels.genres[genre], genre)),
-]
+export const FOR_YOU = withoutQuery('fresh-for-you', 'fresh', labels.forYou)
+export const MORE_LIKE_THIS = withoutQuery('more-like-this', 'fresh', labels.moreLikeThis)
 
-export const FOR_YOU: FeedDefinition = { ...define('fresh', 'for-you', labels.forYou, ''), isMix: true }
+/** A mix's cards are picked on the device, from the songs of the catalog's feeds. */
+export const isMix = (feed: FeedDefinition): boolean => feed === FOR_YOU || feed === MORE_LIKE_THIS
 
-export const MORE_LIKE_THIS: FeedDefinition = { ...FOR_YOU, id: 'more-like-this', label: labels.moreLikeThis }
-
-export const FOR_YOU_SOURCES = CATALOG_FEEDS
-  .filter(feed => feed === FIRST_FEED || feed.kind === 'genre' || feed.query === 'global')
+/** What is open while the listener looks at a kind of feed that the catalog has none of. */
+export const emptyKind = (kind: FeedKind): FeedDefinition => withoutQuery(kind, kind, labels.kinds[kind])

@@ -55,11 +55,23 @@ export function guardMusic (service: MusicService, observers: Observers): MusicS
 
   function checkPage (page: SongPage): SongPage {
     const checked = page.map(entry => songSchema.safeParse(entry).data ?? null)
-    onReceived(checked.filter(isPresent))
+    if (checked.some(isPresent)) onReceived(checked.filter(isPresent))
     return checked
   }
 
   const checkSongs = (songs: Song[]): Song[] => checkPage(songs).filter(isPresent)
+
+  const fetchFeed: MusicService['fetchFeed'] = async (feed, offset, size) => {
+    const page = await request(() => service.fetchFeed(feed, offset, size))
+    if (page.removedIds.length > 0) onRemoved(page.removedIds)
+    return { ...page, changed: checkSongs(page.changed), songs: checkSongs(page.songs) }
+  }
+
+  const fetchArtist: MusicService['fetchArtist'] = async (name, storefront, offset) => {
+    const page = await request(() => service.fetchArtist(name, storefront, offset))
+    const similar = page.similar.map(artist => ({ ...artist, songs: checkSongs(artist.songs) }))
+    return { ...page, songs: checkSongs(page.songs), similar }
+  }
 
   async function fetchSongs (ids: string[], storefront: string): Promise<Song[]> {
     const songs = await request(() => service.fetchSongs(ids, storefront))
@@ -72,7 +84,9 @@ export function guardMusic (service: MusicService, observers: Observers): MusicS
     // The prompt waits on a person, so it has no deadline.
     authorize: () => service.authorize(),
     readAuth: () => inTime(() => service.readAuth()),
-    fetchFeed: (feed, offset) => request(() => service.fetchFeed(feed, offset)).then(checkPage),
+    listFeeds: storefront => request(() => service.listFeeds(storefront)),
+    fetchFeed,
+    fetchArtist,
     search: (term, storefront) => request(() => service.search(term, storefront)).then(checkSongs),
     fetchSongs,
     play: song => request(() => service.play(song)),

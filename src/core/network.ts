@@ -1,4 +1,3 @@
-import { FIRST_FEED } from '@/config/feeds'
 import { CONNECTION_CHECK_GAP_MS } from '@/config/limits'
 import { selectIsForeground } from '@/store/app/selectors'
 import { selectStorefront } from '@/store/auth/selectors'
@@ -21,7 +20,7 @@ export const checkConnectionLater = (): Thunk => (dispatch, getState, { timers }
 export const retryConnection = (): Thunk<Promise<void>> => async (dispatch, getState, { music, log }) => {
   dispatch(connectionChecked(Date.now()))
   try {
-    await music.fetchFeed({ ...FIRST_FEED, storefront: selectStorefront(getState()) }, 0)
+    await music.listFeeds(selectStorefront(getState()))
   } catch (error) {
     if (!(error instanceof MusicError)) log.error('checking the connection', error)
   }

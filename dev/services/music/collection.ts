@@ -1,4 +1,4 @@
-import type { GenreId } from '@/config/genres'
+import type { GenreId } from '../../../common/feeds/genres'
 import { buildCatalog } from '../../catalog'
 import type { Entry } from '../../catalog/entry'
 import { createRandom } from '../../catalog/random'

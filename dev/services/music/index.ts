@@ -2,18 +2,15 @@ import type { KeyValueStore } from '@/types/device'
 import { MusicError, type MusicService, type PlaylistRef } from '@/types/music'
 import type { Song } from '@/types/song'
 import { isPresent } from '@/utils/lists'
-import { bestMatches } from '../../../common/matching/search'
 import { type Entry, fullSongPath, type Locate, mediaOf, toSong } from '../../catalog/entry'
-import { selectFeed } from '../../catalog/feeds'
+import { createSampleCatalog } from '../../catalog/service'
 import type { Switches } from '../../switches'
 import { ACCOUNT_STOREFRONT, createAccount } from './account'
 import { buildCollection, type Playlist, type Sizes } from './collection'
 import { createPlaylists } from './playlists'
 import { createRequest } from './request'
 
-export const FEED_PAGE = 25
 const LIBRARY_PAGE = 250
-const SEARCH_RESULTS = 50
 const PLAYLIST_COVERS = 4
 
 interface Options {
@@ -26,15 +23,17 @@ interface Options {
 
 /** A streaming service over the sample catalog. */
 export function createSampleMusic ({ switches, store, origin, sizes = {} }: Options): MusicService {
-  const { catalog, library, byId, playlists: starters } = buildCollection(sizes)
+  const { catalog: entries, library, byId, playlists: starters } = buildCollection(sizes)
   const account = createAccount(store, switches)
   const playlists = createPlaylists(store, starters)
   const latency = (): number => switches().latency
   const request = createRequest(origin, latency)
 
   const locate: Locate = path => `${origin}/${path}${latency() > 0 ? `?latency=${latency()}` : ''}`
+  const catalog = createSampleCatalog(entries, locate)
   const lookUp = (ids: string[]): Entry[] => ids.map(id => byId.get(id)).filter(isPresent)
-  const toSongs = (entries: Entry[], storefront = ACCOUNT_STOREFRONT): Song[] => entries.map(entry => toSong(entry, storefront, locate))
+  const toSongs = (list: Entry[], storefront = ACCOUNT_STOREFRONT): Song[] =>
+    list.map(entry => toSong(entry, storefront, locate))
 
   function requireEntry (id: string): Entry {
     const entry = byId.get(id)
@@ -50,17 +49,27 @@ export function createSampleMusic ({ switches, store, origin, sizes = {} }: Opti
   return {
     authorize: account.authorize,
     readAuth: account.read,
-    async fetchFeed (feed, offset) {
+    async listFeeds (storefront) {
+      await request('listFeeds')
+      return await catalog.listFeeds(storefront)
+    },
+    async fetchFeed (feed, offset, size) {
       await request('fetchFeed', { feed: feed.id, offset })
-      return toSongs(selectFeed(catalog, feed).slice(offset, offset + FEED_PAGE), feed.storefront)
+      return await catalog.fetchFeed(feed, offset, size)
+    },
+    async fetchArtist (name, storefront, offset) {
+      await request('fetchArtist', { name })
+      return await catalog.fetchArtist(name, storefront, offset)
     },
     async search (term, storefront) {
       await request('search', { term })
-      return toSongs(bestMatches(catalog, term, SEARCH_RESULTS), storefront)
+      return await catalog.search(term, storefront)
     },
     async fetchSongs (ids, storefront) {
       await request('fetchSongs', { ids: ids.join() })
-      return toSongs(lookUp(ids), storefront)
+      // The library holds songs that a small catalog's feeds don't.
+      const listed = await catalog.fetchSongs(ids, storefront)
+      return [...listed, ...toSongs(lookUp(ids.filter(id => !listed.some(song => song.id === id))), storefront)]
     },
     async play (song) {
       await request('play', { song: song.id })

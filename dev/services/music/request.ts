@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from '@/config/limits'
 import { MusicError, type MusicService } from '@/types/music'
 
 export type Request = (call: keyof MusicService, about?: Record<string, string | number>) => Promise<void>
@@ -10,9 +11,10 @@ export const createRequest = (origin: string, latency: () => number): Request =>
   const query = new URLSearchParams(Object.entries(about).map(([name, value]) => [name, String(value)]))
   if (latency() > 0) query.set('latency', String(latency()))
 
-  const { ok, echo } = await fetch(`${origin}/music/${call}?${query.toString()}`)
+  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS)
+  const { ok, echo } = await fetch(`${origin}/music/${call}?${query.toString()}`, { signal })
     .then(async response => ({ ok: response.ok, echo: await response.text() }))
-    .catch((cause: unknown) => { throw new MusicError('unreachable', { cause }) })
+    .catch((cause: unknown) => { throw new MusicError(signal.aborted ? 'timeout' : 'unreachable', { cause }) })
   if (!ok) throw new MusicError('failed')
   // Something else answered, such as a captive portal.
   if (echo !== call) throw new MusicError('unreachable')

@@ -1,27 +1,37 @@
-import { isExhausted, selectActiveFeed, selectCards, selectCursor, selectSources } from '@/store/feeds/selectors'
-import { failuresForgotten, feedChosen, feedsReset } from '@/store/feeds/slice'
+import { selectActiveFeed, selectCards, selectCursor, selectSources } from '@/store/feeds/selectors'
+import { cursorChanged, failuresForgotten, feedChosen, feedListOutdated, feedsReset } from '@/store/feeds/slice'
 import { selectIsOffline } from '@/store/network/selectors'
 import { selectWantsSound } from '@/store/player/selectors'
 import { preferencesChanged } from '@/store/preferences/slice'
 import { selectIsTopCardCurrent } from '@/store/queue/selectors'
 import { undoEnded } from '@/store/reactions/slice'
+import type { FeedCursor } from '@/types/feed'
 import type { Song } from '@/types/song'
 import type { Thunk } from '../context'
-import { updateCursor } from '../feeds/storedCursors'
+import { unexhausted, withPassedQueued } from '../feeds/cursor'
 import { checkConnection, retryConnection } from '../network'
 import { fillDeck } from './fillDeck'
 import { takeOverWithDeck } from './play'
+
+const changeSources = (change: (cursor: FeedCursor) => FeedCursor): Thunk => (dispatch, getState) => {
+  for (const { id } of selectSources(getState())) {
+    const cursor = selectCursor(getState(), id)
+    if (cursor) dispatch(cursorChanged(change(cursor)))
+  }
+}
 
 const switchDeck = ({ feedId, seed }: { feedId?: string, seed?: Song }): Thunk => dispatch => {
   dispatch(undoEnded())
   dispatch(failuresForgotten())
   dispatch(feedChosen({ seed }))
   if (feedId) dispatch(preferencesChanged({ feedId }))
+  dispatch(changeSources(unexhausted))
   dispatch(takeOverWithDeck())
   dispatch(checkConnection())
   void dispatch(fillDeck())
 }
 
+/** Takes a feed's id, or a kind of feed for its first. */
 export const chooseFeed = (feedId: string): Thunk => (dispatch, getState) => {
   if (feedId !== selectActiveFeed(getState()).id) dispatch(switchDeck({ feedId }))
 }
@@ -37,10 +47,8 @@ export const closeMoreLikeThis = (): Thunk => switchDeck({})
 /** Retry after an error, and "Check again" on an exhausted feed. */
 export const retryFeed = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   dispatch(failuresForgotten())
-  for (const { id } of selectSources(getState())) {
-    const cursor = selectCursor(getState(), id)
-    if (cursor && isExhausted(cursor)) dispatch(updateCursor({ ...cursor, emptyFetches: 0 }))
-  }
+  dispatch(feedListOutdated())
+  dispatch(changeSources(cursor => unexhausted(withPassedQueued(cursor))))
   await dispatch(selectIsOffline(getState()) ? retryConnection() : fillDeck())
 }
 

@@ -1,92 +1,59 @@
-import { CARDS_ON_SCREEN, EMPTY_FETCHES_TO_EXHAUST, TOP_UP_BELOW } from '@/config/limits'
-import type { Feed, FeedCursor } from '@/types/feed'
+import { EMPTY_FETCHES_TO_EXHAUST, TOP_UP_BELOW } from '@/config/limits'
+import { type FeedCursor, type FeedDefinition, TOP_OF_FEED } from '@/types/feed'
 import type { Song } from '@/types/song'
-import { isSameRecording, songKeys } from '../../../common/matching/songKeys'
 import { msSince, nowIso } from '@/utils/time'
+import { isSameRecording } from '../../../common/matching/recordings'
 
 const HOUR_MS = 3_600_000
+const MAX_PASSED = 50
 
-/** A refresh rests at this many queued songs, and goes on as they are swiped. */
-const REFRESH_BELOW = 50
-const LONGEST_QUEUE = 150
+export const newCursor = (feedId: string): FeedCursor => ({
+  feedId,
+  offset: TOP_OF_FEED,
+  hasMore: true,
+  lastFetchedAt: nowIso(),
+  queue: [],
+  passed: [],
+  newIds: [],
+  emptyFetches: 0,
+})
 
-export interface Fetch {
-  purpose: 'topUp' | 'startRefresh' | 'continueRefresh'
-  offset: number
+export const isRefreshDue = (feed: FeedDefinition, cursor: FeedCursor): boolean =>
+  msSince(cursor.lastFetchedAt) > feed.refreshHours * HOUR_MS
+
+/** The fetch that exhausts a feed waits until its last card has gone, so that "heard everything" is true when shown. */
+export function needsTopUp ({ offset, hasMore, emptyFetches }: FeedCursor, queued: number, minQueued: number): boolean {
+  if (offset === TOP_OF_FEED) return true
+  if (hasMore) return queued < minQueued
+  return queued < TOP_UP_BELOW && emptyFetches < EMPTY_FETCHES_TO_EXHAUST - (queued > 0 ? 1 : 0)
 }
 
-/** What a fetch brought: how many entries the page had, and those of its songs that may be shown. */
-export interface Page {
-  size: number
-  songs: Song[]
-}
+/** Leaves the last of its empty fetches to be made again. */
+export const unexhausted = (cursor: FeedCursor): FeedCursor =>
+  ({ ...cursor, emptyFetches: Math.min(cursor.emptyFetches, EMPTY_FETCHES_TO_EXHAUST - 1) })
 
-export const newCursor = (feedId: string): FeedCursor => ({ feedId, offset: 0, lastFetchedAt: nowIso(), queue: [], passed: [], emptyFetches: 0, shiftedBy: 0 })
+/** Reading a feed again is always safe, since whatever has a reaction is filtered out. */
+export const restarted = (cursor: FeedCursor): FeedCursor => ({ ...cursor, offset: TOP_OF_FEED, emptyFetches: 0 })
 
-/** The page that a feed needs next, if it needs one. */
-export function nextFetch (feed: Feed, { offset, lastFetchedAt, queue, emptyFetches, refresh }: FeedCursor): Fetch | undefined {
-  if (msSince(lastFetchedAt) > feed.refreshHours * HOUR_MS) return { purpose: 'startRefresh', offset: 0 }
-  if (refresh && queue.length < REFRESH_BELOW) return { purpose: 'continueRefresh', offset: refresh.offset }
-  if (queue.length < TOP_UP_BELOW && emptyFetches < EMPTY_FETCHES_TO_EXHAUST) return { purpose: 'topUp', offset }
-  return undefined
-}
+const editionsOf = (song: Song, songs: Song[]) => songs.filter(other => isSameRecording(song, other))
+const without = (song: Song, songs: Song[]) => songs.filter(other => !isSameRecording(song, other))
 
-function notYetQueued (queue: Song[], songs: Song[]): Song[] {
-  const taken = new Set(queue.flatMap(song => songKeys(song).recording))
-  return songs.filter(song => {
-    const keys = songKeys(song).recording
-    if (keys.some(key => taken.has(key))) return false
-    keys.forEach(key => taken.add(key))
-    return true
-  })
-}
+export const withPassed = (cursor: FeedCursor, song: Song): FeedCursor => ({
+  ...cursor,
+  queue: without(song, cursor.queue),
+  passed: [...cursor.passed, ...editionsOf(song, cursor.queue)].slice(-MAX_PASSED),
+})
 
-function afterRefresh (feed: Feed, cursor: FeedCursor, fetch: Fetch, { size, songs }: Page): FeedCursor {
-  const isStart = fetch.purpose === 'startRefresh'
-  const readTo = fetch.offset + size
+/** A full list of passed songs may have dropped some, which only reading the feed again can find. */
+export const withPassedQueued = (cursor: FeedCursor): FeedCursor => cursor.passed.length < MAX_PASSED
+  ? { ...cursor, queue: [...cursor.queue, ...cursor.passed], passed: [] }
+  : restarted({ ...cursor, passed: [] })
 
-  // The newest songs come next, behind the cards on screen.
-  const place = isStart ? CARDS_ON_SCREEN : cursor.queue.length
-  const queue = [...cursor.queue.slice(0, place), ...songs, ...cursor.queue.slice(place)]
-  const overflows = isStart && cursor.queue.length > LONGEST_QUEUE
-
-  // A chart's new entries can be anywhere. So can the songs that an overflow drops or an earlier refresh didn't reach.
-  const isChart = feed.kind === 'chart'
-  const isThorough = isChart || overflows || (cursor.refresh !== undefined && (isStart || cursor.refresh.isThorough))
-  const goesOn = size > 0 && ((isThorough && readTo < cursor.offset) || (!isChart && songs.length > 0))
-
+export function withSongOnTop (cursor: FeedCursor, song: Song): FeedCursor {
+  const otherEditions = editionsOf(song, [...cursor.queue, ...cursor.passed]).filter(other => other.id !== song.id)
   return {
-    ...cursor,
-    queue: overflows ? queue.slice(0, place + songs.length) : queue,
-    offset: Math.max(cursor.offset, readTo),
-    refresh: goesOn ? { offset: readTo, isThorough } : undefined,
-    lastFetchedAt: isStart ? nowIso() : cursor.lastFetchedAt,
-    emptyFetches: 0,
-    shiftedBy: isChart ? 0 : cursor.shiftedBy + songs.length,
+    ...unexhausted(cursor),
+    queue: [song, ...otherEditions, ...without(song, cursor.queue)],
+    passed: without(song, cursor.passed),
   }
 }
-
-export function afterFetch (feed: Feed, cursor: FeedCursor, fetch: Fetch, page: Page): FeedCursor {
-  const songs = notYetQueued(cursor.queue, page.songs)
-  if (fetch.purpose !== 'topUp') return afterRefresh(feed, cursor, fetch, { size: page.size, songs })
-
-  // A page that only repeats what new releases pushed down is no sign of the feed's end.
-  const isExpectedRepeat = page.size > 0 && page.size <= cursor.shiftedBy
-  return {
-    ...cursor,
-    queue: [...cursor.queue, ...songs],
-    offset: fetch.offset + page.size,
-    emptyFetches: songs.length > 0 || isExpectedRepeat ? 0 : cursor.emptyFetches + 1,
-    shiftedBy: Math.max(0, cursor.shiftedBy - page.size),
-  }
-}
-
-export const restarted = (cursor: FeedCursor): FeedCursor => ({ ...cursor, refresh: { offset: 0, isThorough: true } })
-
-const without = (songs: Song[], gone: Song) => songs.filter(song => !isSameRecording(song, gone))
-
-export const withPassed = (cursor: FeedCursor, song: Song): FeedCursor =>
-  ({ ...cursor, queue: without(cursor.queue, song), passed: [...cursor.passed, song].slice(-LONGEST_QUEUE) })
-
-export const withSongOnTop = (cursor: FeedCursor, song: Song): FeedCursor =>
-  ({ ...cursor, queue: [song, ...without(cursor.queue, song)], passed: without(cursor.passed, song) })

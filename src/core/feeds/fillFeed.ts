@@ -1,71 +1,74 @@
-import type { FeedDefinition } from '@/config/feeds'
-import { selectStorefront } from '@/store/auth/selectors'
-import { selectActiveFeed, selectCursor, selectQueue, selectTopCard } from '@/store/feeds/selectors'
-import { cursorChanged, fetchSettled, fetchStarted } from '@/store/feeds/slice'
+import { TOP_UP_BELOW } from '@/config/limits'
+import { selectIsDeckOnScreen } from '@/store/app/selectors'
+import { selectCursor, selectIsSettledIn, selectQueue, selectSongsOnScreen } from '@/store/feeds/selectors'
+import { cursorChanged } from '@/store/feeds/slice'
 import { selectIsOffline } from '@/store/network/selectors'
-import { MusicError } from '@/types/music'
-import type { Song } from '@/types/song'
-import { isPresent } from '@/utils/lists'
-import { isSameRecording } from '../../../common/matching/songKeys'
+import { selectModeFor } from '@/store/player/selectors'
+import type { RootState } from '@/store/reducer'
+import { type FeedDefinition, TOP_OF_FEED } from '@/types/feed'
 import type { Thunk } from '../context'
-import { afterFetch, nextFetch, withSongOnTop } from './cursor'
-import { offerable } from './queues'
+import { isRefreshDue, needsTopUp, unexhausted, withPassedQueued, withSongOnTop } from './cursor'
+import { queueable } from './filter'
+import { type PageRequest, readPage } from './readPage'
 import { readCursor, updateCursor } from './storedCursors'
+import { type IsOutdated, trackFetch } from './trackFetch'
+
+/** The top card, and the 15 that are fetched ahead for a tunnel. */
+const QUEUED_ONCE_SETTLED_IN = 16
 
 interface FillOptions {
   minQueued?: number
+  /** Makes no request. */
   isStoredOnly?: boolean
 }
 
-/** The songs that may be offered, and the one whose swipe may yet be undone. */
-const queueable = (songs: Song[]): Thunk<Promise<Song[]>> => async (dispatch, getState) => {
-  const { undos } = getState().feeds
-  const offered = new Set(await dispatch(offerable(songs)))
-  if (getState().feeds.undos !== undos) return await dispatch(queueable(songs))
+function selectDueRequest (state: RootState, feed: FeedDefinition, options: FillOptions): PageRequest | undefined {
+  const cursor = selectCursor(state, feed.id)
+  if (!cursor || options.isStoredOnly || selectIsOffline(state)) return undefined
 
-  const { withdrawn } = getState().feeds
-  return songs.filter(song => offered.has(song) || (withdrawn !== undefined && isSameRecording(song, withdrawn)))
+  const { minQueued = selectIsSettledIn(state) ? QUEUED_ONCE_SETTLED_IN : TOP_UP_BELOW } = options
+  // Reading from the top replaces the queue.
+  const queued = cursor.offset === TOP_OF_FEED ? 0 : selectQueue(state, feed.id).length
+  const isRefresh = isRefreshDue(feed, cursor)
+  if (!isRefresh && !needsTopUp(cursor, queued, minQueued)) return undefined
+  return { feed, offset: cursor.offset, shortfall: minQueued - queued, isRefresh }
 }
 
-/**
- * Opens a feed's stored cursor and fetches pages until it needs no more. It never rejects: a failure is kept in the
- * store. With `isStoredOnly`, or while offline, it makes no request.
- */
-export const fillFeed = (definition: FeedDefinition, { isStoredOnly }: FillOptions = {}): Thunk<Promise<void>> =>
-  async (dispatch, getState, { music, log }) => {
-    const feed = { ...definition, storefront: selectStorefront(getState()) }
-    const { fetching, generation } = getState().feeds
-    const isOutdated = () => getState().feeds.generation !== generation
-    const currentCursor = () => selectCursor(getState(), feed.id)
-    const dueFetch = () => {
-      const cursor = currentCursor()
-      const mayFetch = !isStoredOnly && !isOutdated() && !selectIsOffline(getState())
-      return cursor && mayFetch ? nextFetch(feed, { ...cursor, queue: [...selectQueue(getState(), feed.id)] }) : undefined
+const openCursor = (feedId: string, isOutdated: IsOutdated): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const { queue, passed, ...stored } = unexhausted(await dispatch(readCursor(feedId)))
+  const mayQueue = await dispatch(queueable([...queue, ...passed]))
+  if (isOutdated()) return
+
+  const cursor = { ...stored, queue: queue.filter(mayQueue), passed: passed.filter(mayQueue) }
+  const [playing] = selectSongsOnScreen(getState(), feedId)
+  dispatch(cursorChanged(playing ? withSongOnTop(cursor, playing) : cursor))
+}
+
+/** Passed songs return once no others are left, but not off screen, where they would go round all night. */
+const requeuePassedAtEnd = (feedId: string): Thunk => (dispatch, getState) => {
+  const cursor = selectCursor(getState(), feedId)
+  if (!cursor || cursor.hasMore || !selectIsDeckOnScreen(getState())) return
+  if (selectQueue(getState(), feedId).length === 0 && cursor.passed.some(song => selectModeFor(getState(), song))) {
+    dispatch(updateCursor(unexhausted(withPassedQueued(cursor))))
+  }
+}
+
+/** Opens a feed's stored cursor and reads pages until it needs no more. It never rejects. */
+export const fillFeed = (feed: FeedDefinition, options: FillOptions = {}): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const isOpen = selectCursor(getState(), feed.id) !== undefined
+    function nextRequest () {
+      dispatch(requeuePassedAtEnd(feed.id))
+      return selectDueRequest(getState(), feed, options)
     }
+    if (isOpen && !nextRequest()) return
 
-    if (fetching[feed.id] || (currentCursor() && !dueFetch())) return
-    dispatch(fetchStarted(feed.id))
-
-    try {
-      if (!currentCursor()) {
-        const stored = await dispatch(readCursor(feed.id))
-        const cursor = { ...stored, queue: await dispatch(queueable(stored.queue)) }
-        const kept = selectActiveFeed(getState()).id === feed.id && selectTopCard(getState())
-        if (!isOutdated()) dispatch(cursorChanged(kept ? withSongOnTop(cursor, kept.song) : cursor))
+    await dispatch(trackFetch(feed.id, async isOutdated => {
+      if (!isOpen) await dispatch(openCursor(feed.id, isOutdated))
+      let isReadingOn = false
+      for (let request = nextRequest(); request && !isOutdated(); request = nextRequest()) {
+        await dispatch(readPage({ ...request, isReadingOn }, isOutdated))
+        isReadingOn = true
       }
-
-      for (let fetch = dueFetch(); fetch; fetch = dueFetch()) {
-        const page = await music.fetchFeed(feed, fetch.offset)
-        const songs = await dispatch(queueable(page.filter(isPresent)))
-        const cursor = currentCursor()
-        if (!cursor || isOutdated()) return
-        dispatch(updateCursor(afterFetch(feed, cursor, fetch, { size: page.length, songs })))
-      }
-      if (!isOutdated()) dispatch(fetchSettled({ feedId: feed.id }))
-    } catch (error) {
-      if (!(error instanceof MusicError)) log.error('filling a feed', error)
-      // Offline, the banner speaks for every feed, and clearing it fills the deck again.
-      const kind = selectIsOffline(getState()) ? undefined : MusicError.kindOf(error)
-      if (!isOutdated()) dispatch(fetchSettled({ feedId: feed.id, error: kind }))
-    }
+    }))
   }

@@ -2,14 +2,14 @@ import { shallowEqual } from 'react-redux'
 import { CARDS_ON_SCREEN } from '@/config/limits'
 import { selectActiveFeed, selectCursor, selectQueue, selectTopCard } from '@/store/feeds/selectors'
 import { picksChanged, type Queues, queuesChanged, songWithdrawn, withdrawalUndone } from '@/store/feeds/slice'
-import { selectIsHidden } from '@/store/hiddenArtists/selectors'
 import type { RootState } from '@/store/reducer'
 import type { Card, FeedCursor } from '@/types/feed'
 import type { Song } from '@/types/song'
 import { isPresent } from '@/utils/lists'
-import { isSameRecording } from '../../../common/matching/songKeys'
+import { isSameRecording } from '../../../common/matching/recordings'
 import type { Thunk } from '../context'
 import { withPassed, withSongOnTop } from './cursor'
+import { offerable } from './filter'
 import { updateCursor } from './storedCursors'
 
 /** Returns the song as it should be queued, or nothing to take it out. */
@@ -40,13 +40,6 @@ function editQueues ({ cursors, picks, passed }: Queues, edit: Edit): Queues {
 const dropRecording = (gone: Song): Edit => song => isSameRecording(song, gone) ? undefined : song
 
 const selectDeckCursor = (state: RootState) => selectCursor(state, selectActiveFeed(state).id)
-
-/** The songs that have no reaction, under any id, and no hidden artist. */
-export const offerable = (songs: readonly Song[]): Thunk<Promise<Song[]>> => async (_, getState, { reactions }) => {
-  const unreacted = await reactions.withoutReacted(songs)
-  const isHidden = selectIsHidden(getState())
-  return unreacted.filter(song => !isHidden(song))
-}
 
 /** Takes songs out of every open feed. That needs no saving, since a stored queue is filtered when it is read. */
 export const withdrawSongs = (isGone: (song: Song) => boolean): Thunk => (dispatch, getState) => {

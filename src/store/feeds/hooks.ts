@@ -6,6 +6,8 @@ import {
   selectCatalogFeeds,
   selectDeckStatus,
   selectFeeds,
+  selectIsNew,
+  selectNewCount,
   selectSeed,
 } from './selectors'
 
@@ -15,3 +17,5 @@ export const useActiveFeed = () => useSelector(selectActiveFeed)
 export const useSeed = () => useSelector(selectSeed)
 export const useCards = () => useSelector(selectCards, shallowEqual)
 export const useDeckStatus = () => useSelector(selectDeckStatus)
+export const useNewCount = (feedId: string) => useSelector(state => selectNewCount(state, feedId))
+export const useIsNew = (songId: string) => useSelector(state => selectIsNew(state, songId))

@@ -1,18 +1,27 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
-import { CATALOG_FEEDS, type FeedDefinition, FIRST_FEED, FOR_YOU, MORE_LIKE_THIS } from '@/config/feeds'
+import { emptyKind, FEED_LIST, FIRST_FEED, FOR_YOU, isMix, MORE_LIKE_THIS } from '@/config/feeds'
 import { CARDS_ON_SCREEN, EMPTY_FETCHES_TO_EXHAUST } from '@/config/limits'
-import type { Card, FeedCursor } from '@/types/feed'
+import { type Card, type FeedCursor, type FeedDefinition, feedKindSchema } from '@/types/feed'
 import type { Song } from '@/types/song'
-import { isSameRecording } from '../../../common/matching/songKeys'
+import { STANDARD_FEEDS } from '../../../common/feeds/definitions'
+import { playableEdition } from '../../../common/feeds/editions'
+import { genresOf } from '../../../common/feeds/genres'
+import { isSameRecording, uniqueRecordings } from '../../../common/matching/recordings'
 import { selectIsOffline } from '../network/selectors'
 import type { RootState } from '../reducer'
 
-export type DeckStatus = 'ready' | 'loading' | 'exhausted' | 'offline' | 'timeout' | 'failed'
+export type DeckStatus = 'ready' | 'loading' | 'noFeeds' | 'exhausted' | 'offline' | 'timeout' | 'failed'
 
 const SWIPES_TO_SETTLE_IN = 3
 const NO_SONGS: readonly Song[] = []
+const BROAD_FEED_IDS = [FIRST_FEED.id, 'chart-global']
+/** A catalog may have hundreds of genres. All New holds the songs of those that are left out. */
+const MAX_SOURCES = 24
 
-export const selectCatalogFeeds = (_state: RootState) => CATALOG_FEEDS
+export const selectListedFeeds = (state: RootState) => state.feeds.listed
+
+/** Until the catalog has said which feeds it has, the standard ones are assumed. */
+export const selectCatalogFeeds = (state: RootState) => selectListedFeeds(state) ?? STANDARD_FEEDS
 
 /** Every feed that has a chip, in the chips' order. */
 export const selectFeeds = createSelector([selectCatalogFeeds], feeds =>
@@ -20,18 +29,26 @@ export const selectFeeds = createSelector([selectCatalogFeeds], feeds =>
 
 export const selectSeed = (state: RootState) => state.feeds.seed
 
-export const selectActiveFeed = createSelector(
-  [selectFeeds, selectSeed, (state: RootState) => state.preferences.feedId],
-  (feeds, seed, feedId): FeedDefinition => seed ? MORE_LIKE_THIS : feeds.find(feed => feed.id === feedId) ?? FIRST_FEED,
+/** The chosen feed, or if the catalog has no such feed, the first of its kind. An id starts with its kind. */
+const selectChosenFeed = createSelector(
+  [selectFeeds, (state: RootState) => state.preferences.feedId],
+  (feeds, feedId): FeedDefinition => {
+    const kind = feedKindSchema.options.find(option => feedId.startsWith(option)) ?? FIRST_FEED.kind
+    return feeds.find(feed => feed.id === feedId) ?? feeds.find(feed => feed.kind === kind) ?? emptyKind(kind)
+  },
 )
+
+export const selectActiveFeed = (state: RootState) => selectSeed(state) ? MORE_LIKE_THIS : selectChosenFeed(state)
 
 /** The catalog's feeds that the deck draws on. For You's are the same for every listener. */
 export const selectSources = createSelector(
   [selectActiveFeed, selectCatalogFeeds, selectSeed],
   (active, feeds, seed): readonly FeedDefinition[] => {
-    if (!active.isMix) return [active]
-    if (seed) return feeds.filter(feed => feed.kind === 'genre' && feed.label === seed.genre)
-    return feeds.filter(feed => feed.id === FIRST_FEED.id || feed.kind === 'genre' || feed.query === 'global')
+    if (!isMix(active)) return feeds.filter(feed => feed.id === active.id)
+
+    const genres = feeds.filter(feed => feed.kind === 'genre')
+    if (seed) return genresOf(seed.genre ?? '').flatMap(({ id }) => genres.filter(feed => feed.query === id))
+    return [...feeds.filter(feed => BROAD_FEED_IDS.includes(feed.id)), ...genres].slice(0, MAX_SOURCES)
   },
 )
 
@@ -39,15 +56,29 @@ export const isExhausted = (cursor: FeedCursor) => cursor.emptyFetches >= EMPTY_
 
 export const selectCursor = (state: RootState, feedId: string) => state.feeds.cursors[feedId]
 
-const withoutRecording = weakMapMemoize((songs: readonly Song[], gone: Song): readonly Song[] =>
-  songs.filter(song => !isSameRecording(song, gone)))
+/** A queue holds every edition of a recording, since the catalog may drop any one of them. */
+const oneEditionEach = weakMapMemoize((songs: readonly Song[]): readonly Song[] =>
+  uniqueRecordings(songs.map(song => playableEdition(song, songs))))
+
+const withoutRecording = weakMapMemoize((songs: readonly Song[], gone: Song): readonly Song[] => {
+  const others = songs.filter(song => !isSameRecording(song, gone))
+  return others.length < songs.length ? others : songs
+})
 
 /** The songs that a feed has on offer, in order. */
 export function selectQueue (state: RootState, feedId: string): readonly Song[] {
   const { withdrawn } = state.feeds
   const queue = selectCursor(state, feedId)?.queue ?? NO_SONGS
-  return withdrawn ? withoutRecording(queue, withdrawn) : queue
+  return oneEditionEach(withdrawn ? withoutRecording(queue, withdrawn) : queue)
 }
+
+export function selectNewCount (state: RootState, feedId: string): number {
+  const newIds = selectCursor(state, feedId)?.newIds
+  return newIds?.length ? selectQueue(state, feedId).filter(song => newIds.includes(song.id)).length : 0
+}
+
+export const selectIsNew = (state: RootState, songId: string): boolean =>
+  selectCursor(state, selectActiveFeed(state).id)?.newIds.includes(songId) ?? false
 
 const cardOf = weakMapMemoize((song: Song): Card => ({ song }))
 const cardsOf = weakMapMemoize((songs: readonly Song[]): readonly Card[] => songs.map(song => cardOf(song)))
@@ -61,6 +92,8 @@ function selectDeck (state: RootState): readonly Card[] {
 /** The cards on screen, top first. */
 export const selectCards = createSelector([selectDeck], (cards): readonly Card[] => cards.slice(0, CARDS_ON_SCREEN))
 export const selectTopCard = (state: RootState) => selectDeck(state)[0]
+export const selectSongsOnScreen = (state: RootState, feedId: string) =>
+  selectActiveFeed(state).id === feedId ? songsOf(selectCards(state)) : NO_SONGS
 
 /** The top card's song, and all those that are lined up behind it. */
 export const selectUpcomingSongs = createSelector([selectDeck], songsOf)
@@ -74,13 +107,16 @@ export function selectDeckStatus (state: RootState): DeckStatus {
   if (selectTopCard(state)) return 'ready'
 
   const { fetching, failures } = state.feeds
+  const feed = selectActiveFeed(state)
   const sources = selectSources(state)
-  const ids = [selectActiveFeed(state), ...sources].map(feed => feed.id)
+  const hasFeed = isMix(feed) || sources.length > 0
+  const ids = hasFeed ? [feed, ...sources].map(({ id }) => id) : [FEED_LIST]
   // An error stays on screen while the app tries again by itself.
   if (ids.some(id => fetching[id] && !failures[id])) return 'loading'
   if (selectIsOffline(state)) return 'offline'
   if (ids.some(id => failures[id]?.kind === 'timeout')) return 'timeout'
   if (ids.some(id => failures[id])) return 'failed'
+  if (!hasFeed) return 'noFeeds'
 
   const cursors = sources.map(({ id }) => selectCursor(state, id))
   return cursors.every(cursor => cursor && isExhausted(cursor)) ? 'exhausted' : 'loading'

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
-import type { Card, FeedCursor } from '@/types/feed'
+import type { Card, FeedCursor, FeedDefinition } from '@/types/feed'
 import type { MusicErrorKind } from '@/types/music'
 import type { Song } from '@/types/song'
 
@@ -14,6 +14,10 @@ export interface Queues {
 }
 
 interface FeedsState extends Queues {
+  /** The catalog's feeds, as it last listed them. */
+  listed?: FeedDefinition[]
+  /** When that was, if it was since launch. */
+  listedAt: number
   fetching: Record<string, boolean>
   /** Why a feed's last fetch failed, and how many have failed in a row. */
   failures: Record<string, { kind: MusicErrorKind, count: number } | undefined>
@@ -32,6 +36,7 @@ const initialState: FeedsState = {
   cursors: {},
   picks: [],
   passed: [],
+  listedAt: 0,
   fetching: {},
   failures: {},
   undos: 0,
@@ -43,6 +48,16 @@ export const feedsSlice = createSlice({
   name: 'feeds',
   initialState,
   reducers: {
+    feedListRestored (state, { payload }: PayloadAction<FeedDefinition[]>) {
+      state.listed = payload
+    },
+    feedsListed (state, { payload }: PayloadAction<{ feeds: FeedDefinition[], at: number }>) {
+      state.listed = payload.feeds
+      state.listedAt = payload.at
+    },
+    feedListOutdated (state) {
+      state.listedAt = 0
+    },
     cursorChanged (state, { payload }: PayloadAction<FeedCursor>) {
       state.cursors[payload.feedId] = payload
     },
@@ -77,12 +92,15 @@ export const feedsSlice = createSlice({
       state.passed = []
       state.swipes = 0
     },
-    feedsReset: ({ seed, generation }, { payload: picks }: PayloadAction<Card[]>) =>
-      ({ ...initialState, seed, picks, generation: generation + 1 }),
+    feedsReset: ({ listed, seed, generation }, { payload: picks }: PayloadAction<Card[]>) =>
+      ({ ...initialState, listed, seed, picks, generation: generation + 1 }),
   },
 })
 
 export const {
+  feedListRestored,
+  feedsListed,
+  feedListOutdated,
   cursorChanged,
   picksChanged,
   queuesChanged,

@@ -1,7 +1,11 @@
 import { MusicError } from '@/types/music'
 import { range } from '@/utils/lists'
+import { readArtistPage } from '../../../common/feeds/artist'
+import { STANDARD_FEEDS } from '../../../common/feeds/definitions'
+import { creditsAnyOf } from '../../../common/matching/artists'
+import { createPager } from './pager'
 
-export const PAGE_SIZE = 10
+export { PAGE_SIZE } from './pager'
 export const SUBSCRIBER = { status: 'authorized', canPlayCatalog: true, librarySyncOn: true }
 
 export const song = (number, fields = {}) => ({
@@ -34,9 +38,17 @@ export function createMusicDouble () {
     return answer(...args)
   }
 
+  const readPage = createPager()
+  const songsIn = feed => music.feeds[feed.id] ?? music.songs
+  const everySong = () => {
+    const all = [...Object.values(music.feeds).flat(), ...music.songs].filter(each => each?.title)
+    return [...new Map(all.map(each => [each.id, each])).values()]
+  }
+
   const music = {
     songs: songs(1, 60),
     feeds: {},
+    listed: STANDARD_FEEDS,
     auth: { status: 'notDetermined', canPlayCatalog: false, librarySyncOn: false },
     /** A MusicErrorKind that every request fails with. */
     failure: undefined,
@@ -46,7 +58,15 @@ export function createMusicDouble () {
 
     authorize: async () => music.auth,
     readAuth: async () => music.auth,
-    fetchFeed: remote('fetchFeed', (feed, offset) => (music.feeds[feed.id] ?? music.songs).slice(offset, offset + PAGE_SIZE)),
+    listFeeds: remote('listFeeds', storefront => music.listed.map(feed => ({ ...feed, storefront }))),
+    fetchFeed: remote('fetchFeed', (feed, offset, size) => {
+      const page = readPage(songsIn(feed), offset, size)
+      return { ...page, removedIds: page.leftIds.filter(id => !everySong().some(each => each.id === id)) }
+    }),
+    fetchArtist: remote('fetchArtist', (artist, _storefront, start) => readArtistPage({
+      readSongsBy: async (name, from, limit) => everySong().filter(creditsAnyOf([name])).slice(from, from + limit),
+      readSongsCiting: async name => everySong().filter(each => each.similarArtists?.includes(name)),
+    }, artist, start)),
     search: remote('search', term => music.songs.filter(({ title }) => title.includes(term))),
     fetchSongs: remote('fetchSongs', ids => {
       const listed = [music.songs, ...Object.values(music.feeds)].flat()
