@@ -17,7 +17,7 @@ const DAY_MS = 86_400_000
 const RELEASES_A_DAY = 7
 const CHART_LENGTH = 200
 /** In a region's chart, its own music counts as this much more popular. */
-const HOME_ADVANTAGE = 1.4
+const HOME_ADVANTAGE = 20
 
 const INDIAN_GENRES: GenreId[] = ['bollywood', 'punjabi', 'hindi-pop', 'regional-indian']
 
@@ -28,7 +28,7 @@ const IS_AT_HOME: Record<string, (entry: Entry) => boolean> = {
 }
 
 function rank (catalog: readonly Entry[], isAtHome: (entry: Entry) => boolean): Map<Entry, number> {
-  const score = (entry: Entry) => entry.popularity * (isAtHome(entry) ? HOME_ADVANTAGE : 1)
+  const score = (entry: Entry) => entry.popularity + (isAtHome(entry) ? HOME_ADVANTAGE : 0)
   const chart = [...catalog].sort((a, b) => score(b) - score(a)).slice(0, CHART_LENGTH)
   return new Map(chart.map((entry, index) => [entry, index + 1]))
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { IconName } from '@/types/icon'
@@ -8,15 +9,17 @@ import { Touchable, type TouchableProps } from './Touchable'
 interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string
   icon?: IconName
+  trailing?: ReactNode
 }
 
-export function Chip ({ label, icon, isSelected, ...rest }: ChipProps) {
+export function Chip ({ label, icon, trailing, isSelected, ...rest }: ChipProps) {
   const tone = isSelected ? 'text' : 'secondary'
   return (
     <Touchable isSelected={isSelected} style={styles.target} {...rest}>
       <View style={[styles.pill, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size='xs' tone={tone} />}
         <Text variant='note' weight='medium' tone={tone} isTight numberOfLines={1}>{label}</Text>
+        {trailing}
       </View>
     </Touchable>
   )

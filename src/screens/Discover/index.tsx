@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native'
 import { OfflineBanner } from '@/components/common/OfflineBanner'
 import { Room } from '@/components/common/Room'
 import { useLayout } from '@/components/common/useLayout'
-import { sizes } from '@/theme'
+import { useIsOffline } from '@/store/network/hooks'
+import { sizes, spacing } from '@/theme'
 import { Deck } from './deck/Deck'
 import { FeedPicker } from './feeds/FeedPicker'
 import { JustLiked } from './JustLiked'
@@ -11,13 +12,18 @@ import { JustLiked } from './JustLiked'
 const ROOM_FOR_LIKES = sizes.sidebar * 2 + sizes.dialog
 
 export function DiscoverScreen () {
-  const { width, height, isWide, hasSidebar } = useLayout()
+  const { width, height, isWide, isShort, hasSidebar } = useLayout()
+  const isOffline = useIsOffline()
   const hasLikesBeside = width >= ROOM_FOR_LIKES
   return (
     <View style={[styles.screen, hasSidebar && styles.columns]}>
-      <FeedPicker isSidebar={hasSidebar} />
+      <View style={hasSidebar && styles.sidebar}>
+        {/* A short window has no height to spare above the deck. */}
+        {isShort && <OfflineBanner />}
+        <FeedPicker isSidebar={hasSidebar} />
+      </View>
       <View style={styles.deck}>
-        <OfflineBanner />
+        {isOffline && !isShort && <View style={!hasSidebar && styles.belowChips}><OfflineBanner /></View>}
         <Room>{room => <Deck width={room.width} height={room.height} />}</Room>
         {isWide && !hasLikesBeside && height >= ROOM_FOR_LIKES && <JustLiked style={styles.likesBelow} />}
       </View>
@@ -29,6 +35,8 @@ export function DiscoverScreen () {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   columns: { flexDirection: 'row' },
+  sidebar: { width: sizes.sidebar },
+  belowChips: { marginTop: spacing.sm },
   // A dragged card passes over its neighbours.
   deck: { flex: 1, zIndex: 1 },
   likesBeside: { width: sizes.sidebar },

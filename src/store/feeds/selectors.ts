@@ -16,7 +16,7 @@ const SWIPES_TO_SETTLE_IN = 3
 const NO_SONGS: readonly Song[] = []
 const BROAD_FEED_IDS = [FIRST_FEED.id, 'chart-global']
 /** A catalog may have hundreds of genres. All New holds the songs of those that are left out. */
-const MAX_SOURCES = 24
+const GENRES_IN_FOR_YOU = 30
 
 export const selectListedFeeds = (state: RootState) => state.feeds.listed
 
@@ -47,8 +47,11 @@ export const selectSources = createSelector(
     if (!isMix(active)) return feeds.filter(feed => feed.id === active.id)
 
     const genres = feeds.filter(feed => feed.kind === 'genre')
-    if (seed) return genresOf(seed.genre ?? '').flatMap(({ id }) => genres.filter(feed => feed.query === id))
-    return [...feeds.filter(feed => BROAD_FEED_IDS.includes(feed.id)), ...genres].slice(0, MAX_SOURCES)
+    if (seed) {
+      // The last is the most specific, as Metal is after Rock.
+      return genresOf(seed.genre ?? '').flatMap(({ id }) => genres.filter(feed => feed.query === id)).slice(-1)
+    }
+    return [...feeds.filter(feed => BROAD_FEED_IDS.includes(feed.id)), ...genres.slice(0, GENRES_IN_FOR_YOU)]
   },
 )
 

@@ -8,15 +8,18 @@ import { colors, gradients, radii, sizes } from '@/theme'
 import type { Card } from '@/types/feed'
 import type { CardFit } from '../deck/fitDeck'
 import { CardWords } from './CardWords'
-import { Reason } from './Reason'
+import { CoverTag } from './CoverTag'
+import { useCardNote } from './useCardNote'
 
 function Track ({ songId }: { songId: string }) {
   return <View style={styles.track}>{useIsCurrent(songId) && <ProgressLine isNeon />}</View>
 }
 
 /** What is printed on a card. It is drawn once, while the card is still at the back. */
-export const CardFace = memo(function CardFace ({ card: { song, reason }, fit }: { card: Card, fit: CardFit }) {
+export const CardFace = memo(function CardFace ({ card, fit }: { card: Card, fit: CardFit }) {
   const { Gradient } = useHost()
+  const note = useCardNote(card)
+  const { song } = card
   const { shape, artwork } = fit
   return (
     <View style={[styles.face, shape === 'sideways' && styles.sideways]}>
@@ -27,7 +30,7 @@ export const CardFace = memo(function CardFace ({ card: { song, reason }, fit }:
         <CardWords song={song} fit={fit} />
         {shape !== 'upright' && <View style={styles.betweenCorners}><Track songId={song.id} /></View>}
       </View>
-      {reason && <Reason reason={reason} maxWidth={shape === 'sideways' ? artwork : artwork - sizes.touch} />}
+      {note && <CoverTag note={note} fit={fit} />}
       <View style={[StyleSheet.absoluteFill, styles.edge]} />
     </View>
   )

@@ -9,6 +9,7 @@ import type { CardFit } from '../deck/fitDeck'
 import { CardFace } from './CardFace'
 import { type CardHandlers, useCardGesture } from './useCardGesture'
 import type { CardMotion } from './useCardMotion'
+import { useCardNote } from './useCardNote'
 
 const SPOKEN_ACTIONS = [
   { name: 'activate', label: t.player.playOrPause },
@@ -27,7 +28,8 @@ interface CardSurfaceProps {
 
 /** The part of a card that takes gestures, and offers the same actions to a screen reader. */
 export const CardSurface = memo(function CardSurface ({ card, fit, motion, handlers, isTop }: CardSurfaceProps) {
-  const { song, reason } = card
+  const { song } = card
+  const note = useCardNote(card)
   const gesture = useCardGesture(motion, handlers)
   const mode = useSongMode(song)
   const facts = [t.common.songBy(song.title, song.artist), song.genre, mode && t.player.modes[mode]]
@@ -45,7 +47,7 @@ export const CardSurface = memo(function CardSurface ({ card, fit, motion, handl
         role='button'
         tabIndex={isTop ? 0 : -1}
         aria-label={facts.filter(Boolean).join(', ')}
-        accessibilityHint={reason && t.discover.reason(reason)}
+        accessibilityHint={note?.text}
         accessibilityActions={SPOKEN_ACTIONS}
         onAccessibilityAction={act}
         // A browser would follow the touch with a click on whatever a long press has just opened.

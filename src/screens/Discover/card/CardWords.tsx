@@ -11,15 +11,25 @@ export function CardWords ({ song, fit: { shape, titleLines } }: { song: Song, f
   const mode = useSongMode(song)
   const isRoomy = shape === 'upright'
   const besideButton = { marginRight: isRoomy ? sizes.touch : sizes.card.dot }
+  const detail = { tone: 'secondary', isTight: true, numberOfLines: 1 } as const
   return (
-    <View style={[styles.words, styles[shape]]}>
-      <Text testID='song-title' variant={shape === 'poster' ? 'body' : 'card'} weight='bold' isTight numberOfLines={titleLines} style={shape === 'sideways' && besideButton}>
+    <View style={[styles.words, shape === 'poster' ? styles.overCover : styles.inPanel]}>
+      <Text
+        testID='song-title'
+        variant={shape === 'poster' ? 'body' : 'card'}
+        weight='bold'
+        isTight
+        numberOfLines={titleLines}
+        style={shape === 'sideways' && besideButton}
+      >
         {song.title}
       </Text>
-      <Text variant={isRoomy ? 'body' : 'note'} tone='secondary' isTight numberOfLines={1} style={besideButton}>{song.artist}</Text>
+      <Text variant={isRoomy ? 'body' : 'note'} style={besideButton} {...detail}>{song.artist}</Text>
       <View style={[styles.tags, besideButton]}>
         {mode && <Badge label={t.player.modes[mode]} />}
-        {song.genre !== undefined && <Text testID='song-genre' variant='note' tone='secondary' isTight numberOfLines={1} style={styles.genre}>{song.genre}</Text>}
+        {song.genre !== undefined && (
+          <Text testID='song-genre' variant='note' style={styles.genre} {...detail}>{song.genre}</Text>
+        )}
       </View>
     </View>
   )
@@ -27,9 +37,8 @@ export function CardWords ({ song, fit: { shape, titleLines } }: { song: Song, f
 
 const styles = StyleSheet.create({
   words: { justifyContent: 'center', paddingHorizontal: spacing.lg },
-  upright: { flex: 1 },
-  sideways: { flex: 1 },
-  poster: { paddingHorizontal: spacing.md, paddingTop: spacing.xxxl, paddingBottom: spacing.md },
+  inPanel: { flex: 1 },
+  overCover: { paddingHorizontal: spacing.md, paddingTop: spacing.xxxl, paddingBottom: spacing.md },
   tags: {
     minHeight: spacing.xl,
     flexDirection: 'row',

@@ -3,8 +3,10 @@ import { StateView } from '@/components/common/StateView'
 import { useDispatch } from '@/components/useDispatch'
 import { retryFeed } from '@/core/deck/feeds'
 import { t } from '@/lang'
+import { useActiveFeed } from '@/store/feeds/hooks'
 import type { DeckStatus } from '@/store/feeds/selectors'
 import { useUndoableSwipe } from '@/store/reactions/hooks'
+import type { FeedKind } from '@/types/feed'
 
 const { discover, common } = t
 
@@ -33,6 +35,9 @@ const STATES = {
   },
 } as const
 
+const noFeedsOf = (kind: FeedKind) =>
+  ({ icon: 'albums-outline', ...discover.noFeeds[kind], retryLabel: discover.checkAgain }) as const
+
 interface EmptyDeckProps {
   status: Exclude<DeckStatus, 'ready' | 'loading'>
   onUndo: () => void
@@ -42,9 +47,11 @@ interface EmptyDeckProps {
 export function EmptyDeck ({ status, onUndo }: EmptyDeckProps) {
   const dispatch = useDispatch()
   const canUndo = useUndoableSwipe() !== undefined
-  const { retryLabel, ...state } = STATES[status]
+  const { kind } = useActiveFeed()
+  const { retryLabel, ...state } = status === 'noFeeds' ? noFeedsOf(kind) : STATES[status]
+  const action = retryLabel === undefined ? undefined : { label: retryLabel, onPress: () => dispatch(retryFeed()) }
   return (
-    <StateView {...state} action={retryLabel === undefined ? undefined : { label: retryLabel, onPress: () => dispatch(retryFeed()) }}>
+    <StateView {...state} action={action}>
       {canUndo && <Button variant='plain' icon='arrow-undo' label={common.undo} onPress={onUndo} />}
     </StateView>
   )

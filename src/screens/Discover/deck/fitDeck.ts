@@ -27,17 +27,24 @@ const poster = (side: number): CardFit => ({ shape: 'poster', width: side, heigh
 export function fitDeck (room: Size, { isTablet, fontScale }: { isTablet: boolean, fontScale: number }): DeckFit {
   const above = { width: room.width - spacing.xxl * 2, height: room.height - HEADROOM - CONTROLS_BELOW }
   const words = Math.ceil(CARD.words * Math.min(Math.max(1, fontScale), maxFontScale.control))
-  const artwork = Math.min(above.width, above.height - words - spacing.md, isTablet ? CARD.artwork.maxOnTablet : CARD.artwork.max)
-  if (artwork >= CARD.artwork.min) return { card: { shape: 'upright', width: artwork, height: artwork + words, artwork, titleLines: 1 }, controls: 'below' }
+  const largest = isTablet ? CARD.artwork.maxOnTablet : CARD.artwork.max
+  const artwork = Math.min(above.width, above.height - words - spacing.md, largest)
+  if (artwork >= CARD.artwork.min) {
+    const card: CardFit = { shape: 'upright', width: artwork, height: artwork + words, artwork, titleLines: 1 }
+    return { card, controls: 'below' }
+  }
 
-  const between = { width: room.width - CONTROLS_BESIDE, height: Math.max(CARD.words, room.height - HEADROOM - spacing.sm) }
-  if (between.width >= between.height + SIDEWAYS_WORDS.min) {
-    const width = Math.min(between.width, between.height + SIDEWAYS_WORDS.max)
-    const titleLines = between.height > words * ROOM_FOR_TWO_LINES ? 2 : 1
-    return { card: { shape: 'sideways', width, height: between.height, artwork: between.height, titleLines }, controls: 'beside' }
+  const widthBetween = room.width - CONTROLS_BESIDE
+  const height = Math.max(CARD.words, room.height - HEADROOM - spacing.sm)
+  if (widthBetween >= height + SIDEWAYS_WORDS.min) {
+    const width = Math.min(widthBetween, height + SIDEWAYS_WORDS.max)
+    const titleLines = height > words * ROOM_FOR_TWO_LINES ? 2 : 1
+    return { card: { shape: 'sideways', width, height, artwork: height, titleLines }, controls: 'beside' }
   }
 
   const sideAbove = Math.min(above.width, above.height)
-  const sideBetween = Math.min(between.width, between.height)
-  return sideAbove >= Math.min(sideBetween, CARD.artwork.min) ? { card: poster(sideAbove), controls: 'below' } : { card: poster(sideBetween), controls: 'beside' }
+  const sideBetween = Math.min(widthBetween, height)
+  return sideAbove >= Math.min(sideBetween, CARD.artwork.min)
+    ? { card: poster(sideAbove), controls: 'below' }
+    : { card: poster(sideBetween), controls: 'beside' }
 }
