@@ -59,7 +59,6 @@ export function createCatalog (baseUrl: string): Catalog {
 /** The catalog API as a music service. No streaming service stands behind it, so it offers previews and no library. */
 export const createCatalogClient = (baseUrl: string): MusicService => ({
   ...createCatalog(baseUrl),
-  fetchFeed: async (feed, offset) => (await createCatalog(baseUrl).fetchFeed(feed, '', 200)).songs.slice(offset, offset + 25),
   authorize: readAuth,
   readAuth,
   play: refuse,

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { adStateSchema } from '@/types/ads'
 import { entitlementsSchema } from '@/types/billing'
-import { feedCursorSchema } from '@/types/feed'
+import { feedCursorSchema, feedDefinitionSchema } from '@/types/feed'
 import { storedTrackSchema } from '@/types/localTrack'
 import { mixSchema } from '@/types/mix'
 import { authStateSchema } from '@/types/music'
@@ -49,6 +49,8 @@ export const records = {
   queuePage: family('queuePage', z.object({ id: z.string(), entries: z.array(queueEntrySchema) })),
   position: single('position', storedPositionSchema),
 
+  /** The catalog's feeds as it last listed them, for a launch with no connection. */
+  feeds: single('feeds', z.array(feedDefinitionSchema)),
   /** By `<storefront>:<feed id>`. */
   cursor: family('cursor', feedCursorSchema),
   /** A ring: by the entry's order, modulo the history's length. */

@@ -84,8 +84,7 @@ export interface Catalog {
 }
 
 /** The catalog and the listener's streaming library. Every method rejects with a `MusicError`. */
-export interface MusicService extends Pick<Catalog, 'search' | 'fetchSongs'> {
-  fetchFeed: (feed: Feed, offset: number) => Promise<SongPage>
+export interface MusicService extends Catalog {
   /** Prompts the listener where the system allows it. */
   authorize: () => Promise<AuthState>
   /** Never prompts. */

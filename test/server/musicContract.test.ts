@@ -1,18 +1,25 @@
-import { GENRE_IDS } from '@/config/genres'
-import { range } from '@/utils/lists'
+import { STANDARD_FEEDS } from '../../common/feeds/definitions'
+import { buildCatalog } from '../../dev/catalog'
+import { catalogRows } from '../../dev/catalog/rows'
+import { createSampleCatalog } from '../../dev/catalog/service'
+import { serveCatalog } from '../support/catalogServer'
+import { idsOf, readFeed } from '../support/musicCalls'
 import { describeMusicContract } from '../support/musicContract'
-import { row, setUpCatalog } from './support/catalog'
 
-const catalog = setUpCatalog()
+let server
 
-describeMusicContract('The catalog client', {
-  async guest () {
-    await catalog.load(range(0, 60).map(index => row(`s${index}`, {
-      genres: [GENRE_IDS[index % GENRE_IDS.length]],
-      ranks: { global: index + 1 },
-      preview: `https://media.example/${index}.mp3`,
-      artwork: `v1/media/${index}.jpg`,
-    })))
-    return catalog.client
-  },
+beforeAll(async () => {
+  server = await serveCatalog(catalogRows())
+})
+
+afterAll(() => server?.stop())
+
+describeMusicContract('The catalog client', { guest: () => server.client })
+
+it('gives every feed in the very order that the stand-in does', async () => {
+  const standIn = createSampleCatalog(buildCatalog(), path => path)
+  const readFeeds = catalog =>
+    Promise.all(STANDARD_FEEDS.map(async feed => idsOf(await readFeed(catalog, { ...feed, storefront: 'IN' }))))
+
+  expect(await readFeeds(server.client)).toEqual(await readFeeds(standIn))
 })

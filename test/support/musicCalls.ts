@@ -8,3 +8,12 @@ export async function readPages (readPage) {
   for (let page = await readPage(0); page.length > 0; page = await readPage(songs.length)) songs.push(...page)
   return songs
 }
+
+/** A whole feed, read page by page. */
+export async function readFeed (catalog, feed, size = 200) {
+  const songs = []
+  for (let page = { hasMore: true, nextOffset: '' }; page.hasMore; songs.push(...page.songs)) {
+    page = await catalog.fetchFeed(feed, page.nextOffset, size)
+  }
+  return songs
+}

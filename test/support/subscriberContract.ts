@@ -11,7 +11,7 @@ export function describeSubscriber (name, { subscriber, unsynced, allNew }) {
 
     beforeEach(async () => {
       music = await subscriber()
-      songs = (await music.fetchFeed(allNew, 0)).slice(0, 3)
+      songs = (await music.fetchFeed(allNew, '')).songs.slice(0, 3)
     })
 
     it('reports the subscription and library sync', async () => {

@@ -3,6 +3,8 @@ import { records, type StoredRecord } from '@/config/records'
 import { adCountsChanged } from '@/store/ads/slice'
 import { selectAuth } from '@/store/auth/selectors'
 import { authRead } from '@/store/auth/slice'
+import { selectListedFeeds } from '@/store/feeds/selectors'
+import { feedListRestored } from '@/store/feeds/slice'
 import { selectHiddenArtists } from '@/store/hiddenArtists/selectors'
 import { hiddenArtistsChanged } from '@/store/hiddenArtists/slice'
 import { preferencesChanged } from '@/store/preferences/slice'
@@ -30,5 +32,6 @@ export const SAVED_STATE = [
   saved(records.auth, selectAuth, authRead),
   saved(records.entitlements, selectEntitlements, entitlementsChanged),
   saved(records.ads, state => state.ads.counts, adCountsChanged),
+  saved(records.feeds, selectListedFeeds, feedListRestored),
   saved(records.hiddenArtists, selectHiddenArtists, hiddenArtistsChanged),
 ]

@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux'
-import { FOR_YOU, FOR_YOU_SOURCES } from '@/config/feeds'
+import { FOR_YOU } from '@/config/feeds'
 import { CARDS_ON_SCREEN } from '@/config/limits'
-import { selectActiveFeed, selectQueue } from '@/store/feeds/selectors'
+import { selectActiveFeed, selectQueue, selectSources } from '@/store/feeds/selectors'
 import { fetchSettled, fetchStarted, picksChanged } from '@/store/feeds/slice'
 import { selectLastSwipe } from '@/store/reactions/selectors'
 import type { RootState } from '@/store/reducer'
@@ -11,7 +11,7 @@ import { fillFeed } from './fillFeed'
 import { type Candidate, evidenceKeys, pickNext, withTrueReason } from './ranker'
 
 function selectCandidates (state: RootState): Candidate[] {
-  return FOR_YOU_SOURCES
+  return selectSources(state)
     .flatMap(({ id }) => selectQueue(state, id).map((song, position) => ({ song, position })))
     .filter(({ song }) => !state.feeds.picks.some(pick => isSameRecording(pick.song, song)))
 }
@@ -52,8 +52,8 @@ export const dealIfShort = (): Thunk<Promise<void>> => async (dispatch, getState
 }
 
 /** Deals from what is at hand, and then has the feeds fetch what they need. */
-export const fillForYou = (): Thunk<Promise<void>> => async dispatch => {
-  await Promise.all(FOR_YOU_SOURCES.map(feed => dispatch(fillFeed(feed, { isStoredOnly: true }))))
+export const fillForYou = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  await Promise.all(selectSources(getState()).map(feed => dispatch(fillFeed(feed, { isStoredOnly: true }))))
   await dispatch(runDeal())
-  await Promise.all(FOR_YOU_SOURCES.map(feed => dispatch(fillFeed(feed))))
+  await Promise.all(selectSources(getState()).map(feed => dispatch(fillFeed(feed))))
 }

@@ -6,6 +6,7 @@ import type { RootState } from '@/store/reducer'
 import type { Card, FeedCursor } from '@/types/feed'
 import type { Song } from '@/types/song'
 import { isPresent } from '@/utils/lists'
+import { hasSameDetails } from '@/utils/songUpdates'
 import { isSameRecording } from '../../../common/matching/recordings'
 import type { Thunk } from '../context'
 import { withPassed, withSongOnTop } from './cursor'
@@ -118,9 +119,4 @@ export const correctQueuedSongs = (songs: readonly Song[]): Thunk => {
 export const dropRemovedSongs = (ids: readonly string[]): Thunk => {
   const removed = new Set(ids)
   return editAndSave(song => removed.has(song.id) ? undefined : song)
-}
-
-function hasSameDetails (a: Song, b: Song): boolean {
-  const fields = Object.keys({ ...a, ...b })
-  return JSON.stringify(a, fields) === JSON.stringify(b, fields)
 }

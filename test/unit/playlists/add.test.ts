@@ -82,7 +82,7 @@ describe('adding many', () => {
   let fresh, known
 
   beforeEach(async () => {
-    fresh = (await world.music.fetchFeed({ id: 'fresh-all', kind: 'fresh', query: 'all', storefront: 'AU' }, 0)).slice(0, 5)
+    fresh = (await world.music.fetchFeed({ id: 'fresh-all', kind: 'fresh', query: 'all', storefront: 'AU' }, '')).songs.slice(0, 5)
     known = (await world.music.fetchPlaylistTracks(drive.id, 400)).slice(0, 2)
   })
 

@@ -5,12 +5,14 @@ import { createSampleMusic } from '../../../dev/services/music'
 import { forgetPermission } from '../../../dev/services/music/account'
 import { DEFAULT_SWITCHES } from '../../../dev/switches'
 import { createDisk } from '../../support/core/disk'
-import { idsOf, musicError, readPages } from '../../support/musicCalls'
+import { idsOf, musicError, readFeed, readPages } from '../../support/musicCalls'
 import { describeMusicContract } from '../../support/musicContract'
 
 const ALL_NEW = { ...FIRST_FEED, storefront: 'AU' }
 const server = Fastify({ forceCloseConnections: true })
-let origin, disk, intercept
+let origin
+let disk = createDisk()
+let intercept = jest.fn()
 
 beforeAll(async () => {
   server.addHook('onRequest', async (request, reply) => intercept(request, reply))
@@ -24,7 +26,8 @@ beforeEach(() => {
 
 afterAll(() => server.close())
 
-const launch = (switches = {}, sizes = {}) => createSampleMusic({ switches: () => ({ ...DEFAULT_SWITCHES, ...switches }), store: disk.connect(), origin, sizes })
+const launch = (switches = {}, sizes = {}) =>
+  createSampleMusic({ switches: () => ({ ...DEFAULT_SWITCHES, ...switches }), store: disk.connect(), origin, sizes })
 
 async function subscribe (switches = {}, sizes = {}) {
   const music = launch({ subscriber: true, ...switches }, sizes)
@@ -32,10 +35,18 @@ async function subscribe (switches = {}, sizes = {}) {
   return music
 }
 
-describeMusicContract('The sample music service', { guest: launch, subscriber: subscribe, unsynced: () => subscribe({ sync: false }) })
+describeMusicContract('The sample music service', {
+  guest: launch,
+  subscriber: subscribe,
+  unsynced: () => subscribe({ sync: false }),
+})
 
 describe('its account', () => {
-  it.each([['ask', 'authorized'], ['denied', 'denied'], ['restricted', 'restricted']])('with auth=%s is %s once asked, also after a relaunch', async (auth, status) => {
+  it.each([
+    ['ask', 'authorized'],
+    ['denied', 'denied'],
+    ['restricted', 'restricted'],
+  ])('with auth=%s is %s once asked, also after a relaunch', async (auth, status) => {
     const switches = { auth, subscriber: true }
     expect(await launch(switches).readAuth()).toMatchObject({ status: 'notDetermined', canPlayCatalog: false })
 
@@ -55,19 +66,20 @@ describe('its account', () => {
 
   it('keeps its playlists through a reinstall, which has to ask again', async () => {
     const music = await subscribe()
-    const [song] = await music.fetchFeed(ALL_NEW, 0)
+    const { songs: [song] } = await music.fetchFeed(ALL_NEW, '')
     const { id } = await music.createPlaylist('Road Trip')
     await music.addToPlaylist(id, song.id)
 
     await forgetPermission(disk.connect())
 
     expect((await launch().readAuth()).status).toBe('notDetermined')
-    expect((await (await subscribe()).listPlaylists()).at(-1)).toMatchObject({ id, name: 'Road Trip', trackCount: 1, artworkUrls: [song.artworkUrl] })
+    expect((await (await subscribe()).listPlaylists()).at(-1))
+      .toMatchObject({ id, name: 'Road Trip', trackCount: 1, artworkUrls: [song.artworkUrl] })
   })
 
   it('has one playlist that takes no edits', async () => {
     const music = await subscribe()
-    const [song] = await music.fetchFeed(ALL_NEW, 0)
+    const { songs: [song] } = await music.fetchFeed(ALL_NEW, '')
     const readOnly = (await music.listPlaylists()).filter(playlist => !playlist.canEdit)
 
     expect(readOnly).toHaveLength(1)
@@ -79,7 +91,7 @@ describe('its account', () => {
     const library = await readPages(offset => music.fetchLibrarySongs(offset))
     const [playlist] = await music.listPlaylists()
 
-    expect(await readPages(offset => music.fetchFeed(ALL_NEW, offset))).toHaveLength(5)
+    expect(await readFeed(music, ALL_NEW)).toHaveLength(5)
     expect(new Set(idsOf(library)).size).toBe(20_000)
     expect(new Set(idsOf(await readPages(offset => music.fetchPlaylistTracks(playlist.id, offset)))).size).toBe(2000)
     expect((await fetch((await music.play(library.at(-1))).url, { method: 'HEAD' })).status).toBe(200)
@@ -89,7 +101,8 @@ describe('its account', () => {
 describe('its calls', () => {
   it('leave out the preview of a song that the region does not offer', async () => {
     const music = launch()
-    const silentIn = async storefront => idsOf((await readPages(offset => music.fetchFeed({ ...ALL_NEW, storefront }, offset))).filter(song => !song.previewUrl))
+    const silentIn = async storefront =>
+      idsOf((await readFeed(music, { ...ALL_NEW, storefront })).filter(song => !song.previewUrl))
     const [australia, india] = [await silentIn('AU'), await silentIn('IN')]
 
     expect(australia.filter(id => !india.includes(id))).toHaveLength(6)
@@ -98,10 +111,13 @@ describe('its calls', () => {
 
   it('carry the latency, as do the addresses that they give', async () => {
     const music = await subscribe({ latency: 300 })
-    const [song] = await music.fetchFeed(ALL_NEW, 25)
+    const { songs: [song] } = await music.fetchFeed(ALL_NEW, '')
 
-    expect(intercept.mock.calls.map(([request]) => request.url)).toEqual(['/music/fetchFeed?feed=fresh-all&offset=25&latency=300'])
-    for (const url of [song.previewUrl, song.artworkUrl, (await music.play(song)).url]) expect(new URL(url).search).toBe('?latency=300')
+    expect(intercept.mock.calls.map(([request]) => request.url))
+      .toEqual(['/music/fetchFeed?feed=fresh-all&offset=&latency=300'])
+    for (const url of [song.previewUrl, song.artworkUrl, (await music.play(song)).url]) {
+      expect(new URL(url).search).toBe('?latency=300')
+    }
   })
 
   it.each([
