@@ -27,7 +27,13 @@ export function start (services: Services, { shell, Gradient, ...platform }: Pla
     keyValueStore: createKeyValueStore(),
     logStore: createLogStore(),
   })
-  const app = { store: batchUpdates(store), navigator: shell, host: { Gradient, AdBanner: services.ads?.Banner, isTablet: device.isTablet } }
+  const host = {
+    Gradient,
+    AdBanner: services.ads?.Banner,
+    hasBilling: services.billing !== undefined,
+    isTablet: device.isTablet,
+  }
+  const app = { store: batchUpdates(store), navigator: shell, host }
 
   shell.mount({
     Providers: ({ children }) => <AppProviders app={app}>{children}</AppProviders>,

@@ -41,7 +41,8 @@ const grant = (account: Account, ids: ProductId[]): Account => ({
 /** An app store that takes no money. `store` is kept apart from the app's data, so it outlives a reinstall. */
 export function createLocalBilling ({ switches, store }: { switches: () => Switches, store: KeyValueStore }): LocalBilling {
   const read = async (): Promise<Account> => accountSchema.parse(JSON.parse((await store.getMany([KEY]))[KEY] ?? '{}'))
-  const update = async (change: (account: Account) => Account): Promise<void> => store.setMany({ [KEY]: JSON.stringify(change(await read())) })
+  const update = async (change: (account: Account) => Account): Promise<void> =>
+    store.setMany({ [KEY]: JSON.stringify(change(await read())) })
 
   async function readEntitlements (): Promise<Receipt> {
     const owned = union((await read()).receipt, switches().owned)

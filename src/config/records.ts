@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { adStateSchema } from '@/types/ads'
-import { entitlementsSchema } from '@/types/billing'
+import { entitlementsSchema, unconfirmedPurchaseSchema } from '@/types/billing'
 import { feedCursorSchema, feedDefinitionSchema } from '@/types/feed'
 import { storedTrackSchema } from '@/types/localTrack'
 import { mixSchema } from '@/types/mix'
@@ -38,6 +38,7 @@ export const records = {
   preferences: single('preferences', preferencesSchema),
   auth: single('auth', authStateSchema),
   entitlements: single('entitlements', entitlementsSchema),
+  unconfirmedPurchases: single('unconfirmedPurchases', z.array(unconfirmedPurchaseSchema)),
   ads: single('ads', adStateSchema),
   hiddenArtists: single('hiddenArtists', z.array(z.string())),
   /** The latest likes, whose previews the cache keeps. */

@@ -1,12 +1,11 @@
 import { type ActionCreatorWithPayload, createListenerMiddleware, type UnknownAction } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
 import { selectIsDeckOnScreen, selectIsForeground, selectIsReady, selectScreen } from '@/store/app/selectors'
-import { selectIsSubscriber, selectStorefront } from '@/store/auth/selectors'
+import { selectIsSubscriber, selectLibraryOwner, selectStorefront } from '@/store/auth/selectors'
 import { cacheFailuresForgotten, cachingResumed } from '@/store/cache/slice'
 import { selectIsPlayerBusy } from '@/store/cache/wanted'
 import { songsReceived, songsRemoved } from '@/store/catalog/actions'
 import { selectTopCard } from '@/store/feeds/selectors'
-import { selectLibraryOwner } from '@/store/library/selectors'
 import { selectIsOffline } from '@/store/network/selectors'
 import { selectIsLockedTrackCurrent } from '@/store/localLibrary/selectors'
 import { likesOutdated, reactionsChanged } from '@/store/reactions/slice'
@@ -21,7 +20,6 @@ import { reopenFeeds } from './deck/feeds'
 import { followTopCard, supplySong, touchCard } from './deck/play'
 import { fillDeck } from './deck/fillDeck'
 import { correctQueuedSongs, dropRemovedSongs } from './feeds/queues'
-import { forgetLibrary, outdateLibrary, retryLibrary } from './library/upkeep'
 import { checkConnection, checkConnectionLater } from './network'
 import { rememberLength, stopLockedTrack } from './localLibrary/playing'
 import { keepLikesInCache, removeFromCache } from './playback/cache'
@@ -30,9 +28,11 @@ import { fetchAhead, giveWayToPlayer, selectFetchAheadInputs } from './playback/
 import { markQueuedSongsRemoved, updateQueuedSongs } from './playback/queue'
 import { savePosition, saveQueue, selectUnfinishedQueue } from './playback/savedQueue'
 import { dropToPreviews, playWaitingSong } from './playback/transport'
+import { renameQueue, selectQueuedPlaylist } from './playlists/list'
 import { refreshEntitlements } from './purchases/entitlements'
 import { dropReactedCards } from './reactions/bulk'
 import { correctLikedAndRecent, markRemovedInLikedAndRecent } from './reactions/storedSongs'
+import { forgetRemoteLists } from './remoteLists'
 
 type Selector<Value> = (state: RootState) => Value
 type Effect<Payload = void> = (payload: Payload) => Thunk<unknown> | UnknownAction
@@ -89,15 +89,16 @@ export function createEffects () {
 
   onStart(selectIsOffline, checkConnectionLater)
   onChange(selectStorefront, reopenFeeds)
-  onChange(selectLibraryOwner, forgetLibrary)
+  onChange(selectLibraryOwner, forgetRemoteLists)
+  onChange(state => selectQueuedPlaylist(state)?.name, renameQueue)
   onEnd(selectIsSubscriber, dropToPreviews)
   onStart(selectIsLockedTrackCurrent, stopLockedTrack)
-  onEnd(selectIsOffline, playWaitingSong, fillDeck, retryLibrary)
+  onEnd(selectIsOffline, playWaitingSong, fillDeck)
 
   onChange(selectScreen, checkConnection)
   onStart(selectIsDeckOnScreen, fillDeck)
   onEnd(selectIsDeckOnScreen, touchCard)
-  onStart(selectIsForeground, refreshAuth, refreshEntitlements, checkConnection, outdateLibrary)
+  onStart(selectIsForeground, refreshAuth, refreshEntitlements, checkConnection)
   onEnd(selectIsForeground, savePosition, saveNow)
 
   SAVED_STATE.forEach(({ select, save }) => onChange(select, save))

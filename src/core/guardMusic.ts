@@ -2,7 +2,7 @@ import { REQUEST_TIMEOUT_MS } from '@/config/limits'
 import { MusicError, type MusicService, type SongPage } from '@/types/music'
 import { type Song, songSchema } from '@/types/song'
 import { isPresent } from '@/utils/lists'
-import { withoutRepeats } from './playlists/lateWrites'
+import { reportingLateWrites, withoutRepeats } from './lateWrites'
 
 interface Observers {
   /** A request showed whether the service can be reached. */
@@ -11,6 +11,8 @@ interface Observers {
   onRemoved: (ids: string[]) => void
   /** Finishes before the caller hears of the refusal. */
   onRefused: () => Promise<void>
+  /** A write that had run out of time has landed. */
+  onLateWrite: () => void
 }
 
 /** A MusicService takes no signal, so a late call is left to finish and its answer is ignored. */
@@ -28,7 +30,7 @@ async function inTime<Result> (call: () => Promise<Result>): Promise<Result> {
 
 /** Gives any MusicService the same deadline, validation and reporting, so that no adapter or caller repeats them. */
 export function guardMusic (service: MusicService, observers: Observers): MusicService {
-  const { onSettled, onReceived, onRemoved, onRefused } = observers
+  const { onSettled, onReceived, onRemoved, onRefused, onLateWrite } = observers
   let started = 0
   let newestReached = 0
 
@@ -52,6 +54,8 @@ export function guardMusic (service: MusicService, observers: Observers): MusicS
       throw error
     }
   }
+
+  const write = reportingLateWrites(request, onLateWrite)
 
   function checkPage (page: SongPage): SongPage {
     const checked = page.map(entry => songSchema.safeParse(entry).data ?? null)
@@ -94,11 +98,11 @@ export function guardMusic (service: MusicService, observers: Observers): MusicS
     fetchPlaylistTracks: (playlistId, offset) =>
       request(() => service.fetchPlaylistTracks(playlistId, offset)).then(checkPage),
     fetchLibrarySongs: offset => request(() => service.fetchLibrarySongs(offset)).then(checkPage),
-    createPlaylist: withoutRepeats((name: string) => service.createPlaylist(name), request),
-    renamePlaylist: (playlistId, name) => request(() => service.renamePlaylist(playlistId, name)),
+    createPlaylist: withoutRepeats((name: string) => service.createPlaylist(name), write),
+    renamePlaylist: (playlistId, name) => write(() => service.renamePlaylist(playlistId, name)),
     addToPlaylist: withoutRepeats(
       (playlistId: string, songId: string) => service.addToPlaylist(playlistId, songId),
-      request,
+      write,
     ),
   }
 }

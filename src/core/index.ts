@@ -4,6 +4,7 @@ import { songsReceived, songsRemoved } from '@/store/catalog/actions'
 import { requestSettled } from '@/store/network/slice'
 import { likesOutdated, reactionsChanged } from '@/store/reactions/slice'
 import { reducer } from '@/store/reducer'
+import { remoteLists } from '@/store/remoteLists'
 import { createSerial } from '@/utils/serial'
 import { createTimers } from '@/utils/timers'
 import { refreshAuth } from './auth'
@@ -15,6 +16,7 @@ import { notify } from './notices'
 import { createReactionStore } from './reactionStore'
 import { locateTrack } from './localLibrary/playing'
 import { createQueueStore } from './playback/queueStore'
+import { refreshPlaylists } from './playlists/list'
 import { createStorage } from './storage'
 
 /** The whole app but its screens: a store whose thunks act on the given ports. */
@@ -32,6 +34,7 @@ export function createCore ({ keyValueStore, logStore, ...ports }: Ports) {
     onReceived (songs): void { store.dispatch(songsReceived(songs)) },
     onRemoved (ids): void { store.dispatch(songsRemoved(ids)) },
     onRefused: (): Promise<void> => store.dispatch(refreshAuth()),
+    onLateWrite: (): void => store.dispatch(refreshPlaylists()),
   })
   const context: Context = {
     ...ports,
@@ -51,7 +54,7 @@ export function createCore ({ keyValueStore, logStore, ...ports }: Ports) {
     devTools: false,
     // Both checks walk the whole state on every action, and it can hold tens of thousands of songs.
     middleware: defaults => defaults({ thunk: { extraArgument: context }, immutableCheck: false, serializableCheck: false })
-      .concat(createEffects()),
+      .concat(remoteLists.middleware, createEffects()),
   })
   return store
 }

@@ -6,16 +6,15 @@ import { cacheSlice } from './cache/slice'
 import { feedsSlice } from './feeds/slice'
 import { hiddenArtistsSlice } from './hiddenArtists/slice'
 import { historySlice } from './history/slice'
-import { librarySlice } from './library/slice'
 import { networkSlice } from './network/slice'
 import { noticesSlice } from './notices/slice'
 import { localLibrarySlice } from './localLibrary/slice'
 import { playerSlice } from './player/slice'
-import { playlistsSlice } from './playlists/slice'
 import { preferencesSlice } from './preferences/slice'
 import { purchasesSlice } from './purchases/slice'
 import { queueSlice } from './queue/slice'
 import { reactionsSlice } from './reactions/slice'
+import { remoteLists } from './remoteLists'
 import { transferSlice } from './transfer/slice'
 
 export const reducer = combineSlices(
@@ -26,16 +25,15 @@ export const reducer = combineSlices(
   feedsSlice,
   hiddenArtistsSlice,
   historySlice,
-  librarySlice,
   networkSlice,
   noticesSlice,
   localLibrarySlice,
   playerSlice,
-  playlistsSlice,
   preferencesSlice,
   purchasesSlice,
   queueSlice,
   reactionsSlice,
+  remoteLists,
   transferSlice,
 )
 

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import type { KeyValueStore } from '@/types/device'
 import { MusicError } from '@/types/music'
+import { createSerial } from '@/utils/serial'
 import type { Playlist } from './collection'
 
 const EDITS_KEY = 'music:playlist-edits'
@@ -23,7 +24,7 @@ function applyEdits (starters: Playlist[], edits: Edit[]): Playlist[] {
 
 /** Stores only the edits, so that the starting playlists can change size between launches. */
 export function createPlaylists (store: KeyValueStore, starters: Playlist[]) {
-  let lastWrite: Promise<unknown> = Promise.resolve()
+  const inOrder = createSerial()
 
   async function readEdits (): Promise<Edit[]> {
     const { [EDITS_KEY]: stored } = await store.getMany([EDITS_KEY])
@@ -40,14 +41,12 @@ export function createPlaylists (store: KeyValueStore, starters: Playlist[]) {
 
   /** Writes take turns, so that none overwrites another. Resolves to the playlist's id. */
   function record (edit: Partial<Edit>): Promise<string> {
-    const write = Promise.allSettled([lastWrite]).then(async () => {
+    return inOrder(async () => {
       const edits = await readEdits()
       const id = edit.id ?? `created-${edits.length + 1}`
       await store.setMany({ [EDITS_KEY]: JSON.stringify([...edits, { ...edit, id }]) })
       return id
     })
-    lastWrite = write
-    return write
   }
 
   return {

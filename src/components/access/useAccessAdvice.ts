@@ -12,7 +12,10 @@ interface AccessAdvice {
   action?: { label: string, isBusy?: boolean, onPress: () => void }
 }
 
-/** What keeps this listener from full songs and playlists, and what they can do about it, as the props of a `StateView`. A subscriber needs none. */
+/**
+ * What keeps this listener from full songs and playlists, and what they can do about it, as the props of a
+ * `StateView`. A subscriber needs none.
+ */
 export function useAccessAdvice (): AccessAdvice | undefined {
   const dispatch = useDispatch()
   const access = useAccess()
@@ -25,12 +28,14 @@ export function useAccessAdvice (): AccessAdvice | undefined {
     setHasTried(true)
   })
   const action = { label: t.playlists.connect, isBusy, onPress }
+  const settings = { label: t.playlists.openSystemSettings, onPress: () => dispatch(openSystemSettings()) }
   const words = t.playlists.access[access]
+  const result = hasTried && { message: t.playlists.noSubscriptionFound }
 
   switch (access) {
     case 'notDetermined': return { ...words, icon: 'musical-notes', action }
-    case 'noSubscription': return { ...words, ...hasTried && { message: t.playlists.noSubscriptionFound }, icon: 'sparkles', action }
-    case 'denied': return { ...words, icon: 'lock-closed', action: { label: t.playlists.openSystemSettings, onPress: () => dispatch(openSystemSettings()) } }
+    case 'noSubscription': return { ...words, ...result, icon: 'sparkles', action }
+    case 'denied': return { ...words, icon: 'lock-closed', action: settings }
     case 'restricted': return { ...words, icon: 'headset' }
   }
 }

@@ -43,7 +43,14 @@ export function ListHeading ({ id, name, summary, artworkUrls, renderCover, isCo
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.md, paddingLeft: spacing.xl },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    paddingLeft: spacing.xl,
+  },
   compact: { gap: spacing.md, paddingTop: 0, paddingBottom: spacing.sm },
   glow: { borderRadius: radii.input, boxShadow: shadows.card },
   words: { flex: 1 },

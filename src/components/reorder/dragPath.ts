@@ -32,7 +32,7 @@ function scrollSpeed ({ rowTop, rowHeight, windowHeight }: Pickup, travel: numbe
 }
 
 /** Where the list has scrolled to after `elapsedMs` more, and where the row would land. */
-export function followDrag (pickup: Pickup, lastOffset: number, travel: number, elapsedMs: number): { offset: number, to: number } {
+export function followDrag (pickup: Pickup, lastOffset: number, travel: number, elapsedMs: number) {
   const { from, rowCount, rowHeight, rowTop, maxOffset } = pickup
   const offset = clamp(lastOffset + scrollSpeed(pickup, travel) * elapsedMs, 0, maxOffset)
   const distance = liftedTop(pickup, travel) - rowTop + offset - pickup.offset

@@ -8,8 +8,8 @@ import { feedListRestored } from '@/store/feeds/slice'
 import { selectHiddenArtists } from '@/store/hiddenArtists/selectors'
 import { hiddenArtistsChanged } from '@/store/hiddenArtists/slice'
 import { preferencesChanged } from '@/store/preferences/slice'
-import { selectEntitlements } from '@/store/purchases/selectors'
-import { entitlementsChanged } from '@/store/purchases/slice'
+import { selectEntitlements, selectUnconfirmed } from '@/store/purchases/selectors'
+import { entitlementsChanged, unconfirmedChanged } from '@/store/purchases/slice'
 import type { RootState } from '@/store/reducer'
 import type { Thunk } from '../context'
 import { put } from '../storage'
@@ -31,6 +31,7 @@ export const SAVED_STATE = [
   saved(records.preferences, state => state.preferences, preferencesChanged),
   saved(records.auth, selectAuth, authRead),
   saved(records.entitlements, selectEntitlements, entitlementsChanged),
+  saved(records.unconfirmedPurchases, selectUnconfirmed, unconfirmedChanged),
   saved(records.ads, state => state.ads.counts, adCountsChanged),
   saved(records.feeds, selectListedFeeds, feedListRestored),
   saved(records.hiddenArtists, selectHiddenArtists, hiddenArtistsChanged),

@@ -1,11 +1,11 @@
 import { t } from '@/lang'
-import { playlistEdited } from '@/store/playlists/slice'
 import { MusicError, type MusicErrorKind, type PlaylistRef } from '@/types/music'
 import type { Song } from '@/types/song'
+import { RecordingSet, uniqueRecordings } from '../../../common/matching/recordings'
 import type { Thunk } from '../context'
-import { readPages } from '../library/readPages'
-import { notify } from '../notices'
-import { writeInTurn } from './write'
+import { classifyError } from '../remoteLists'
+import { readTracks, showAddedTracks } from './tracks'
+import { type PlaylistWrite, queueWrite } from './write'
 
 /** Of the songs that the playlist lacked. */
 export interface AddProgress {
@@ -26,43 +26,57 @@ interface Outcome {
   error?: MusicErrorKind
 }
 
-const addMissing = (id: string, songIds: string[], { signal, onProgress }: AddOptions): Thunk<Promise<Outcome>> => async (dispatch, _, { music }) => {
-  const outcome: Outcome = { added: 0, alreadyThere: 0 }
-  const noteError = (error: unknown) => { outcome.error = MusicError.kindOf(error) }
-
-  await dispatch(writeInTurn(async ({ checkAllowed, report }) => {
-    // Read afresh: another device, or a write whose answer was lost, may have added a song.
-    const tracks = await readPages(offset => music.fetchPlaylistTracks(id, offset), () => !signal?.aborted)
-    if (signal?.aborted) return
-    const present = new Set(tracks.map(song => song.id))
-    const missing = songIds.filter(songId => !present.has(songId))
-    outcome.alreadyThere = songIds.length - missing.length
-
-    try {
-      for (const [done, songId] of missing.entries()) {
-        checkAllowed()
-        onProgress?.({ done, total: missing.length })
-        await music.addToPlaylist(id, songId).then(() => outcome.added++, noteError)
-        // A song that has left the catalog fails by itself. Any other error would meet the rest too.
-        if (signal?.aborted || (outcome.error && outcome.error !== 'failed')) break
-      }
-    } finally {
-      report(playlistEdited({ id, trackCount: tracks.length + outcome.added }))
-    }
-  })).catch(noteError)
-  return outcome
+export interface AddReport {
+  message: string
+  /** Nothing went wrong, so there is nothing more to choose or try again. */
+  isDone: boolean
 }
 
-/** Adds the songs that a playlist lacks, and says so in a toast. If there is more to say than that, it resolves to the message instead. */
-export const addSongs = ({ id, name }: PlaylistRef, songs: readonly Song[], options: AddOptions = {}): Thunk<Promise<string | undefined>> => async dispatch => {
-  const songIds = [...new Set(songs.map(song => song.id))]
-  const { added, alreadyThere, error } = await dispatch(addMissing(id, songIds, options))
-  if (alreadyThere === songIds.length) return t.playlists.alreadyThere(alreadyThere)
+function report (playlistName: string, asked: number, { added, alreadyThere, error }: Outcome): AddReport {
+  if (alreadyThere === asked) return { message: t.playlists.alreadyThere(asked), isDone: false }
+  const summary = asked === 1 && added === 1
+    ? t.playlists.addedOne(playlistName)
+    : t.playlists.addedMany(playlistName, { added, alreadyThere, notAdded: asked - added - alreadyThere })
+  if (!error) return { message: summary, isDone: true }
+  const problem = t.playlists.writeProblems[error]
+  return { message: added > 0 ? `${summary} ${problem}` : problem, isDone: false }
+}
 
-  const summary = songIds.length === 1 && added === 1
-    ? t.playlists.addedOne(name)
-    : t.playlists.addedMany(name, { added, alreadyThere, notAdded: songIds.length - added - alreadyThere })
-  if (error) return added > 0 ? `${summary} ${t.playlists.writeProblems[error]}` : t.playlists.writeProblems[error]
-  dispatch(notify(summary))
-  return undefined
+/** Adds the recordings that a playlist lacks. */
+export const addSongs = (
+  { id, name }: PlaylistRef,
+  songs: readonly Song[],
+  { signal, onProgress }: AddOptions = {},
+): Thunk<Promise<AddReport>> => async (dispatch, _, { music }) => {
+  const asked = uniqueRecordings(songs)
+  const outcome: Outcome = { added: 0, alreadyThere: 0 }
+  const noteError = (error: unknown) => { outcome.error = dispatch(classifyError('adding to a playlist', error)) }
+  // A song that has left the catalog fails by itself. Any other error would meet the rest too.
+  const isStopped = () => signal?.aborted || (outcome.error && outcome.error !== 'failed')
+
+  async function addMissing ({ playlists, checkAllowed, show }: PlaylistWrite) {
+    const playlist = playlists.find(each => each.id === id)
+    if (!playlist) throw new MusicError('failed')
+    const tracks = await dispatch(readTracks(playlist))
+    const present = new RecordingSet(tracks.items)
+    const missing = asked.filter(song => !present.has(song))
+    outcome.alreadyThere = asked.length - missing.length
+
+    const added: Song[] = []
+    for (const [done, song] of missing.entries()) {
+      if (isStopped()) break
+      onProgress?.({ done, total: missing.length })
+      try {
+        checkAllowed()
+        await music.addToPlaylist(id, song.id)
+        outcome.added = added.push(song)
+      } catch (error) {
+        noteError(error)
+      }
+    }
+    if (missing.length > 0) show(showAddedTracks(playlist, tracks, added))
+  }
+
+  await dispatch(queueWrite(addMissing)).catch(noteError)
+  return report(name, asked.length, outcome)
 }

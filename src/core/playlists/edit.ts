@@ -1,48 +1,54 @@
-import { MAX_PLAYLIST_NAME_LENGTH } from '@/config/playlists'
 import { t } from '@/lang'
-import { playlistCreated, playlistEdited } from '@/store/playlists/slice'
-import { listChanged } from '@/store/queue/slice'
 import { MusicError, type PlaylistRef } from '@/types/music'
-import { countCharacters } from '../../../common/matching/text'
 import type { Thunk } from '../context'
-import { writeInTurn } from './write'
+import { isSameName, readName } from '../names'
+import { classifyError } from '../remoteLists'
+import { refreshPlaylists, showPlaylist } from './list'
+import { queueWrite } from './write'
 
-/** Composed, so that a letter and its accent count as one. */
-const tidy = (typed: string) => typed.trim().normalize()
+/** `isNew` is false if the name led to a playlist that was already there. */
+type Creation = { playlist: PlaylistRef, isNew: boolean } | { problem: string }
 
-function faultOf (name: string): string | undefined {
-  const length = countCharacters(name)
-  if (length === 0) return t.playlists.nameMissing
-  return length > MAX_PLAYLIST_NAME_LENGTH ? t.playlists.nameTooLong(MAX_PLAYLIST_NAME_LENGTH, length) : undefined
+const editableNamed = (name: string, playlists: readonly PlaylistRef[]): PlaylistRef | undefined =>
+  playlists.find(playlist => playlist.canEdit && isSameName(playlist.name, name))
+
+const describeFailure = (error: unknown): Thunk<string> => dispatch => {
+  const kind = dispatch(classifyError('editing a playlist', error))
+  // The write may have landed all the same.
+  if (kind === 'timeout') dispatch(refreshPlaylists())
+  return t.playlists.writeProblems[kind]
 }
 
-export const createPlaylist = (typed: string): Thunk<Promise<{ playlist: PlaylistRef } | { problem: string }>> => async (dispatch, _, { music }) => {
-  const name = tidy(typed)
-  const problem = faultOf(name)
-  if (problem) return { problem }
+export const createPlaylist = (typed: string): Thunk<Promise<Creation>> => async (dispatch, _, { music }) => {
+  const checked = readName(typed)
+  if ('problem' in checked) return checked
 
-  return await dispatch(writeInTurn(async ({ checkAllowed, report }) => {
-    // An empty one of this name is an earlier try whose answer was lost, perhaps before a relaunch.
-    const earlier = (await music.listPlaylists()).find(each => each.createdByApp && each.name === name && each.trackCount === 0)
-    checkAllowed()
-    const playlist = earlier ?? await music.createPlaylist(name)
-    report(playlistCreated(playlist))
-    return { playlist }
-  })).catch((error: unknown) => ({ problem: t.playlists.writeProblems[MusicError.kindOf(error)] }))
+  return await dispatch(queueWrite(async ({ playlists, show }) => {
+    const namesake = editableNamed(checked.name, playlists)
+    if (namesake) return { playlist: namesake, isNew: false }
+    const playlist = await music.createPlaylist(checked.name)
+    show(showPlaylist(playlist))
+    return { playlist, isNew: true }
+  })).catch((error: unknown) => ({ problem: dispatch(describeFailure(error)) }))
 }
-
-const renameQueue = (id: string, name: string) => listChanged({ list: { kind: 'playlist', id, name } })
 
 /** Resolves to what went wrong, if anything did. */
-export const renamePlaylist = ({ id, ...playlist }: PlaylistRef, typed: string): Thunk<Promise<string | undefined>> => async (dispatch, _, { music }) => {
-  const name = tidy(typed)
-  const problem = playlist.createdByApp ? faultOf(name) : t.playlists.notRenamable
-  if (problem || name === playlist.name) return problem
+export const renamePlaylist = (id: string, typed: string): Thunk<Promise<string | undefined>> =>
+  async (dispatch, _, { music }) => {
+    const checked = readName(typed)
+    if ('problem' in checked) return checked.problem
+    const { name } = checked
 
-  return await dispatch(writeInTurn(async ({ report }) => {
-    await music.renamePlaylist(id, name)
-    report(playlistEdited({ id, name }))
-    dispatch(renameQueue(id, name))
-    return undefined
-  })).catch((error: unknown) => t.playlists.writeProblems[MusicError.kindOf(error)])
-}
+    return await dispatch(queueWrite(async ({ playlists, show }) => {
+      const playlist = playlists.find(each => each.id === id)
+      if (!playlist) throw new MusicError('failed')
+      if (!playlist.createdByApp) return t.playlists.notRenamable
+      if (playlist.name === name) return undefined
+      const namesake = editableNamed(name, playlists.filter(other => other !== playlist))
+      if (namesake) return t.playlists.alreadyHave(namesake.name)
+
+      await music.renamePlaylist(id, name)
+      show(showPlaylist({ ...playlist, name }))
+      return undefined
+    })).catch((error: unknown) => dispatch(describeFailure(error)))
+  }

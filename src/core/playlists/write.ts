@@ -1,31 +1,35 @@
-import type { UnknownAction } from '@reduxjs/toolkit'
-import { selectIsSyncOn } from '@/store/auth/selectors'
-import { selectLibraryOwner } from '@/store/library/selectors'
-import { MusicError } from '@/types/music'
+import { selectIsSyncOn, selectLibraryOwner } from '@/store/auth/selectors'
+import { MusicError, type PlaylistRef } from '@/types/music'
 import { refreshAuth } from '../auth'
 import type { Thunk } from '../context'
+import { readPlaylists } from './list'
 
-interface Turn {
-  /** Throws if the subscription or library sync has been lost since the turn began. */
+export interface PlaylistWrite {
+  /** As the service has them now, which includes the work of other devices and of writes whose answer was lost. */
+  playlists: readonly PlaylistRef[]
+  /** Throws if the subscription or library sync has been lost since the write began. */
   checkAllowed: () => void
-  /** Tells the store what was written, unless it now holds someone else's library. */
-  report: (action: UnknownAction) => void
+  /** Updates the lists on screen, unless they are someone else's by now. */
+  show: (update: Thunk) => void
 }
 
-/** Runs a task that writes to the library once earlier ones are done, so that it sees what they wrote. Rejects with a `MusicError`. */
-export const writeInTurn = <Result>(task: (turn: Turn) => Promise<Result>): Thunk<Promise<Result>> => (dispatch, getState, { inTurn }) => {
-  const owner = selectLibraryOwner(getState())
-  const isSameOwner = () => owner !== undefined && owner === selectLibraryOwner(getState())
+/** Runs a write once earlier ones are done, so that it sees what they wrote. It rejects with a `MusicError`. */
+export const queueWrite = <Result>(task: (write: PlaylistWrite) => Promise<Result>): Thunk<Promise<Result>> =>
+  (dispatch, getState, { inTurn }) => {
+    const owner = selectLibraryOwner(getState())
+    const isSameOwner = () => owner !== undefined && owner === selectLibraryOwner(getState())
 
-  function checkAllowed () {
-    if (!isSameOwner()) throw new MusicError('refused')
-    if (!selectIsSyncOn(getState())) throw new MusicError('syncOff')
+    function checkAllowed () {
+      if (!isSameOwner()) throw new MusicError('refused')
+      if (!selectIsSyncOn(getState())) throw new MusicError('syncOff')
+    }
+
+    return inTurn.playlists(async () => {
+      // Nothing tells the app when the sync setting changes.
+      await dispatch(refreshAuth())
+      checkAllowed()
+      const playlists = await dispatch(readPlaylists())
+      checkAllowed()
+      return await task({ playlists, checkAllowed, show: update => isSameOwner() && dispatch(update) })
+    })
   }
-
-  return inTurn.playlists(async () => {
-    // Nothing tells the app when the sync setting changes.
-    await dispatch(refreshAuth())
-    checkAllowed()
-    return await task({ checkAllowed, report: action => isSameOwner() && dispatch(action) })
-  })
-}

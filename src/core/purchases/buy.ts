@@ -1,30 +1,54 @@
 import { t } from '@/lang'
-import { selectPurchaseStatus } from '@/store/purchases/selectors'
-import { attemptChanged } from '@/store/purchases/slice'
-import { ENTITLEMENT_OF, type ProductId } from '@/types/billing'
-import type { Thunk } from '../context'
+import { selectIsRestoring, selectPurchaseState } from '@/store/purchases/selectors'
+import { attemptChanged, restoringChanged } from '@/store/purchases/slice'
+import { remoteLists } from '@/store/remoteLists'
+import type { Product, ProductId } from '@/types/billing'
+import type { Dispatch, Thunk } from '../context'
 import { notify } from '../notices'
-import { grant } from './entitlements'
+import { answerOf, followReceipt, recordPurchase, refreshEntitlements } from './entitlements'
+
+const fetchProducts = (): Thunk<Promise<Product[] | undefined>> => (dispatch, _, { billing }) =>
+  dispatch(answerOf(billing?.getProducts()))
+
+/** What the store sells, with its prices. */
+export const productsQuery = remoteLists.injectEndpoints({
+  endpoints: build => ({
+    products: build.query<Product[], void>({
+      async queryFn (_, { dispatch }: { dispatch: Dispatch }) {
+        const data = await dispatch(fetchProducts())
+        return data ? { data } : { error: 'unreachable' }
+      },
+    }),
+  }),
+}).endpoints.products
 
 export const buy = (id: ProductId): Thunk<Promise<void>> => async (dispatch, getState, { billing }) => {
-  const before = selectPurchaseStatus(getState(), id)
+  const before = selectPurchaseState(getState(), id)
   if (!billing || before === 'owned' || before === 'buying') return
 
   dispatch(attemptChanged({ id, attempt: 'buying' }))
-  const outcome = await billing.purchase(id).catch(() => 'failed' as const)
-  if (outcome === 'cancelled') {
-    dispatch(attemptChanged({ id, attempt: before === 'pending' ? before : undefined }))
-    return
-  }
+  const outcome = await dispatch(answerOf(billing.purchase(id))) ?? 'failed'
+  dispatch(attemptChanged({ id, attempt: outcome === 'failed' ? outcome : undefined }))
+  if (outcome === 'cancelled') return
 
-  if (outcome === 'purchased') {
-    dispatch(grant({ [ENTITLEMENT_OF[id]]: true }))
-    dispatch(notify(t.purchases.unlocked[id]))
-  } else {
-    dispatch(attemptChanged({ id, attempt: outcome }))
-  }
+  if (outcome !== 'failed') dispatch(recordPurchase(id, outcome))
+  if (outcome === 'purchased') dispatch(notify(t.purchases.unlocked[id]))
+  // Also after a failure, since a store refuses to sell what is already owned.
+  await dispatch(refreshEntitlements())
+}
 
-  // A store refuses to sell what is already owned. Its receipt can also lag behind a sale, so this only adds.
-  const receipt = await billing.readEntitlements().catch(() => undefined)
-  if (receipt) dispatch(grant(receipt))
+function describeRestore (restored: ProductId[] | undefined): string {
+  if (!restored) return t.purchases.restoreFailed
+  if (restored.length === 0) return t.purchases.nothingToRestore
+  return t.purchases.restored(restored.map(id => t.purchases.products[id]))
+}
+
+export const restorePurchases = (): Thunk<Promise<void>> => async (dispatch, getState, { billing }) => {
+  if (!billing) return dispatch(notify(t.purchases.notes.unavailable))
+  if (selectIsRestoring(getState())) return
+
+  dispatch(restoringChanged(true))
+  const restored = await dispatch(followReceipt(billing.restore()))
+  dispatch(restoringChanged(false))
+  dispatch(notify(describeRestore(restored)))
 }

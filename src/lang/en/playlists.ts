@@ -5,7 +5,8 @@ const QUOTED_CHARACTERS = 32
 /** A long name is cut short, so that a toast has room for what follows it. */
 function quote (name: string): string {
   const characters = Array.from(name)
-  return characters.length > QUOTED_CHARACTERS ? `“${characters.slice(0, QUOTED_CHARACTERS).join('').trimEnd()}…”` : `“${name}”`
+  if (characters.length <= QUOTED_CHARACTERS) return `“${name}”`
+  return `“${characters.slice(0, QUOTED_CHARACTERS).join('').trimEnd()}…”`
 }
 
 const serviceProblems = {
@@ -17,26 +18,47 @@ const serviceProblems = {
 
 export const playlists = {
   access: {
-    notDetermined: { title: 'Connect your music service', message: 'With a subscription you get full songs, your playlists and your library.' },
-    denied: { title: 'Music access is turned off', message: 'Allow it in your device settings to get full songs, playlists and your library.' },
-    noSubscription: { title: 'A subscription is needed', message: 'Full songs, playlists and your library come with a subscription to your music service. Once you have one, connect again.' },
-    restricted: { title: "Full playback isn't available", message: 'Nor are playlists or your library. You can still hear previews and keep the songs you love in Liked.' },
+    notDetermined: {
+      title: 'Connect your music service',
+      message: 'With a subscription you get full songs, your playlists and your library.',
+    },
+    denied: {
+      title: 'Music access is turned off',
+      message: 'Allow it in your device settings to get full songs, playlists and your library.',
+    },
+    noSubscription: {
+      title: 'A subscription is needed',
+      message: 'Full songs, playlists and your library come with a subscription to your music service. ' +
+        'Once you have one, connect again.',
+    },
+    restricted: {
+      title: "Full playback isn't available",
+      message: 'Nor are playlists or your library. You can still hear previews and keep the songs you love in Liked.',
+    },
   },
   connect: 'Connect',
   openSystemSettings: 'Open system settings',
-  noSubscriptionFound: 'Your music service reports no active subscription. Start one there for full songs, playlists and your library.',
+  checkSubscription: 'Check subscription',
+  stillNoSubscription: 'No subscription found',
+  noSubscriptionFound:
+    'Your music service reports no active subscription. Start one there for full songs, playlists and your library.',
   syncHint: 'Library sync is off. Turn it on in your device settings to change playlists.',
   turnOn: 'Turn on',
 
   segments: { playlists: 'Playlists', songs: 'Songs' },
-  summary: ({ trackCount, canEdit }: { trackCount: number, canEdit: boolean }) => `${formatCount(trackCount, 'track')}${canEdit ? '' : ' · Read-only'}`,
+  summary: ({ trackCount, canEdit }: { trackCount: number, canEdit: boolean }) =>
+    `${formatCount(trackCount, 'track')}${canEdit ? '' : ' · Read-only'}`,
   noPlaylists: { title: 'No playlists yet', message: 'Start one here, or hold a card on Discover.' },
   noTracks: { title: 'No tracks yet', message: 'Hold a card on Discover, or open the menu of any song, to add it here.' },
   noTracksReadOnly: { title: 'No tracks yet', message: "This playlist is read-only, so songs can't be added here." },
   findSongs: 'Find songs',
   gone: { title: 'This playlist is gone', message: "It's no longer in your library." },
   backToPlaylists: 'Back to Playlists',
-  couldNotLoad: { playlists: "Couldn't load your playlists", tracks: "Couldn't load this playlist", songs: "Couldn't load your songs" },
+  couldNotLoad: {
+    playlists: "Couldn't load your playlists",
+    tracks: "Couldn't load this playlist",
+    songs: "Couldn't load your songs",
+  },
   couldNotLoadRest: "Couldn't load the rest",
   couldNotRefresh: "Couldn't check for changes",
   waiting: { title: 'Waiting for a connection', message: "This will load as soon as you're back online." },
@@ -50,11 +72,13 @@ export const playlists = {
   name: 'Playlist name',
   create: 'Create',
   created: (name: string) => `Created ${quote(name)}`,
+  alreadyHave: (name: string) => `You already have a playlist called ${quote(name)}`,
   rename: 'Rename',
   renameTitle: 'Rename playlist',
   save: 'Save',
   nameMissing: 'Enter a name.',
-  nameTooLong: (limit: number, length: number) => `A name can have up to ${limit} characters. This one has ${formatNumber(length)}.`,
+  nameTooLong: (limit: number, length: number) =>
+    `A name can have up to ${limit} characters. This one has ${formatNumber(length)}.`,
   notRenamable: 'Only playlists made in Riffdeck can be renamed.',
   writeProblems: { ...serviceProblems, failed: "The music service couldn't save that. Try again." },
 
@@ -63,10 +87,12 @@ export const playlists = {
   place: (place: number, count: number) => `${formatNumber(place)} of ${formatNumber(count)}`,
   movedTo: (place: string) => `Moved to ${place}`,
 
+  usedExisting: (result: string) => `You already have that playlist. ${result}`,
   createdOnly: (problem: string) => `The playlist was created, but adding didn't finish. ${problem}`,
   addingTo: (name: string) => `Adding to ${quote(name)}`,
   checkingPlaylist: "Checking what's already there",
-  alreadyThere: (count: number) => count === 1 ? 'Already in playlist' : `Already in playlist: all ${formatCount(count, 'song')}`,
+  alreadyThere: (count: number) =>
+    count === 1 ? 'Already in playlist' : `Already in playlist: all ${formatCount(count, 'song')}`,
   addedOne: (name: string) => `Added to ${quote(name)}`,
   addedMany: (name: string, { added, alreadyThere, notAdded }: Record<'added' | 'alreadyThere' | 'notAdded', number>) => [
     `Added ${formatCount(added, 'song')} to ${quote(name)}.`,

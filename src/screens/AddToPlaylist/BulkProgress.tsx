@@ -17,6 +17,7 @@ interface BulkProgressProps {
 export function BulkProgress ({ playlistName, progress, onCancel }: BulkProgressProps) {
   const [isCancelling, setIsCancelling] = useState(false)
   const title = t.playlists.addingTo(playlistName)
+  const note = progress ? t.playlists.place(progress.done, progress.total) : t.playlists.checkingPlaylist
 
   function cancel () {
     setIsCancelling(true)
@@ -27,7 +28,7 @@ export function BulkProgress ({ playlistName, progress, onCancel }: BulkProgress
     <View style={styles.panel}>
       <View>
         <Text weight='medium' numberOfLines={2}>{title}</Text>
-        <Text variant='note' tone='secondary'>{progress ? t.playlists.place(progress.done, progress.total) : t.playlists.checkingPlaylist}</Text>
+        <Text variant='note' tone='secondary'>{note}</Text>
       </View>
       <ProgressBar label={title} done={progress ? progress.done / progress.total : 0} style={styles.bar} />
       <Button variant='secondary' label={t.common.cancel} isBusy={isCancelling} onPress={cancel} />

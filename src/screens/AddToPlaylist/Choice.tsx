@@ -17,10 +17,13 @@ interface ChoiceProps {
 
 export function Choice ({ isBusy, problem, ...row }: ChoiceProps) {
   useAnnouncement(problem)
+  const accessory = isBusy ? <Spinner /> : <Icon name='add-circle-outline' tone='secondary' />
   return (
     <View style={problem !== undefined && styles.marked}>
-      {problem !== undefined && <Text role='alert' variant='note' weight='medium' style={styles.problem}>{problem}</Text>}
-      <PlaylistRow aria-busy={isBusy} accessory={isBusy ? <Spinner /> : <Icon name='add-circle-outline' tone='secondary' />} style={styles.row} {...row} />
+      {problem !== undefined && (
+        <Text role='alert' variant='note' weight='medium' style={styles.problem}>{problem}</Text>
+      )}
+      <PlaylistRow aria-busy={isBusy} accessory={accessory} style={styles.row} {...row} />
     </View>
   )
 }

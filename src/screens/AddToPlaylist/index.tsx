@@ -16,7 +16,9 @@ function Body ({ adding, isBulk }: { adding: Adding, isBulk: boolean }) {
   const headline = advice || (isBulk && attempt?.rowId) ? attempt?.problem : undefined
   useAnnouncement(headline)
 
-  if (isBulk && attempt?.playlist) return <BulkProgress playlistName={attempt.playlist.name} progress={attempt.progress} onCancel={cancel} />
+  if (isBulk && attempt?.playlist) {
+    return <BulkProgress playlistName={attempt.playlist.name} progress={attempt.progress} onCancel={cancel} />
+  }
   return (
     <>
       {headline !== undefined && <Callout icon='warning-outline' message={headline} />}

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react'
 import { useProblemReport } from '@/components/screen/useProblemReport'
 import { useDispatch } from '@/components/useDispatch'
-import { type AddProgress, addSongs } from '@/core/playlists/add'
+import { notify } from '@/core/notices'
+import { type AddProgress, type AddReport, addSongs } from '@/core/playlists/add'
 import { createPlaylist } from '@/core/playlists/edit'
 import { t } from '@/lang'
 import type { PlaylistRef } from '@/types/music'
@@ -34,28 +35,35 @@ export function useAdding (songs: readonly Song[]) {
 
   function add (playlist: PlaylistRef, signal: AbortSignal, rowId?: string) {
     setAttempt({ rowId, playlist })
-    return dispatch(addSongs(playlist, songs, { signal, onProgress: progress => setAttempt({ rowId, playlist, progress }) }))
+    const onProgress = (progress: AddProgress) => setAttempt({ rowId, playlist, progress })
+    return dispatch(addSongs(playlist, songs, { signal, onProgress }))
   }
 
-  async function createAndAdd (signal: AbortSignal) {
+  async function createAndAdd (signal: AbortSignal): Promise<AddReport> {
+    if (alreadyCreated) return await add(alreadyCreated, signal)
     setAttempt({})
-    const result = alreadyCreated ? { playlist: alreadyCreated } : await dispatch(createPlaylist(name))
-    if ('problem' in result) return result.problem
-    setCreated({ name: name.trim(), ...result })
-    const problem = await add(result.playlist, signal)
-    return problem && !alreadyCreated ? t.playlists.createdOnly(problem) : problem
+    const result = await dispatch(createPlaylist(name))
+    if ('problem' in result) return { message: result.problem, isDone: false }
+
+    const { playlist, isNew } = result
+    if (isNew) setCreated({ name: name.trim(), playlist })
+    const { message, isDone } = await add(playlist, signal)
+    if (!isNew) return { message: t.playlists.usedExisting(message), isDone }
+    return { message: isDone ? message : t.playlists.createdOnly(message), isDone }
   }
 
   async function submit (playlist?: PlaylistRef): Promise<boolean> {
     if (running.current) return false
     running.current = new AbortController()
     const { signal } = running.current
-    const problem = await (playlist ? add(playlist, signal, playlist.id) : createAndAdd(signal))
-    if (problem === undefined) return true
-
-    running.current = undefined
-    report(problem, () => setAttempt({ rowId: playlist?.id, problem }))
-    return false
+    const { message, isDone } = await (playlist ? add(playlist, signal, playlist.id) : createAndAdd(signal))
+    if (isDone) {
+      dispatch(notify(message))
+    } else {
+      running.current = undefined
+      report(message, () => setAttempt({ rowId: playlist?.id, problem: message }))
+    }
+    return isDone
   }
 
   function editName (text: string) {

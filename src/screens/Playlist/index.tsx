@@ -3,11 +3,10 @@ import { useAccessAdvice } from '@/components/access/useAccessAdvice'
 import { OfflineBanner } from '@/components/common/OfflineBanner'
 import { StateView } from '@/components/common/StateView'
 import { ListState } from '@/components/library/ListState'
-import { useReading } from '@/components/library/useReading'
+import { useRemoteList } from '@/components/library/useRemoteList'
 import { useScreen } from '@/components/screen/ScreenContext'
-import { loadPlaylists } from '@/core/playlists/list'
+import { playlistsQuery } from '@/core/playlists/list'
 import { t } from '@/lang'
-import { usePlaylists } from '@/store/playlists/hooks'
 import type { RouteProps } from '@/types/navigation'
 import { PlaylistDetail } from './PlaylistDetail'
 
@@ -17,8 +16,7 @@ const NAME_OFFSET = 80
 function Content ({ playlistId }: RouteProps['Playlist']) {
   const { close, setTitle } = useScreen()
   const advice = useAccessAdvice()
-  const list = usePlaylists()
-  const retry = useReading(list, loadPlaylists)
+  const list = useRemoteList(playlistsQuery.useQuery(undefined, { skip: advice !== undefined }))
   const [isScrolled, setIsScrolled] = useState(false)
   const playlist = list.items.find(({ id }) => id === playlistId)
 
@@ -26,10 +24,17 @@ function Content ({ playlistId }: RouteProps['Playlist']) {
   useEffect(() => { setTitle(title) }, [setTitle, title])
 
   if (advice) return <StateView {...advice} />
-  if (playlist) return <PlaylistDetail playlist={playlist} onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > NAME_OFFSET)} />
+  if (playlist) {
+    return (
+      <PlaylistDetail
+        playlist={playlist}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > NAME_OFFSET)}
+      />
+    )
+  }
 
   const action = { label: t.playlists.backToPlaylists, onPress: close }
-  return <ListState list={list} subject='tracks' empty={{ icon: 'musical-notes', ...t.playlists.gone, action }} onRetry={retry} />
+  return <ListState list={list} subject='tracks' empty={{ icon: 'musical-notes', ...t.playlists.gone, action }} />
 }
 
 export function PlaylistScreen (props: RouteProps['Playlist']) {

@@ -32,8 +32,21 @@ export function PromptScreen ({ title, label, initialValue = '', submitLabel, on
   }
 
   return (
-    <Dialog title={title} hasDraft={value !== initialValue} action={{ label: submitLabel, isBusy, onPress: submit }} onCancel={cancel}>
-      <TextField autoFocus selectTextOnFocus label={label} value={value} error={error} onChangeText={edit} onSubmitEditing={submit} />
+    <Dialog
+      title={title}
+      hasDraft={value !== initialValue}
+      action={{ label: submitLabel, isBusy, onPress: submit }}
+      onCancel={cancel}
+    >
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label={label}
+        value={value}
+        error={error}
+        onChangeText={edit}
+        onSubmitEditing={submit}
+      />
     </Dialog>
   )
 }

@@ -1,33 +1,27 @@
 import { SkeletonRows } from '@/components/common/Skeleton'
 import { StateView } from '@/components/common/StateView'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
+import type { RemoteList } from '@/components/library/useRemoteList'
 import { Heart } from '@/components/song/Heart'
 import { SongList } from '@/components/song/SongList'
 import { SongRow, type SongRowProps } from '@/components/song/SongRow'
 import { t } from '@/lang'
-import type { Answer } from './useSearch'
+import type { Song } from '@/types/song'
 
 const SEARCH = { kind: 'search' } as const
 
 const renderRow = (row: SongRowProps) => <SongRow {...row} trailing={<Heart song={row.song} size='md' />} />
 
-interface ResultsProps {
-  answer: Answer | undefined
-  isSearching: boolean
-  onRetry: () => void
-}
+export function Results ({ list, isSearching }: { list: RemoteList<Song>, isSearching: boolean }) {
+  const { items, failure, retry } = list
+  useAnnouncement(isSearching || failure ? undefined : t.search.resultCount(items.length))
 
-export function Results ({ answer, isSearching, onRetry }: ResultsProps) {
-  const songs = answer && 'songs' in answer ? answer.songs : undefined
-  useAnnouncement(songs && !isSearching ? t.search.resultCount(songs.length) : undefined)
-
-  // The key starts each answer at its top.
-  if (songs?.length) return <SongList key={answer?.question.term} songs={songs} origin={SEARCH} renderRow={renderRow} />
+  if (items.length > 0 && !failure) return <SongList songs={items} origin={SEARCH} renderRow={renderRow} />
   if (isSearching) return <SkeletonRows />
-  if (!answer) return <StateView icon='search' {...t.search.blank} />
-  if ('songs' in answer) return <StateView icon='search' {...t.search.noResults} />
+  if (!failure) return <StateView icon='search' {...t.search.noResults} />
 
-  const retry = { label: t.common.retry, onPress: onRetry }
-  if (answer.failure === 'unreachable') return <StateView icon='cloud-offline-outline' isError {...t.search.offline} action={retry} />
-  return <StateView icon='alert-circle-outline' isError {...answer.failure === 'timeout' ? t.search.timedOut : t.search.failed} action={retry} />
+  const error = { isError: true, action: { label: t.common.retry, onPress: retry } }
+  if (failure === 'unreachable') return <StateView icon='cloud-offline-outline' {...t.search.offline} {...error} />
+  const words = failure === 'timeout' ? t.search.timedOut : t.search.failed
+  return <StateView icon='alert-circle-outline' {...words} {...error} />
 }

@@ -17,12 +17,14 @@ export function ServiceGroup () {
   const access = useAccess()
   const storefront = useStorefront()
   const action = useAccessAdvice()?.action
+  // Someone without a subscription is connected already.
+  const label = access === 'noSubscription' ? t.playlists.checkSubscription : undefined
   return (
     <Group title={words.title}>
       <Line icon='link-outline' title={words.connection} note={words.connections[access]} />
       <Line icon='musical-notes-outline' title={words.subscription} note={words.subscriptions[access]} />
       <Line icon='globe-outline' title={words.region} note={REGION_NAMES[storefront] ?? storefront} />
-      {action && <Button {...action} style={styles.action} />}
+      {action && <Button {...action} label={label ?? action.label} style={styles.action} />}
     </Group>
   )
 }

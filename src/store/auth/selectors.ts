@@ -15,4 +15,12 @@ export function selectAccess (state: RootState): Access {
 
 export const selectIsSubscriber = (state: RootState) => selectAccess(state) === 'subscriber'
 export const selectIsSyncOn = (state: RootState) => selectAuth(state).librarySyncOn
-export const selectStorefront = (state: RootState) => selectAuth(state).storefront ?? state.auth.deviceRegion ?? HOME_STOREFRONT
+
+export const selectStorefront = (state: RootState) =>
+  selectAuth(state).storefront ?? state.auth.deviceRegion ?? HOME_STOREFRONT
+
+/** Tells one subscription's library from another's. Without a subscription there is none. */
+export function selectLibraryOwner (state: RootState): string | undefined {
+  const { accountId, storefront } = selectAuth(state)
+  return selectIsSubscriber(state) ? [storefront, accountId].join() : undefined
+}

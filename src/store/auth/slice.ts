@@ -7,7 +7,9 @@ interface AuthSliceState {
   deviceRegion?: string
 }
 
-const initialState: AuthSliceState = { account: { status: 'notDetermined', canPlayCatalog: false, librarySyncOn: false } }
+const initialState: AuthSliceState = {
+  account: { status: 'notDetermined', canPlayCatalog: false, librarySyncOn: false },
+}
 
 export const authSlice = createSlice({
   name: 'auth',

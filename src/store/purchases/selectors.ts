@@ -1,21 +1,16 @@
 import { ENTITLEMENT_OF, type ProductId } from '@/types/billing'
 import type { RootState } from '../reducer'
-import type { Attempt, NoProducts } from './slice'
-
-export type PurchaseStatus = 'owned' | 'forSale' | Attempt | NoProducts
+import type { Attempt } from './slice'
 
 export const selectEntitlements = (state: RootState) => state.purchases.entitlements
-export const selectOwns = (state: RootState, id: ProductId) => selectEntitlements(state)?.[ENTITLEMENT_OF[id]] ?? false
+export const selectUnconfirmed = (state: RootState) => state.purchases.unconfirmed
 export const selectIsRestoring = (state: RootState) => state.purchases.isRestoring
 
-export function selectPrice ({ purchases: { products } }: RootState, id: ProductId): string | undefined {
-  return Array.isArray(products) ? products.find(product => product.id === id)?.price : undefined
-}
+export const selectOwns = (state: RootState, id: ProductId) => selectEntitlements(state)?.[ENTITLEMENT_OF[id]] ?? false
 
-export function selectPurchaseStatus (state: RootState, id: ProductId): PurchaseStatus {
-  const { products, attempts } = state.purchases
+/** How far the listener has got with buying a product, if they have begun. */
+export function selectPurchaseState (state: RootState, id: ProductId): 'owned' | 'pending' | Attempt | undefined {
   if (selectOwns(state, id)) return 'owned'
-  if (attempts[id]) return attempts[id]
-  if (!Array.isArray(products)) return products
-  return selectPrice(state, id) ? 'forSale' : 'unavailable'
+  const isPending = selectUnconfirmed(state).some(purchase => purchase.id === id && purchase.outcome === 'pending')
+  return state.purchases.attempts[id] ?? (isPending ? 'pending' : undefined)
 }

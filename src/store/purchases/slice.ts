@@ -1,20 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
-import type { Entitlements, Product, ProductId } from '@/types/billing'
+import type { Entitlements, ProductId, UnconfirmedPurchase } from '@/types/billing'
 
 /** A purchase that has not brought its product, or not yet. */
-export type Attempt = 'buying' | 'pending' | 'failed'
-
-/** Why there are no products to show. */
-export type NoProducts = 'loading' | 'unreachable' | 'unavailable'
+export type Attempt = 'buying' | 'failed'
 
 interface PurchasesState {
   entitlements?: Entitlements
-  products: Product[] | NoProducts
+  unconfirmed: UnconfirmedPurchase[]
   attempts: Partial<Record<ProductId, Attempt>>
   isRestoring: boolean
 }
 
-const initialState: PurchasesState = { products: 'loading', attempts: {}, isRestoring: false }
+const initialState: PurchasesState = { unconfirmed: [], attempts: {}, isRestoring: false }
 
 export const purchasesSlice = createSlice({
   name: 'purchases',
@@ -25,8 +22,8 @@ export const purchasesSlice = createSlice({
       if (payload.offlineLibrary) delete state.attempts.offline_library
       if (payload.removeAds) delete state.attempts.remove_ads
     },
-    productsChanged (state, { payload }: PayloadAction<PurchasesState['products']>) {
-      state.products = payload
+    unconfirmedChanged (state, { payload }: PayloadAction<UnconfirmedPurchase[]>) {
+      state.unconfirmed = payload
     },
     attemptChanged (state, { payload }: PayloadAction<{ id: ProductId, attempt: Attempt | undefined }>) {
       state.attempts[payload.id] = payload.attempt
@@ -37,4 +34,4 @@ export const purchasesSlice = createSlice({
   },
 })
 
-export const { entitlementsChanged, productsChanged, attemptChanged, restoringChanged } = purchasesSlice.actions
+export const { entitlementsChanged, unconfirmedChanged, attemptChanged, restoringChanged } = purchasesSlice.actions

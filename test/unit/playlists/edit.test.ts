@@ -2,10 +2,10 @@ import { LATE_WRITE_MS } from '@/config/playlists'
 import { playList } from '@/core/playback/list'
 import { addSongs } from '@/core/playlists/add'
 import { createPlaylist, renamePlaylist } from '@/core/playlists/edit'
-import { loadPlaylists } from '@/core/playlists/list'
+import { selectQueueOrigin } from '@/store/queue/selectors'
 import { delay } from '@/utils/time'
 import { settle } from '../../support/core'
-import { createSubscriberWorld } from './support'
+import { createSubscriberWorld, loadPlaylists } from './support'
 
 let world, app
 
@@ -38,12 +38,14 @@ describe('a name', () => {
   it.each([
     ['', 'Enter a name.'],
     [' \t\u3000', 'Enter a name.'],
+    ['\u200b', 'Enter a name.'],
+    ['\u200d \u3164\u2800\ufe0f\u00ad', 'Enter a name.'],
     ['🎸'.repeat(101), 'A name can have up to 100 characters. This one has 101.'],
   ])('is refused with the cause and no write (%#)', async (typed, problem) => {
     const { playlist } = await app.run(createPlaylist('Road Trip'))
 
     expect(await app.run(createPlaylist(typed))).toEqual({ problem })
-    expect(await app.run(renamePlaylist(playlist, typed))).toBe(problem)
+    expect(await app.run(renamePlaylist(playlist.id, typed))).toBe(problem)
     expect(world.network.writes()).toEqual(['createPlaylist'])
   })
 })
@@ -56,13 +58,13 @@ describe('creating', () => {
     expect(app.playlists().items.filter(({ name }) => name === 'Road Trip')).toHaveLength(1)
   })
 
-  it('makes a second playlist of a name that is in use', async () => {
-    const { playlist } = await app.run(createPlaylist('Road Trip'))
-    await app.run(addSongs(playlist, await world.librarySongs(1)))
+  it.each(['Slow Sunday', ' slow  SUNDAY\u200b'])('leads to the playlist that has the name "%s"', async typed => {
+    expect(await app.run(createPlaylist(typed))).toEqual({ playlist: app.playlist('Slow Sunday'), isNew: false })
+    expect(world.network.writes()).toEqual([])
+  })
 
-    await app.run(createPlaylist('Road Trip'))
-
-    expect((await world.held('Road Trip')).map(each => each.trackCount)).toEqual([1, 0])
+  it('takes the name of a read-only playlist', async () => {
+    expect(await app.run(createPlaylist('Australian Essentials'))).toMatchObject({ isNew: true })
   })
 
   it.each([
@@ -114,22 +116,42 @@ describe('renaming', () => {
     const { playlist } = await app.run(createPlaylist('Road Trip'))
     await app.run(playList({ kind: 'playlist', id: playlist.id, name: playlist.name }, await world.librarySongs(3), 1))
 
-    expect(await app.run(renamePlaylist(playlist, ' Nullarbor '))).toBeUndefined()
+    expect(await app.run(renamePlaylist(playlist.id, ' Nullarbor '))).toBeUndefined()
 
     expect(await world.held('Nullarbor')).toEqual([app.playlist('Nullarbor')])
-    expect(app.state().queue).toMatchObject({ index: 1, origin: { name: 'Nullarbor' } })
+    expect(selectQueueOrigin(app.state()).name).toBe('Nullarbor')
   })
 
   it('is only for playlists that the app created', async () => {
-    expect(await app.run(renamePlaylist(app.playlist('Slow Sunday'), 'Fast Monday'))).toMatch('Only playlists made in Riffdeck')
+    const { id } = app.playlist('Slow Sunday')
+
+    expect(await app.run(renamePlaylist(id, 'Fast Monday'))).toMatch('Only playlists made in Riffdeck')
     expect(world.network.writes()).toEqual([])
+  })
+
+  it('refuses the name of another playlist, but not its own in another case', async () => {
+    const { playlist } = await app.run(createPlaylist('Road Trip'))
+
+    expect(await app.run(renamePlaylist(playlist.id, 'slow sunday'))).toMatch('already have a playlist called')
+    expect(await app.run(renamePlaylist(playlist.id, 'ROAD TRIP'))).toBeUndefined()
+    expect(await world.held('ROAD TRIP')).toHaveLength(1)
+  })
+
+  it('shows the new name when a write times out and then lands', async () => {
+    const { playlist } = await app.run(createPlaylist('Road Trip'))
+    world.network.before('renamePlaylist', 1, () => delay(20_000))
+    expect(await runFor(15_000, renamePlaylist(playlist.id, 'Nullarbor'))).toMatch('took too long')
+
+    await jest.advanceTimersByTimeAsync(5000)
+
+    expect(app.playlist('Nullarbor')?.id).toBe(playlist.id)
   })
 
   it('keeps the old name when the write fails', async () => {
     const { playlist } = await app.run(createPlaylist('Road Trip'))
     world.network.before('renamePlaylist', 1, () => 500)
 
-    expect(await app.run(renamePlaylist(playlist, 'Nullarbor'))).toMatch("couldn't save")
+    expect(await app.run(renamePlaylist(playlist.id, 'Nullarbor'))).toMatch("couldn't save")
     expect(app.playlist('Road Trip')).toEqual(playlist)
   })
 })
@@ -140,9 +162,9 @@ describe('library sync', () => {
     const hint = expect.stringContaining('Turn on library sync')
     world.switches.sync = false
 
-    expect(await app.run(addSongs(playlist, await world.librarySongs(1)))).toEqual(hint)
+    expect(await app.run(addSongs(playlist, await world.librarySongs(1)))).toEqual({ message: hint, isDone: false })
     expect(await app.run(createPlaylist('Another'))).toEqual({ problem: hint })
-    expect(await app.run(renamePlaylist(playlist, 'Another'))).toEqual(hint)
+    expect(await app.run(renamePlaylist(playlist.id, 'Another'))).toEqual(hint)
     expect(world.network.writes()).toEqual(['createPlaylist'])
   })
 

@@ -1,9 +1,10 @@
 import fc from 'fast-check'
+import { playList } from '@/core/playback/list'
 import { addSongs } from '@/core/playlists/add'
 import { createPlaylist } from '@/core/playlists/edit'
-import { arrange } from '@/core/playlists/order'
-import { loadTracks, moveTrack } from '@/core/playlists/tracks'
-import { createSubscriberWorld, ids } from './support'
+import { arrange } from '@/core/playlists/arrange'
+import { moveTrack } from '@/core/playlists/tracks'
+import { createSubscriberWorld, ids, loadTracks } from './support'
 
 describe('a saved order', () => {
   const arranged = (tracks, order) => ids(arrange([...tracks].map(id => ({ id })), [...order])).join('')
@@ -58,13 +59,21 @@ describe('moving a track', () => {
     expect(shown()).toEqual([c, a, b, d])
   })
 
+  it('applies at once to the playlist’s queue, and so does an added song', async () => {
+    await app.run(playList({ kind: 'playlist', id, name: 'Road Trip' }, app.tracks(id).items))
+
+    await app.run(moveTrack(id, 2, 1))
+    await app.run(addSongs(app.playlist('Road Trip'), await world.librarySongs(4)))
+
+    expect(app.queue()).toEqual([a, c, b, d])
+  })
+
   it('is not undone by a read that was under way', async () => {
     world.network.before('fetchPlaylistTracks', 1, () => app.dispatch(moveTrack(id, 0, 2)))
 
     await app.run(loadTracks(id))
 
     expect(shown()).toEqual([b, c, a])
-    expect(app.tracks(id).status).toBe('due')
   })
 
   it.each([[0, -1], [2, 3], [3, 0]])('ignores a move from %i to %i', async (from, to) => {

@@ -1,5 +1,6 @@
-import { loadPlaylists } from '@/core/playlists/list'
-import { selectPlaylists, selectPlaylistTracks } from '@/store/playlists/selectors'
+import { libraryQuery } from '@/core/library'
+import { playlistsQuery } from '@/core/playlists/list'
+import { tracksQuery } from '@/core/playlists/tracks'
 import { createSampleMusic } from '../../../dev/services/music'
 import { DEFAULT_SWITCHES } from '../../../dev/switches'
 import { createDisk, createWorld } from '../../support/core'
@@ -7,6 +8,11 @@ import { createDisk, createWorld } from '../../support/core'
 const WRITES = ['createPlaylist', 'renamePlaylist', 'addToPlaylist']
 
 export const ids = songs => songs.map(({ id }) => id)
+
+// What a screen does when it shows a list that is no longer fresh.
+export const loadPlaylists = () => playlistsQuery.initiate(undefined, { forceRefetch: true })
+export const loadTracks = id => tracksQuery.initiate(id, { forceRefetch: true })
+export const loadLibrarySongs = () => libraryQuery.initiate(undefined, { forceRefetch: true })
 
 /** A subscriber's phone, with the sample music service behind a network that the test controls. */
 export function createSubscriberWorld (sizes = {}) {
@@ -48,10 +54,13 @@ export function createSubscriberWorld (sizes = {}) {
     async launch () {
       const app = await world.launch()
       await app.run(loadPlaylists())
+      const cached = (query, arg) => query.select(arg)(app.state()).data ?? { items: [] }
       return Object.assign(app, {
-        playlists: () => selectPlaylists(app.state()),
-        playlist: name => selectPlaylists(app.state()).items.find(playlist => playlist.name === name),
-        tracks: id => selectPlaylistTracks(app.state(), id),
+        library: () => cached(libraryQuery),
+        playlists: () => cached(playlistsQuery),
+        playlist: name => cached(playlistsQuery).items.find(playlist => playlist.name === name),
+        tracks: id => cached(tracksQuery, id),
+        queue: () => app.state().queue.entries.map(entry => entry.song.id),
       })
     },
   }

@@ -1,6 +1,9 @@
 import type { Song } from '@/types/song'
 
-/** Puts tracks in a saved order: known ones in place, new ones after them, removed ones left out. A song may be there twice. */
+/**
+ * Puts tracks in a saved order: known ones in place, new ones after them, removed ones left out.
+ * A song may be there twice.
+ */
 export function arrange (tracks: readonly Song[], order: readonly string[]): Song[] {
   const placesById = new Map<string, number[]>()
   order.forEach((id, place) => placesById.set(id, [...placesById.get(id) ?? [], place]))

@@ -1,23 +1,22 @@
-import { buy } from '@/core/purchases/buy'
+import { buy, productsQuery, restorePurchases } from '@/core/purchases/buy'
 import { refreshEntitlements } from '@/core/purchases/entitlements'
-import { loadProducts } from '@/core/purchases/products'
-import { restorePurchases } from '@/core/purchases/restore'
-import { selectEntitlements, selectPrice, selectPurchaseStatus } from '@/store/purchases/selectors'
+import { selectEntitlements, selectPurchaseState } from '@/store/purchases/selectors'
+import { StoreUnreachableError } from '@/types/billing'
 import { wav } from '../../support/audioFiles'
 import { createDisk, createWorld, settle } from '../../support/core'
 import { pickable } from '../../support/files'
 import { createPaidWorld, openLibrary } from '../../support/localLibrary'
 
+const DAY_MS = 86_400_000
 const NOTHING = { offlineLibrary: false, removeAds: false }
 
 let world, app
 
-const status = (id = 'offline_library') => selectPurchaseStatus(app.state(), id)
-const unreachable = method => jest.spyOn(world.billing, method).mockRejectedValueOnce(new Error('No connection'))
+const status = (id = 'offline_library') => selectPurchaseState(app.state(), id) ?? 'forSale'
+const unreachable = method => jest.spyOn(world.billing, method).mockRejectedValueOnce(new StoreUnreachableError())
 
 async function launch () {
   app = await openLibrary(world)
-  await app.run(loadProducts())
 }
 
 async function comeBack () {
@@ -34,22 +33,25 @@ beforeEach(async () => {
 
 test('prices come from the store, and can be asked for again when it was out of reach', async () => {
   unreachable('getProducts')
-  await launch()
-  expect(status()).toBe('unreachable')
-  await app.run(loadProducts())
-  expect(['offline_library', 'remove_ads'].map(id => selectPrice(app.state(), id))).toEqual(['$4.99', '$2.99'])
+  expect(await app.run(productsQuery.initiate())).toMatchObject({ error: 'unreachable' })
+  expect(await app.run(productsQuery.initiate())).toMatchObject({ data: [{ price: '$4.99' }, { price: '$2.99' }] })
 })
 
-test('with no Billing nothing is for sale, and nothing unlocks', async () => {
+test('with no Billing nothing unlocks', async () => {
   world = createWorld()
   await launch()
   await app.run(buy('offline_library'))
   await app.run(restorePurchases())
-  expect([status(), status('remove_ads'), app.notices]).toEqual(['unavailable', 'unavailable', ["Purchases aren't available"]])
+  expect([status(), status('remove_ads'), app.notices]).toEqual(['forSale', 'forSale', ["Purchases aren't available"]])
 })
 
 describe('a purchase', () => {
-  it.each([['purchased', 'owned'], ['cancelled', 'forSale'], ['pending', 'pending'], ['failed', 'failed']])('that is %s leaves the product %s', async (outcome, expected) => {
+  it.each([
+    ['purchased', 'owned'],
+    ['cancelled', 'forSale'],
+    ['pending', 'pending'],
+    ['failed', 'failed'],
+  ])('that is %s leaves the product %s', async (outcome, expected) => {
     world.switches.purchase = outcome
     await app.run(buy('offline_library'))
     expect([status(), status('remove_ads')]).toEqual([expected, 'forSale'])
@@ -93,12 +95,39 @@ describe('a purchase', () => {
 
   it('holds against a receipt that lags, or was asked for before it', async () => {
     let answer
-    jest.spyOn(world.billing, 'readEntitlements').mockReturnValueOnce(new Promise(resolve => { answer = resolve })).mockResolvedValueOnce(NOTHING)
+    jest.spyOn(world.billing, 'readEntitlements')
+      .mockReturnValueOnce(new Promise(resolve => { answer = resolve }))
+      .mockResolvedValueOnce(NOTHING)
     const earlier = app.run(refreshEntitlements())
     await app.run(buy('offline_library'))
     answer(NOTHING)
     await earlier
     expect(status()).toBe('owned')
+  })
+
+  it.each([
+    ['awaits approval', 'pending', 'pending'],
+    ['no receipt has shown yet', 'purchased', 'owned'],
+  ])('that %s outlives a relaunch, but not for ever', async (_, outcome, expected) => {
+    world.switches.purchase = outcome
+    jest.spyOn(world.billing, 'readEntitlements').mockResolvedValue(NOTHING)
+    await app.run(buy('offline_library'))
+
+    await comeBack()
+    await launch()
+    expect(status()).toBe(expected)
+
+    jest.setSystemTime(Date.now() + 4 * DAY_MS)
+    await comeBack()
+    expect(status()).toBe('forSale')
+  })
+
+  it('logs a fault of the store, but not a lost connection', async () => {
+    unreachable('purchase').mockRejectedValueOnce(new TypeError('A bug'))
+    await app.run(buy('remove_ads'))
+    expect(await app.logged()).toEqual([])
+    await app.run(buy('remove_ads'))
+    expect(await app.logged()).toEqual(['asking the app store'])
   })
 
   it('that the store refuses as already owned unlocks', async () => {
@@ -112,7 +141,7 @@ describe('entitlements', () => {
   it('stay cached, with the time of the last answer, while the store is out of reach', async () => {
     await app.run(buy('offline_library'))
     const cached = { ...NOTHING, offlineLibrary: true, lastVerifiedAt: new Date().toISOString() }
-    jest.setSystemTime(Date.now() + 400 * 86_400_000)
+    jest.setSystemTime(Date.now() + 400 * DAY_MS)
 
     unreachable('readEntitlements')
     await launch()
@@ -128,7 +157,8 @@ describe('entitlements', () => {
 
     await world.billing.refundAll()
     await comeBack()
-    expect([status(), app.heard(), app.notices.at(-1)]).toEqual(['forSale', undefined, 'Unlock Offline Library to play your files'])
+    expect(status()).toBe('forSale')
+    expect([app.heard(), app.notices.at(-1)]).toEqual([undefined, 'Unlock Offline Library to play your files'])
     await app.play('A')
     expect([app.heard(), app.notices.at(-1)]).toEqual([undefined, 'Unlock Offline Library to play your files'])
 
