@@ -63,6 +63,8 @@ export function creditsAnyOf (names: readonly string[]): (song: Credited) => boo
 const fragmentKeys = (names: readonly string[]): string[] =>
   names.flatMap(splitAtSeparators).map(artistKey).filter(key => !NOBODY.has(key))
 
+const lineUpKey = (keys: string[]): string => [...new Set(keys)].sort().join('')
+
 /**
  * A song's main artists as one key, whatever their order. Services differ on whether a guest is a main artist, so a
  * song has a second key if its guests or its list of artists add anyone.
@@ -71,9 +73,10 @@ export function lineUpKeys (song: Credited): string[] {
   const { credit, guests } = readCredit(song)
   const credited = fragmentKeys([credit])
   if (credited.length === 0) return []
+  if (guests.length === 0 && !song.artists) return [lineUpKey(credited)]
+
   const guestKeys = fragmentKeys(guests)
   const main = credited.filter(key => !guestKeys.includes(key))
   const everyone = [...(song.artists ? fragmentKeys(song.artists) : credited), ...guestKeys]
-  const keys = [main, everyone].map(lineUp => [...new Set(lineUp)].sort().join(''))
-  return [...new Set(keys)].filter(Boolean)
+  return [...new Set([lineUpKey(main), lineUpKey(everyone)])].filter(Boolean)
 }

@@ -9,7 +9,7 @@ const MAY_HAVE_NOTE = /[([{]|\s[-–—]\s|f(?:ea)?t[.\su]|master/i
 
 /** "Stay (With Me)" names no guest, and "Love (From My Heart)" no film. */
 const NAME_FOLLOWS = String.raw`\s+(?!(?:me|you|u|us|him|her|it|my|your|our|his|a|love)(?:\s|$))`
-const GUEST_NOTE = new RegExp(String.raw`^\s*(?:(?:feat|ft)(?:\.|\s)|featuring\s|with${NAME_FOLLOWS})(.+)`, 'i')
+const GUEST_NOTE = new RegExp(String.raw`^\s*(?:f(?:ea)?t[.\s]|featuring\s|(?:duet )?with${NAME_FOLLOWS})(.+)`, 'i')
 const EDITION_NOTE = new RegExp(
   String.raw`^\s*(?:music )?from${NAME_FOLLOWS}|re-?master|\b(?:single|album|lp) ver(?:sion|\.)\s*$|^bonus track$`,
   'i'

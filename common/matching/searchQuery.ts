@@ -6,8 +6,8 @@ import { plainWords } from './text'
 
 /** How many typed words can make up one word of a name, as in "a b b a". */
 const MOST_JOINED = 4
-/** Names join their parts in many ways, so between other words these need no match. */
-const CONJUNCTION = /^(?:and|[&+]|['’]?n['’]?)$/i
+/** People join names in many ways, so between other words these need no match. */
+const CONJUNCTION = /^(?:and|by|f(?:ea)?t\.?|[&+x]|['’]?n['’]?)$/i
 /** "dr." and "r.e.m" are whole words, and not the start of "dream" and "remix". */
 const ABBREVIATION = /[^.]\.$|^(?:\w\.){2,}\w$/
 const REGEXP_SYNTAX = /[$()*+.?[\\\]^{|}]/
@@ -30,13 +30,15 @@ export function readQuery (query: string): TypedWord[] {
     const isBetween = index > 0 && index < typed.length - 1
     return plainWords(word).length > 0 && !(isBetween && CONJUNCTION.test(word))
   })
-  const words = needed.length > 0 ? needed : typed
+  // Punctuation alone must be a whole name, like the band "!!!".
+  const isPunctuation = needed.length === 0
+  const words = isPunctuation ? typed : needed
   const letters = words.map(squash)
 
   return words.map((word, index) => {
     const run = letters.slice(Math.max(0, index + 1 - MOST_JOINED), index + 1)
     const spellings = run.map((_, count) => run.slice(-1 - count).join(''))
-    const ending = ABBREVIATION.test(word) ? String.raw`(?:\s|$)` : ''
+    const ending = isPunctuation || ABBREVIATION.test(word) ? String.raw`(?:\s|$)` : ''
     return { spellings, pattern: ` (?:${spellings.map(acrossSpaces).join('|')})${ending}` }
   })
 }
