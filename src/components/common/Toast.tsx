@@ -28,7 +28,15 @@ export function Toast () {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', right: spacing.lg, bottom: spacing.md, left: spacing.lg, flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
+  host: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.md,
+    left: spacing.lg,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
   bubble: {
     flexShrink: 1,
     maxWidth: sizes.dialog,
@@ -40,7 +48,7 @@ const styles = StyleSheet.create({
     borderColor: colors.cyanLine,
     backgroundColor: colors.raised,
     boxShadow: shadows.lifted,
-    // It may lie over the deck's buttons, which should keep working.
+    // Whatever it lies over keeps working.
     pointerEvents: 'box-none',
   },
   message: { flexShrink: 1, padding: spacing.md, pointerEvents: 'none' },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { Cover } from '@/components/common/Artwork'
 import { Button } from '@/components/common/Button'
 import { Text } from '@/components/common/Text'
+import { useIsSeen } from '@/components/common/useIsSeen'
 import { useDispatch } from '@/components/useDispatch'
 import { unhideArtist } from '@/core/hiddenArtists'
 import { t } from '@/lang'
@@ -9,11 +10,13 @@ import { radii, sizes, spacing } from '@/theme'
 
 const words = t.settings.hiddenArtists
 
-export function ArtistRow ({ name }: { name: string }) {
+export function ArtistRow ({ name, place }: { name: string, place: number }) {
   const dispatch = useDispatch()
+  // The second tap of a double tap would land on the row that has moved up.
+  const isSeen = useIsSeen(`${place} ${name}`)
 
   function unhide () {
-    void dispatch(unhideArtist(name))
+    if (isSeen) void dispatch(unhideArtist(name))
   }
 
   return (

@@ -10,7 +10,7 @@ import { ArtistRow } from './ArtistRow'
 
 const words = t.settings.hiddenArtists
 
-const renderItem: ListRenderItem<string> = ({ item }) => <ArtistRow name={item} />
+const renderItem: ListRenderItem<string> = ({ item, index }) => <ArtistRow name={item} place={index} />
 const keyByName = (name: string) => name
 
 export function HiddenArtistsScreen () {
