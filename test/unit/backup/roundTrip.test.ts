@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { isDeepStrictEqual } from 'node:util'
-import { backUp } from '@/core/backup/backUp'
+import { backUp, readBackupStatus } from '@/core/backup/backUp'
 import { MAX_BACKUP_BYTES } from '@/core/backup/format'
 import { restoreBackup } from '@/core/backup/restore'
 import { showScreen } from '@/core/boot'
@@ -95,6 +95,21 @@ describe('a backup', () => {
     expect(app.notices).toEqual([expect.stringContaining('over 256 MB')])
     expect(app.dialogs.saved).toEqual([])
   })
+})
+
+it('knows when the last backup was saved, and how many likes are newer', async () => {
+  const app = await world.launch()
+  await restore(app, backupText({ reactions: likesOf(songs(1001, 1600)) }))
+  app.dialogs.cancelsSave = true
+  await app.run(backUp())
+  expect(await app.run(readBackupStatus())).toEqual({ madeAt: undefined, newerLikes: 600 })
+
+  app.dialogs.cancelsSave = false
+  const { createdAt } = JSON.parse(await saveBackup(app))
+  await jest.advanceTimersByTimeAsync(1000)
+  await app.swipe('like', 2)
+  await app.swipe('skip')
+  expect(await (await world.launch()).run(readBackupStatus())).toEqual({ madeAt: createdAt, newerLikes: 2 })
 })
 
 describe('a transfer', () => {

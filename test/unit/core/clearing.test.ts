@@ -1,12 +1,15 @@
 import { clearHistory, loadHistory } from '@/core/history'
 import { playList } from '@/core/playback/list'
 import { clearSkips } from '@/core/reactions/bulk'
+import { StorageError } from '@/core/storage/errors'
 import { delay } from '@/utils/time'
-import { createWorld, song, titles } from '../../support/core'
+import { createDisk, createWorld, settle, song, titles } from '../../support/core'
+import { storedPast } from '../../support/core/history'
 
 let world
 
-const keysHolding = text => [...world.disk.values].filter(([key, value]) => (key + value).includes(text)).map(([key]) => key)
+const keysHolding = text =>
+  [...world.disk.values].filter(([key, value]) => (key + value).includes(text)).map(([key]) => key)
 
 function cutShort (pattern) {
   for (const [key, text] of world.disk.values) {
@@ -59,6 +62,45 @@ describe('Clear history', () => {
 
     expect([await app.run(loadHistory()), keysHolding('play:')]).toEqual([[], []])
   })
+})
+
+describe('on a full disk', () => {
+  let app
+
+  beforeEach(async () => {
+    app = await world.launch()
+    await app.swipe('skip', 2)
+    world.disk.latency = async method => {
+      if (!method.startsWith('get')) throw new Error('database or disk is full')
+    }
+  })
+
+  it('Clear history fails, and Recent stays', async () => {
+    await expect(app.run(clearHistory())).rejects.toThrow(StorageError)
+    expect(await app.run(loadHistory())).toHaveLength(3)
+  })
+
+  it('Clear skips fails, and the skips stay', async () => {
+    await expect(app.run(clearSkips())).rejects.toThrow(StorageError)
+    await settle()
+    expect(titles(app.cards())).toEqual(['Song 3', 'Song 4', 'Song 5'])
+  })
+})
+
+it('Clear skips takes effect before anything is tidied, and the next launch removes their details', async () => {
+  world.disk = createDisk(await storedPast(400))
+  const app = await world.launch()
+  await app.swipe('skip')
+  const isCleared = () => JSON.parse(world.disk.values.get('reactions')).skip.count === 0
+  world.disk.latency = async method => method === 'getAllKeys' && isCleared() && await new Promise(() => {})
+
+  await app.run(clearSkips())
+  expect(titles(app.cards())).toContain('Song 1')
+  expect(keysHolding('"skip","at"')).not.toEqual([])
+
+  world.disk.latency = async () => {}
+  await world.launch()
+  expect([...keysHolding('"skip","at"'), ...keysHolding(':skip:')]).toEqual([])
 })
 
 it('Clear skips leaves nothing of a damaged skip, and keeps what else was set aside', async () => {

@@ -1,6 +1,7 @@
 import { tapCard } from '@/core/deck/play'
-import { clearHistory, loadHistory, mergeHistory, removePlay } from '@/core/history'
+import { clearHistory, loadHistory, mergeHistory, recordPlay, removePlay } from '@/core/history'
 import { undoRemoval } from '@/core/reactions/undoRemoval'
+import { play } from '../../support/backups'
 import { createWorld, song, songs, titles } from '../../support/core'
 
 let world
@@ -42,6 +43,28 @@ it('puts a removed play back in its place, even after another has started', asyn
   expect(await recent(await world.launch())).toEqual(['Song 3', 'Song 2', 'Song 1'])
 })
 
+it('puts back every play that was removed while its toast showed', async () => {
+  const app = await world.launch()
+  await app.swipe('skip', 2)
+  const [third, , first] = await app.run(loadHistory())
+  app.dispatch(removePlay(third))
+  await app.run(removePlay(first))
+  expect([await recent(app), app.notices.at(-1)]).toEqual([['Song 2'], 'Removed 2 songs from Recent'])
+
+  await app.run(undoRemoval())
+  expect(await recent(app)).toEqual(['Song 3', 'Song 2', 'Song 1'])
+})
+
+it('saves a waiting play on going to the background, where timers stop and the app may be killed', async () => {
+  const app = await world.launch()
+  await app.run(recordPlay(song(101), 'preview'))
+  const isSaved = () => [...world.disk.values.values()].some(text => text.includes('song-101'))
+  expect(isSaved()).toBe(false)
+
+  await app.run(() => app.device.setForeground(false))
+  expect(isSaved()).toBe(true)
+})
+
 it('clears every play and no like', async () => {
   const app = await world.launch()
   await app.swipe('like', 50)
@@ -54,8 +77,7 @@ it('clears every play and no like', async () => {
 
 it('merges other plays by time, once', async () => {
   const app = await world.launch()
-  const plays = [-1000, 1000].map((offset, index) =>
-    ({ songId: `song-${101 + index}`, at: new Date(Date.now() + offset).toISOString(), mode: 'preview', snapshot: song(101 + index) }))
+  const plays = [-1000, 1000].map((ms, index) => play(song(101 + index), new Date(Date.now() + ms).toISOString()))
 
   expect([await app.run(mergeHistory(plays)), await app.run(mergeHistory(plays))]).toEqual([2, 0])
   expect(await recent(app)).toEqual(['Song 102', 'Song 1', 'Song 101'])
