@@ -5,6 +5,7 @@ import type { Tally } from '@/types/reaction'
 import { nowIso } from '@/utils/time'
 import type { Thunk } from '../context'
 import { loadHistory } from '../history'
+import { readMixes } from '../localLibrary/load'
 import type { ReactionStore } from '../reactionStore'
 import { put } from '../storage'
 import { createOutgoingFile, type OutgoingFile } from '../transfer/outgoingFile'
@@ -18,6 +19,7 @@ const readShortLists = (): Thunk<Promise<Omit<Backup, 'reactions'>>> => async (d
   hiddenArtists: selectHiddenArtists(getState()),
   history: (await dispatch(loadHistory())).filter(isPortable).map(({ order, ...play }) => play),
   playlistOrders: await readPlaylistOrders(storage),
+  mixes: await dispatch(readMixes()),
 })
 
 /** Writes the items of a JSON array, one to a line. */

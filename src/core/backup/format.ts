@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO'
 import { z } from 'zod'
+import { mixSchema } from '@/types/mix'
 import { playEventSchema } from '@/types/playback'
 import { reactionSchema } from '@/types/reaction'
 import { type Song, songSchema } from '@/types/song'
@@ -36,6 +37,7 @@ export const ENTRY_SCHEMAS = {
   history: playEventSchema.extend({ at: time }).refine(isPortable),
   playlistOrders: z.object({ playlistId: songSchema.shape.id, songIds: z.array(songSchema.shape.id) })
     .refine(fitsOneValue),
+  mixes: mixSchema.extend({ createdAt: time }).refine(fitsOneValue),
   reactions: reactionSchema.extend({ at: time, feedId: feedId.catch(''), order: order.catch(0).default(0) })
     .refine(isPortable),
 }

@@ -66,7 +66,7 @@ export async function readBackup (
   refuseOversized(source.size)
   if (source.size === 0) throw new TransferError(refusals.empty)
 
-  const backup: Backup = { hiddenArtists: [], history: [], playlistOrders: [], reactions: [] }
+  const backup: Backup = { hiddenArtists: [], history: [], playlistOrders: [], mixes: [], reactions: [] }
   const leftOut: LeftOut = { counts: {} }
 
   function take (list: BackupList, entries: unknown[], firstIndex = 0) {

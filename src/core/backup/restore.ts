@@ -4,6 +4,7 @@ import { selectHiddenArtists } from '@/store/hiddenArtists/selectors'
 import type { Thunk } from '../context'
 import { hideArtists } from '../hiddenArtists'
 import { mergeHistory } from '../history'
+import { mergeMixes } from '../localLibrary/mixes'
 import { drop, put } from '../storage'
 import { StorageError } from '../storage/errors'
 import { type ReportProgress, runTransfer, TransferError } from '../transfer/run'
@@ -27,6 +28,7 @@ const merge = (backup: Backup): Thunk<Promise<string>> => async (dispatch, getSt
     hiddenArtists: dispatch(hideArtists(backup.hiddenArtists)).length,
     history: await dispatch(mergeHistory(backup.history)),
     playlistOrders: await addPlaylistOrders(storage, backup.playlistOrders),
+    mixes: await dispatch(mergeMixes(backup.mixes)),
   })
 }
 

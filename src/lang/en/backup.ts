@@ -9,6 +9,7 @@ const NOUNS = {
   history: ['play'],
   hiddenArtists: ['hidden artist'],
   playlistOrders: ['playlist order'],
+  mixes: ['mix', 'mixes'],
 } satisfies Record<string, [one: string, many?: string]>
 
 type Counts = Partial<Record<keyof typeof NOUNS, number>>
@@ -36,8 +37,8 @@ export const backup = {
     `Last made ${day(time)}. ${newerLikes === 0 ? 'No likes' : formatCount(newerLikes, 'like')} since.`,
   restore: 'Restore from a file',
   restoreHint: "Adds to what's here, and erases nothing",
-  footnote: 'A backup is the only way to move your likes, skips, history, hidden artists and playlist orders ' +
-    'to a new device. Imported music and purchases are not in it.',
+  footnote: 'A backup is the only way to move your likes, skips, history, hidden artists, playlist orders and ' +
+    'mixes to a new device. Imported music and purchases are not in it.',
 
   starting: 'Getting ready…',
   writing: (songs: number) => `Writing… ${formatCount(songs, 'song')}`,

@@ -96,6 +96,7 @@ describe('a file is refused with its cause, and changes nothing,', () => {
     const world = createWorld()
     const app = await world.launch()
     await app.swipe('like')
+    await jest.advanceTimersByTimeAsync(3000)
     const before = new Map(world.disk.values)
 
     expect(await restore(app, content, options)).toMatch(cause)

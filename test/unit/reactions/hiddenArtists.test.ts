@@ -6,7 +6,7 @@ import { createWorld, song } from '../../support/core'
 const SONGS = [
   { artist: 'Mara & Otis' },
   { artist: 'Otis and Mara' },
-  { artist: 'Mara, Otis & Kit' },
+  { artist: 'Mara, Kit Vale & Otis' },
   { artist: 'Mara' },
   { artist: 'Otis' },
   { artist: 'Kit', title: 'Harbour (feat. Mara)' },

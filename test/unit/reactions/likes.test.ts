@@ -5,7 +5,7 @@ import { readLikedReactions } from '@/core/reactions/liked'
 import { like, readReactionKinds, unlike, unlikeAll } from '@/core/reactions/react'
 import { undoRemoval } from '@/core/reactions/undoRemoval'
 import { songsReceived, songsRemoved } from '@/store/catalog/actions'
-import { expectedLikes, similarToKey } from '@/utils/taste'
+import { expectedLikes, namedAsSimilarKey } from '@/utils/taste'
 import { artistKey } from '../../../common/matching/artists'
 import { createDisk, createWorld, song, songs, titles } from '../../support/core'
 import { indexAndRebuilt, storedPast } from '../../support/core/history'
@@ -120,7 +120,7 @@ describe('the songs of Liked and Recent', () => {
 })
 
 it('keeps the taste tallies right through every kind of change', async () => {
-  const key = similarToKey(artistKey('NOVA9'))
+  const key = namedAsSimilarKey(artistKey('NOVA9'))
   const readTally = async () => (await app.run((_, __, { reactions }) => reactions.readTallies([key]))).get(key)
   const [hit, rare] = [90, 20].map((popularity, index) => song(index + 1, { popularity, similarArtists: ['NOVA9'] }))
   world = createWorld()

@@ -94,7 +94,8 @@ it('keeps what the listener does at any moment of a restore, and every like of t
       }
       await wait(ms)
     }
-    await wait(10_000)
+    world.disk.latency = async () => {}
+    await wait(CALL_MS)
 
     expect((await app.likes()).sort()).toEqual([...expected].sort())
     expect(storedTitles(world, 'like').sort()).toEqual([...expected].sort())
