@@ -17,7 +17,12 @@ export function RoutedScreen ({ routeProps, ...placement }: Placement & { routeP
   const { name } = placement.handle
   const route = ROUTES[name]
   return (
-    <ScreenFrame {...placement} layout={LAYOUTS[route.kind]} hasAds={'hasAds' in route && route.hasAds}>
+    <ScreenFrame
+      {...placement}
+      layout={LAYOUTS[route.kind]}
+      hasAds={'hasAds' in route && route.hasAds}
+      hasOwnToast={'hasOwnToast' in route}
+    >
       <Content name={name} routeProps={routeProps} />
     </ScreenFrame>
   )

@@ -19,6 +19,8 @@ interface Tab extends Header {
   icon: IconName
   selectedIcon: IconName
   hasAds: boolean
+  /** The screen places the toast itself, because the usual place would cover its main controls. */
+  hasOwnToast?: true
 }
 
 type Presentation =
@@ -45,7 +47,7 @@ export const ROUTES: { [Name in ScreenName]: Name extends TabName ? Tab : Presen
   Onboarding: root,
   BootFailed: root,
 
-  Discover: { ...tab(titles.Discover, 'compass-outline', 'compass'), buttons: [search, gear] },
+  Discover: { ...tab(titles.Discover, 'compass-outline', 'compass'), buttons: [search, gear], hasOwnToast: true },
   Liked: tab(titles.Liked, 'heart-outline', 'heart'),
   Playlists: tab(titles.Playlists, 'musical-notes-outline', 'musical-notes'),
   LocalLibrary: { ...tab(titles.LocalLibrary, 'download-outline', 'download'), hasAds: false },

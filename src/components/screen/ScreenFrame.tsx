@@ -22,6 +22,7 @@ interface ScreenFrameProps extends Placement, PropsWithChildren {
   /** A `docked` screen lies between the header and the mini player. The others take the window and mind its insets themselves. */
   layout: 'docked' | 'window' | 'modal'
   hasAds: boolean
+  hasOwnToast: boolean
 }
 
 // A provider reports the insets that overlap its own view, and draws nothing before that unless it is given a guess.
@@ -32,7 +33,7 @@ function WindowToast () {
   return <View style={[styles.overlay, useSafeAreaInsets()]}><Toast /></View>
 }
 
-export function ScreenFrame ({ handle, isInFront, isHidden, layout, hasAds, children }: ScreenFrameProps) {
+export function ScreenFrame ({ handle, isInFront, isHidden, layout, hasAds, hasOwnToast, children }: ScreenFrameProps) {
   const crashed = (retry: () => void) => <Crashed onRetry={retry} onClose={layout === 'modal' ? handle.close : undefined} />
 
   const content = layout === 'docked'
@@ -41,7 +42,7 @@ export function ScreenFrame ({ handle, isInFront, isHidden, layout, hasAds, chil
         <View style={styles.body}>
           {/* A boundary of its own leaves the mini player working. */}
           <ErrorBoundary fallback={crashed}>{children}</ErrorBoundary>
-          {isInFront && <Toast />}
+          {isInFront && !hasOwnToast && <Toast />}
         </View>
         <Dock hasAds={hasAds} isHidden={isHidden} />
       </SafeAreaView>

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 import { OfflineBanner } from '@/components/common/OfflineBanner'
 import { Room } from '@/components/common/Room'
+import { Toast } from '@/components/common/Toast'
 import { useLayout } from '@/components/common/useLayout'
+import { useIsShown } from '@/store/app/hooks'
 import { useIsOffline } from '@/store/network/hooks'
 import { sizes, spacing } from '@/theme'
 import { Deck } from './deck/Deck'
@@ -10,6 +12,11 @@ import { JustLiked } from './JustLiked'
 
 /** The latest likes go beside the deck in a window this wide, or else below it in one this tall. */
 const ROOM_FOR_LIKES = sizes.sidebar * 2 + sizes.dialog
+
+/** It lies over the feeds, where it covers neither the card nor its buttons. */
+function FeedsToast () {
+  return useIsShown('Discover') && <Toast />
+}
 
 export function DiscoverScreen () {
   const { width, height, isWide, isShort, hasSidebar } = useLayout()
@@ -21,6 +28,7 @@ export function DiscoverScreen () {
         {/* A short window has no height to spare above the deck. */}
         {isShort && <OfflineBanner />}
         <FeedPicker isSidebar={hasSidebar} />
+        <FeedsToast />
       </View>
       <View style={styles.deck}>
         {isOffline && !isShort && <View style={!hasSidebar && styles.belowChips}><OfflineBanner /></View>}
