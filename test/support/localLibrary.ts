@@ -6,7 +6,12 @@ import { selectBatch, selectTracks } from '@/store/localLibrary/selectors'
 import { songOf } from '@/utils/localSongs'
 import { createLocalBilling } from '../../dev/services/billing'
 import { DEFAULT_SWITCHES } from '../../dev/switches'
+import { mp3 } from './audioFiles'
 import { createDisk, createWorld } from './core'
+import { pickable } from './files'
+
+/** An MP3 to import, named after its title. */
+export const tagged = (title, tags = {}) => pickable(`${title}.mp3`, mp3({ title, seconds: 0.2, ...tags }))
 
 /** A world with the local app store, whose `switches` a test can change. */
 export function createPaidWorld (switchesAtFirst = {}) {

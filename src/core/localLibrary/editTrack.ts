@@ -40,12 +40,13 @@ function movedTo (name: string, track: LocalTrack, state: RootState): LocalTrack
   return { ...track, album: name, albumArtist: joined?.artist ?? track.albumArtist }
 }
 
-/** An album artist that only repeats the artist goes with it, unless it holds the track to the rest of an album. */
-function creditedTo (artist: string, track: LocalTrack, state: RootState): LocalTrack {
-  const album = selectAlbumOf(state, track)
-  const keepsAlbumArtist = track.albumArtist !== track.artist || (album?.tracks.length ?? 0) > 1
-  const albumArtist = keepsAlbumArtist ? track.albumArtist : undefined
-  return { ...track, artist: artist || undefined, artists: undefined, albumArtist }
+/** An album stays together under its artist until none of its tracks is theirs, and then takes the tracks' artist. */
+function creditedTo (name: string, track: LocalTrack, state: RootState): [LocalTrack, ...LocalTrack[]] {
+  const artist = name || undefined
+  const edited = { ...track, artist, artists: undefined }
+  const others = selectAlbumOf(state, track)?.tracks.filter(other => other !== track) ?? []
+  if (track.albumArtist !== track.artist || others.some(other => other.artist !== artist)) return [edited]
+  return [{ ...edited, albumArtist: artist }, ...others.map(other => ({ ...other, albumArtist: artist }))]
 }
 
 /** Changes the record and never the file. If any field is wrong it changes nothing, and returns what is wrong. */
@@ -53,9 +54,9 @@ export const editTrack = (id: string, typed: Fields): Thunk<Fields | undefined> 
   const { values: { name, artist, album }, problems } = readFields(typed)
   if (Object.keys(problems).length > 0) return problems
 
-  let track = selectTrack(getState(), id)
+  const track = selectTrack(getState(), id)
   if (!track) return { name: t.localLibrary.edit.gone }
-  if (artist !== undefined) track = creditedTo(artist, track, getState())
-  if (album !== undefined) track = movedTo(album, track, getState())
-  void dispatch(updateTracks([{ ...track, displayName: name ?? track.displayName }]))
+  const [credited, ...restOfAlbum] = artist === undefined ? [track] : creditedTo(artist, track, getState())
+  const moved = album === undefined ? credited : movedTo(album, credited, getState())
+  void dispatch(updateTracks([{ ...moved, displayName: name ?? track.displayName }, ...restOfAlbum]))
 }

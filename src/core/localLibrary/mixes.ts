@@ -2,10 +2,12 @@ import { records } from '@/config/records'
 import { t } from '@/lang'
 import { selectGroup, selectIsInMix, selectMix, selectMixes, selectTracksOf } from '@/store/localLibrary/selectors'
 import { mixDeleted, mixesChanged } from '@/store/localLibrary/slice'
+import { listChanged, listCleared } from '@/store/queue/slice'
+import type { RootState } from '@/store/reducer'
 import type { LocalTrack } from '@/types/localTrack'
 import { FAVOURITES_ID, type Mix } from '@/types/mix'
 import type { Song } from '@/types/song'
-import { fileKeyOf } from '@/utils/localSongs'
+import { fileKeyOf, songOf } from '@/utils/localSongs'
 import { nowIso } from '@/utils/time'
 import type { Thunk } from '../context'
 import { isSameName, readName } from '../names'
@@ -37,10 +39,26 @@ const saveMix = (mix: Mix): Thunk => (dispatch, _, { storage }) => {
   dispatch(mixesChanged([mix]))
 }
 
+const shownTracks = (state: RootState, id: string) => selectGroup(state, 'mix', id)?.tracks ?? []
+
+const originOf = ({ id, name }: Mix) => ({ kind: 'mix', id, name } as const)
+
+/** If the mix is playing, its queue follows the edit. */
 const editMix = (id: string, edit: (mix: Mix) => Mix): Thunk => (dispatch, getState) => {
   const before = selectMix(getState(), id)
   const after = before && edit(before)
-  if (after && after !== before) dispatch(saveMix(after))
+  if (!after || after === before) return
+
+  const had = new Set(shownTracks(getState(), id).map(songOf))
+  dispatch(saveMix(after))
+  const has = new Set(shownTracks(getState(), id).map(songOf))
+  const isReordered = after.fileKeys !== before.fileKeys && has.size === had.size
+  dispatch(listChanged({
+    list: originOf(after),
+    added: [...has].filter(song => !had.has(song)),
+    removed: [...had].filter(song => !has.has(song)).map(song => song.id),
+    order: isReordered ? [...has].map(song => song.id) : undefined,
+  }))
 }
 
 /** A name that a mix already has leads to that mix. */
@@ -64,9 +82,12 @@ export const renameMix = (id: string, typed: string): Thunk<string | undefined> 
   dispatch(editMix(id, mix => ({ ...mix, name: read.name })))
 }
 
-export const deleteMix = (id: string): Thunk => (dispatch, _, { storage }) => {
+export const deleteMix = (id: string): Thunk => (dispatch, getState, { storage }) => {
+  const mix = selectMix(getState(), id)
+  if (!mix) return
   storage.write([drop(records.mix.at(id))])
   dispatch(mixDeleted(id))
+  dispatch(listCleared(originOf(mix)))
 }
 
 const append = (id: string, tracks: readonly LocalTrack[]) => editMix(id, mix => withFiles(mix, tracks.map(fileKeyOf)))
@@ -93,7 +114,7 @@ export const toggleFavourite = (song: Song): Thunk => (dispatch, getState) => {
 
 /** The places are those of the rows shown, which leave out files that have not been imported. */
 export const moveInMix = (id: string, from: number, to: number): Thunk => (dispatch, getState) => {
-  const shown = selectGroup(getState(), 'mix', id)?.tracks ?? []
+  const shown = shownTracks(getState(), id)
   const [moved, target] = [shown[from], shown[to]]
   if (!moved || !target) return
 

@@ -4,9 +4,11 @@ import { mainArtistIdOf } from '@/store/localLibrary/groups'
 import { selectAlbumOf, selectIsInMix, selectTrack } from '@/store/localLibrary/selectors'
 import { filesMissed } from '@/store/localLibrary/slice'
 import { selectOwns } from '@/store/purchases/selectors'
-import { UNSETTLED } from '@/types/localTrack'
+import { selectCurrentEntry, selectIsShuffled, selectQueueOrigin } from '@/store/queue/selectors'
+import type { RootState } from '@/store/reducer'
+import { type LocalTrack, UNSETTLED } from '@/types/localTrack'
 import { FAVOURITES_ID } from '@/types/mix'
-import type { AudioSource } from '@/types/music'
+import { type LocalSource, UnplayableError } from '@/types/player'
 import type { Song } from '@/types/song'
 import { trackIdOf } from '@/utils/localSongs'
 import { type LyricLine, parseLyrics } from '@/utils/lyrics'
@@ -23,16 +25,25 @@ async function readTrack ({ storage }: Context, id: string) {
   return stored === UNSETTLED ? undefined : stored
 }
 
+const isAlbumInOrder = (state: RootState): boolean =>
+  selectQueueOrigin(state)?.kind === 'localAlbum' && !selectIsShuffled(state) && !selectCurrentEntry(state)?.isAdded
+
+/** An album in order keeps the contrast between its tracks. The player can't go above full volume. */
+function volumeOf ({ trackGainDb, albumGainDb }: LocalTrack, state: RootState): number {
+  const gainDb = isAlbumInOrder(state) ? albumGainDb ?? trackGainDb : trackGainDb ?? albumGainDb
+  return Math.min(1, 10 ** ((gainDb ?? 0) / 20))
+}
+
 /** Rejects if the track or its file is missing, or the library is locked. */
-export const locateTrack = (song: Song): Thunk<Promise<AudioSource>> => async (dispatch, getState, context) => {
-  if (!selectOwns(getState(), 'offline_library')) throw new Error('The library is locked')
+export const locateTrack = (song: Song): Thunk<Promise<LocalSource>> => async (dispatch, getState, context) => {
+  if (!selectOwns(getState(), 'offline_library')) throw new UnplayableError(t.localLibrary.locked.toPlay)
 
   const id = trackIdOf(song)
   const track = await readTrack(context, id)
   const url = track && await context.files.locate(track.fileUri)
-  if (track && url) return { url }
+  if (track && url) return { url, codec: track.codec, volume: volumeOf(track, getState()) }
   dispatch(filesMissed([id]))
-  throw new Error('The file is missing')
+  throw new UnplayableError(t.localLibrary.fileMissing)
 }
 
 /** Stores the player's length of a track whose tags gave none. Theirs stands, since a player may only be estimating. */

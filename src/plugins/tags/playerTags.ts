@@ -55,7 +55,7 @@ const plausible = (gainDb: number) => Math.abs(gainDb) <= MAX_GAIN_DB ? gainDb :
 
 function replayGain (name: RegExp, metadata: IAudioMetadata): number | undefined {
   const [text = ''] = textsNamed(name, metadata)
-  return plausible(Number.parseFloat(text.replace(',', '.').replace('−', '-')))
+  return plausible(Number.parseFloat(text.replace(',', '.')))
 }
 
 /** Its first two hexadecimal numbers are the left and the right channel. */

@@ -5,6 +5,7 @@ import { Segments } from '@/components/common/Segments'
 import { useLayout } from '@/components/common/useLayout'
 import { t } from '@/lang'
 import { useImportedNames } from '@/store/localLibrary/hooks'
+import { useQueueOrigin } from '@/store/queue/hooks'
 import { sizes, spacing } from '@/theme'
 import { AllTracks } from './AllTracks'
 import { GroupList } from './GroupList'
@@ -28,7 +29,8 @@ function useQuery () {
 
 export function Collection () {
   const { width } = useLayout()
-  const [segment, setSegment] = useState<typeof SEGMENTS[number]>('tracks')
+  const playingFrom = useQueueOrigin()?.kind
+  const [segment, setSegment] = useState(SEGMENTS.find(kind => kind === playingFrom) ?? 'tracks')
   const [query, setQuery] = useQuery()
   const settledQuery = useDeferredValue(query)
   const isOneLine = width >= sizes.column

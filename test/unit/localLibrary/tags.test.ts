@@ -39,7 +39,9 @@ describe.each([['mp3', mp3], ['wav', wav], ['m4a', m4a]])('%s', (format, build) 
     expect(await tagsOf(build({ seconds: 4.8 }))).toEqual({ format, durationMs: 4800 })
   })
 
-  test.each([['AC/DC', 'AC/DC'], ['Up / Down', 'Up / Down'], [['Ira', 'Jass', 'June'], 'Ira, Jass, June']])('credits %j as %s', async (artist, shown) => {
+  test.each([
+    ['AC/DC', 'AC/DC'], ['Up / Down', 'Up / Down'], [['Ira', 'Jass', 'June'], 'Ira, Jass, June'],
+  ])('credits %j as %s', async (artist, shown) => {
     expect((await tagsOf(build({ artist }))).artist).toBe(shown)
   })
 
@@ -49,7 +51,8 @@ describe.each([['mp3', mp3], ['wav', wav], ['m4a', m4a]])('%s', (format, build) 
   })
 
   test('loses only the cover when that is past the budget', async () => {
-    expect(await tagsOf(build({ title: 'Big', seconds: 4.8, cover: coverOfSize(9 * MB) }))).toEqual({ format, title: 'Big', durationMs: 4800 })
+    expect(await tagsOf(build({ title: 'Big', seconds: 4.8, cover: coverOfSize(9 * MB) })))
+      .toEqual({ format, title: 'Big', durationMs: 4800 })
   })
 
   test('is still audio however its tags are damaged', async () => {
@@ -89,16 +92,37 @@ describe('an MP3 with no length header', () => {
 
 test.each([
   ['ID3v2.2 frame names in a v2.3 tag', [id3([['TP1\0', 'June Arcade']]), mpegFrames(1.2)], { artist: 'June Arcade' }],
-  ['text that follows a cover past the budget', [id3([pictureFrame(coverOfSize(6 * MB)), ['TIT2', 'After']]), mpegFrames(1.2)], { title: 'After' }],
+  [
+    'text that follows a cover past the budget',
+    [id3([pictureFrame(coverOfSize(6 * MB)), ['TIT2', 'After']]), mpegFrames(1.2)],
+    { title: 'After' },
+  ],
   ['an MP3 that starts with padding', [Buffer.alloc(5000), mpegFrames(1.2)], { format: 'mp3', durationMs: 1200 }],
-  ['an MP3 with padding after its tag', [id3([['TIT2', 'Gap']]), Buffer.alloc(5000), mpegFrames(1.2)], { title: 'Gap', durationMs: 1200 }],
+  [
+    'an MP3 with padding after its tag',
+    [id3([['TIT2', 'Gap']]), Buffer.alloc(5000), mpegFrames(1.2)],
+    { title: 'Gap', durationMs: 1200 },
+  ],
   ['Latin-1 in a WAV', [wav({ title: 'Déjà vu', encoding: 'latin1' })], { title: 'Déjà vu' }],
-  ['a WAV whose last chunk is damaged', [Buffer.from(wav({ title: 'Kept', cover: COVER }).toString('latin1').replace('ID3', 'XXX'), 'latin1')], { title: 'Kept', durationMs: 3000 }],
+  [
+    'a WAV whose last chunk is damaged',
+    [Buffer.from(wav({ title: 'Kept', cover: COVER }).toString('latin1').replace('ID3', 'XXX'), 'latin1')],
+    { title: 'Kept', durationMs: 3000 },
+  ],
   ['a 64-bit WAV', [Buffer.from('RF64'), wav().subarray(4)], { format: 'wav' }],
   ['an M4A whose track has a meta box', [m4a({ trackMeta: true })], { durationMs: 3200 }],
   ["an M4A with a recorder's brand", [m4a({ brand: '3gp4', title: 'Memo' })], { format: 'm4a', title: 'Memo' }],
-  ['an M4A with megabytes of tables before its tags', [m4a({ seconds: 96_000, title: 'Book', cover: COVER })], { title: 'Book', durationMs: 96_000_000, cover: { extension: 'png' } }],
-  ['blank and overlong text', [mp3({ title: ' \t ', artist: `a${'🎸'.repeat(400)}`, album: 'One\r\nTwo' })], { title: undefined, artist: `a${'🎸'.repeat(249)}`, album: 'One Two' }],
+  [
+    'an M4A with megabytes of tables before its tags',
+    [m4a({ seconds: 96_000, title: 'Book', cover: COVER })],
+    { title: 'Book', durationMs: 96_000_000, cover: { extension: 'png' } },
+  ],
+  [
+    'blank and overlong text',
+    [mp3({ title: ' \t ', artist: `a${'🎸'.repeat(400)}`, album: 'One\r\nTwo' })],
+    { title: undefined, artist: `a${'🎸'.repeat(249)}`, album: 'One Two' },
+  ],
+  ['an album artist alone', [mp3({ albumArtist: 'AC/DC' })], { artist: 'AC/DC', albumArtist: 'AC/DC' }],
   ['a cover that is no image', [mp3({ cover: PDF })], { cover: undefined, durationMs: 3000 }],
 ])('reads %s', async (_, parts, expected) => {
   expect(await tagsOf(...parts)).toMatchObject(expected)
