@@ -72,15 +72,23 @@ function cleanList (values: unknown[] = []): string[] {
   return [...new Set(items.map(item => item.trim()).filter(Boolean))]
 }
 
-/** The values of a tag that the library doesn't map. Formats prefix its name, as in `TXXX:ARTISTS`. */
-function nativeValues ({ native }: Tags, name: string): unknown[] {
-  const tags = Object.values(native).flat()
-  return tags.filter(({ id }) => id.toUpperCase().split(':').includes(name)).map(({ value }) => value)
+/** The values of tags that the library doesn't map. Formats prefix a tag's name, as in `TXXX:ARTISTS`. */
+function nativeValues ({ native }: Tags, ...names: string[]): unknown[] {
+  const tags = Object.values(native).flat().map(({ id, value }) => ({ names: id.toUpperCase().split(':'), value }))
+  return names.flatMap(name => tags.filter(tag => tag.names.includes(name)).map(({ value }) => value))
 }
 
 /** The library's `artist` is the whole credit where the tag has one, and otherwise only the first of its `artists`. */
 const creditOf = (credit?: string, names: string[] = []): string | undefined =>
   cleanText(names[0] === credit ? [...new Set(names)].join(', ') : credit)
+
+function albumArtistOf (tags: Tags): string | undefined {
+  const [custom] = nativeValues(tags, 'ALBUM ARTIST', 'ALBUMARTIST')
+  return creditOf(tags.common.albumartist, tags.common.albumartists) ?? cleanText(custom)
+}
+
+const isCompilation = (tags: Tags): boolean =>
+  tags.common.compilation ?? nativeValues(tags, 'TCMP', 'COMPILATION').includes('1')
 
 function artistsOf (tags: Tags): string[] | undefined {
   const listed = nativeValues(tags, 'ARTISTS').length > 0
@@ -91,13 +99,13 @@ function artistsOf (tags: Tags): string[] | undefined {
 function releaseDateOf (tags: Tags): string | undefined {
   const { releasedate, date, year } = tags.common
   // Before ID3v2.4 the day and month have a frame of their own, as DDMM.
-  const [dayAndMonth] = ['TDAT', 'TDA'].flatMap(name => nativeValues(tags, name))
+  const [dayAndMonth] = nativeValues(tags, 'TDAT', 'TDA')
   const fromFrames = `${year}-${String(dayAndMonth).replace(/^(\d\d)(\d\d)$/, '$2-$1')}`
   return DATE.exec(String(releasedate ?? date ?? fromFrames))?.[0]
 }
 
 function linkOf (tags: Tags): string | undefined {
-  return WEB_TAGS.flatMap(name => nativeValues(tags, name))
+  return nativeValues(tags, ...WEB_TAGS)
     .map(value => value instanceof Object && 'url' in value ? value.url : value)
     .map(address => songSchema.shape.link.parse(address))
     .find(Boolean)
@@ -106,7 +114,7 @@ function linkOf (tags: Tags): string | undefined {
 /** The one mapping from music-metadata's tags to a song's fields, for the app and the server. */
 export function tagFields (tags: Tags): TagFields {
   const { common } = tags
-  const albumArtist = creditOf(common.albumartist, common.albumartists)
+  const albumArtist = albumArtistOf(tags)
   const genres = cleanList(common.genre)
   return {
     title: cleanText(common.title),
@@ -116,7 +124,7 @@ export function tagFields (tags: Tags): TagFields {
     albumArtist,
     track: common.track.no || undefined,
     disc: common.disk.no || undefined,
-    isCompilation: common.compilation || undefined,
+    isCompilation: isCompilation(tags) || undefined,
     genres: genres.length > 0 ? genres : undefined,
     isrc: cleanText(common.isrc?.[0]),
     releaseDate: releaseDateOf(tags),
@@ -129,13 +137,17 @@ export function textFields (common: ICommonTagsResult) {
   return { title, artist, album, genre: genres?.[0], isrc, releaseDate }
 }
 
-/** The front cover, or else the first picture. Its bytes name its type, which tags often get wrong. */
-export async function coverOf ({ picture: pictures = [] }: ICommonTagsResult): Promise<Cover | undefined> {
-  const picture = pictures.find(({ type }) => type === 'Cover (front)') ?? pictures[0]
+/** The front cover, or else the first picture. */
+export const frontPicture = ({ picture: pictures = [] }: ICommonTagsResult): Uint8Array | undefined =>
+  (pictures.find(({ type }) => type === 'Cover (front)') ?? pictures[0])?.data
+
+/** The bytes name the cover's type, which tags often get wrong. */
+export async function coverOf (common: ICommonTagsResult): Promise<Cover | undefined> {
+  const picture = frontPicture(common)
   if (!picture) return undefined
   // file-type throws on some damaged pictures, which are then no cover.
-  const [detected] = await Promise.allSettled([fileTypeFromBuffer(picture.data)])
+  const [detected] = await Promise.allSettled([fileTypeFromBuffer(picture)])
   const type = detected.status === 'fulfilled' ? detected.value : undefined
   if (!type || !COVER_EXTENSIONS.includes(type.ext)) return undefined
-  return { mimeType: type.mime, extension: type.ext, bytes: picture.data }
+  return { mimeType: type.mime, extension: type.ext, bytes: picture }
 }

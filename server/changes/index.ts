@@ -1,6 +1,8 @@
 import { sql } from 'kysely'
 import { withMigratedDatabase } from '../database/migrate'
-import { withMediaBatch } from '../import/mediaBatch'
+import type { Database } from '../database/tables'
+import type { MediaBatch } from '../media/batch'
+import { withMediaTransaction } from '../media/transaction'
 import type { Settings } from '../settings'
 import type { Change } from './saveSongs'
 import { forgetOldChanges, nextVersion, readLatestChange } from './versions'
@@ -41,27 +43,27 @@ export function changeCatalog<Counts extends ChangeCounts> (
   work: (change: Change) => Promise<Counts>,
   { isDryRun = false } = {},
 ): Promise<Counts & { total: number }> {
-  return withMigratedDatabase(settings.databaseUrl, database => database.transaction().execute(async db => {
-    await sql`lock table changes in exclusive mode`.execute(db)
-    return withMediaBatch(settings, async media => {
-      await sql`
-        set local work_mem = '128MB';
-        set local maintenance_work_mem = '256MB';
-        set local gin_pending_list_limit = '64MB';
-        set local jit = off
-      `.execute(db)
-      const latest = await readLatestChange(db)
-      const change = { db, media, version: nextVersion(latest.change) }
+  async function makeChange (db: Database, media: MediaBatch) {
+    await sql`
+      set local work_mem = '128MB';
+      set local maintenance_work_mem = '256MB';
+      set local gin_pending_list_limit = '64MB';
+      set local jit = off
+    `.execute(db)
+    const latest = await readLatestChange(db)
+    const change = { db, media, version: nextVersion(latest.change) }
 
-      const counts = await work(change)
-      const { added = 0, updated = 0, removed = 0 } = counts
-      const changed = added + updated + removed
-      const total = latest.song_count + added - removed
-      if (isDryRun) throw new DryRunEnd({ ...counts, total })
-      if (changed > 0) await finishChange(change, changed, total)
-      return { ...counts, total }
-    })
-  })).catch((error: unknown) => {
+    const counts = await work(change)
+    const { added = 0, updated = 0, removed = 0 } = counts
+    const changed = added + updated + removed
+    const total = latest.song_count + added - removed
+    if (isDryRun) throw new DryRunEnd({ ...counts, total })
+    if (changed > 0) await finishChange(change, changed, total)
+    return { ...counts, total }
+  }
+
+  const transact = (database: Database) => withMediaTransaction(database, settings, makeChange)
+  return withMigratedDatabase(settings.databaseUrl, transact).catch((error: unknown) => {
     if (error instanceof DryRunEnd) return error.result
     throw error
   })

@@ -5,7 +5,7 @@ import { lookupHashesOf } from '../catalog/lookups'
 import { searchColumns } from '../catalog/searchKeys'
 import { cachedGenresOf } from '../catalog/songs'
 import type { Database, StoredSong } from '../database/tables'
-import type { MediaBatch } from '../import/mediaBatch'
+import type { MediaBatch } from '../media/batch'
 
 /** A change to the catalog that is under way. */
 export interface Change {
@@ -98,8 +98,9 @@ export interface SongEdit {
   after: StoredSong
 }
 
-export async function saveSongs ({ db, version }: Change, edits: SongEdit[]): Promise<void> {
+export async function saveSongs ({ db, media, version }: Change, edits: SongEdit[]): Promise<void> {
   const replaced = edits.flatMap(({ before }) => before ?? [])
+  media.release(replaced.flatMap(song => [song.preview, song.artwork, song.thumbnail]))
   if (replaced.length > 0) await deleteSongs(db, replaced, version)
   if (edits.length > 0) await db.executeQuery(insertSongs(db, edits.map(({ after }) => after), version))
 }

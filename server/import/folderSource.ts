@@ -1,60 +1,48 @@
-import { readdir } from 'node:fs/promises'
-import { extname, join, parse } from 'node:path'
-import { audioFormatSchema } from '@/types/localTrack'
-import { explain } from '../errors'
-import { deriveId } from './derivedId'
-import type { MediaBatch } from './mediaBatch'
-import { asImage, readClip } from './mediaFiles'
+import { join, parse } from 'node:path'
+import { listFolder } from './folderFiles'
+import { type ImportedFile, importImageFile, importSongFiles, type PreviewOptions } from './mediaFiles'
+import { mapOnEveryCore, reportFileFault } from './mediaJobs'
 import { readReleaseDate } from './releaseDate'
-import { type ImportRow, MAX_DURATION_MS, type Source } from './source'
-import { isrcSchema, splitList, tidy } from './text'
+import type { ImportRow, Source } from './source'
+import { cleanText, listSome, readIsrc, splitList } from './text'
 
 const UNKNOWN_ARTIST = 'Unknown artist'
-const MOST_NAMED = 10
 
-/** In name order, without hidden files, such as the `._` twins that macOS leaves. */
-async function * filesBelow (root: string, folder = ''): AsyncGenerator<string> {
-  const entries = (await readdir(join(root, folder), { withFileTypes: true })).filter(({ name }) => !name.startsWith('.'))
-  for (const entry of entries.sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }))) {
-    if (entry.isDirectory()) yield * filesBelow(root, join(folder, entry.name))
-    else yield join(folder, entry.name)
-  }
-}
-
-const isNamedAsAudio = (name: string): boolean => audioFormatSchema.safeParse(extname(name).slice(1).toLowerCase()).success
-
-async function readSong (path: string, media: MediaBatch): Promise<ImportRow> {
-  const clip = await readClip(path)
-  const { tags } = clip
+function toRow (path: string, { id, tags, durationMs, sound, cover }: ImportedFile): ImportRow {
   const { name, base } = parse(path)
-  const preview = await media.addClip(clip)
-  const cover = tags.cover && await asImage(tags.cover.bytes)
   return {
-    // The address stands for the clip's bytes, so a moved or renamed file stays the same song.
-    id: deriveId(preview),
-    title: tags.title ?? (tidy(name.normalize()) || base),
+    id,
+    isIdDerived: true,
+    title: tags.title ?? (cleanText(name.normalize()) || base),
     artist: tags.artist ?? UNKNOWN_ARTIST,
+    artists: tags.artists ?? [],
     album: tags.album,
-    genres: splitList(tags.genres?.[0] ?? ''),
+    genres: splitList(tags.genres?.join(';') ?? ''),
     releaseDate: readReleaseDate(tags.releaseDate ?? '').date,
-    durationMs: tags.durationMs && tags.durationMs <= MAX_DURATION_MS ? tags.durationMs : undefined,
-    isrc: isrcSchema.safeParse(tags.isrc).data,
-    preview,
-    artwork: cover && await media.addImage(cover),
+    isrc: readIsrc(tags.isrc ?? ''),
+    link: tags.link,
+    durationMs,
+    ...sound,
+    ...cover,
   }
 }
 
-/** Every MP3, M4A and WAV file in a folder and its subfolders, each a song and its own preview. */
-export const folderSource = (root: string): Source => async function * ({ media, refuse, note }) {
-  const ignored: string[] = []
-  for await (const name of filesBelow(root)) {
-    if (isNamedAsAudio(name)) {
-      const song = await readSong(join(root, name), media).catch((error: unknown) => refuse(name, explain(error)))
-      if (song) yield song
-    } else {
-      ignored.push(name)
-    }
-  }
-  const rest = ignored.length > MOST_NAMED ? ` and ${ignored.length - MOST_NAMED} more` : ''
-  if (ignored.length > 0) note(`Ignored files that aren't MP3, M4A or WAV: ${ignored.slice(0, MOST_NAMED).join(', ')}${rest}`)
+/** Every audio file in a folder and below it. A song with no cover of its own takes the one beside it. */
+export const folderSource = (root: string, options: PreviewOptions = {}): Source => async function * (tools) {
+  const { songs, ignored } = await listFolder(root)
+  if (ignored.length > 0) tools.note(`Ignored files that are neither songs nor their covers: ${listSome(ignored)}`)
+
+  const files = songs.map(song => ({
+    ...song,
+    path: join(root, song.name),
+    refuse: (cause: string) => tools.refuse(song.name, cause),
+  }))
+  const imported = [...await importSongFiles(files, tools, options)]
+
+  const needed = new Set(imported.flatMap(([file, song]) => song.cover ? [] : file.cover ?? []))
+  const covers = await mapOnEveryCore([...needed], 'Scaling covers', tools, name =>
+    importImageFile(join(root, name), tools.media)
+      .catch(reportFileFault(cause => tools.note(`Ignored ${name}, which ${cause}`))))
+
+  for (const [file, song] of imported) yield { ...covers.get(file.cover ?? ''), ...toRow(file.path, song) }
 }

@@ -20,6 +20,9 @@ export interface ImportOptions {
   /** Does all the work, and then keeps none of it. */
   isDryRun?: boolean
   onNote?: (message: string) => void
+  /** For a source that may have nothing left to do. */
+  allowsNoRows?: boolean
+  onProgress?: (message: string) => void
   onRow?: (rowsRead: number) => void
   /** Every row is read and sound. */
   onSaving?: (rowsRead: number) => void
@@ -32,16 +35,18 @@ export interface ImportCounts extends MergeCounts {
   total: number
 }
 
-async function readSource (source: Source, { media }: Change, staging: Staging, options: ImportOptions) {
+async function readSource (source: Source, { db, media }: Change, staging: Staging, options: ImportOptions) {
   const faults = collectFaults()
   let rows = 0
-  for await (const row of source({ media, refuse: faults.add, note: message => options.onNote?.(message) })) {
+  const note = (message: string) => options.onNote?.(message)
+  const progress = (message: string) => options.onProgress?.(message)
+  for await (const row of source({ db, media, refuse: faults.add, note, progress })) {
     rows++
     options.onRow?.(rows)
     if (faults.isEmpty()) await staging.add(row)
   }
   faults.throwIfAny()
-  if (rows === 0) throw new Error('There are no songs to import.')
+  if (rows === 0 && !options.allowsNoRows) throw new Error('There are no songs to import.')
   return rows
 }
 

@@ -1,11 +1,12 @@
-import type { MediaBatch } from './mediaBatch'
+import type { Database } from '../database/tables'
+import type { MediaBatch } from '../media/batch'
 
 export const MAX_DURATION_MS = 24 * 60 * 60 * 1000
 
 /** One song as a source gives it. A field that is left out keeps what the catalog has. */
 export interface ImportRow {
   id: string
-  /** The source gave no id, so the row may describe a song that is stored under another. */
+  /** The operator didn't choose the id, so the row may describe a song that is stored under another. */
   isIdDerived?: boolean
   title: string
   artist: string
@@ -13,9 +14,9 @@ export interface ImportRow {
   album?: string
   genres?: string[]
   tags?: string[]
-  /** Adds or removes the tag `australian`, and leaves the others. */
+  /** Puts the tag `australian` on or takes it off, and leaves the other tags. */
   isAustralian?: boolean
-  /** YYYY-MM-DD. */
+  /** A year, a year and month, or a full ISO date. */
   releaseDate?: string
   durationMs?: number
   isrc?: string
@@ -40,11 +41,15 @@ export interface ImportRow {
 }
 
 export interface SourceTools {
+  /** The import's transaction. */
+  db: Database
   media: MediaBatch
   /** Dooms the import. The source reads on, so that one run reports every fault. */
   refuse: (place: string, cause: string) => void
   /** Tells the operator of something that doesn't stop the import. */
   note: (message: string) => void
+  /** Says how far a long step has come. It is called more often than anyone could read. */
+  progress: (message: string) => void
 }
 
 export type Source = (tools: SourceTools) => Iterable<ImportRow> | AsyncIterable<ImportRow>

@@ -1,6 +1,4 @@
-import { folderSource } from '../../server/import/folderSource'
 import { readSettings } from '../../server/settings'
-import { mp3 } from '../support/audioFiles'
 import { runSql } from '../support/database'
 import { runScript, startServerProcess } from '../support/serverProcess'
 import { idsOf, setUpCatalog } from './support/catalog'
@@ -67,13 +65,12 @@ describe('npm run server', () => {
 
   test('finishes a download that is under way before it stops', async () => {
     // Larger than the sockets' buffers, so that it can't have been sent before it is read.
-    const clip = Buffer.concat([mp3(), Buffer.alloc(32 * 1024 * 1024)])
-    await catalog.write('long.mp3', clip)
-    await catalog.import(folderSource(catalog.folder))
-    const [{ previewUrl }] = await catalog.feed()
+    const clip = Buffer.alloc(32 * 1024 * 1024)
+    const name = `${'a'.repeat(64)}.mp3`
+    await catalog.write(`../media/${name}`, clip)
     server = await startServerProcess(catalog.env)
 
-    const download = await fetch(previewUrl.replace(catalog.url, server.url))
+    const download = await fetch(`${server.url}/v1/media/${name}`)
     const stopped = server.stop()
     await until(() => expect(server.output.stdout).toContain('Stopping'))
     expect((await download.arrayBuffer()).byteLength).toBe(clip.length)

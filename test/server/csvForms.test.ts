@@ -15,8 +15,10 @@ const SONGS = [
 ].map(song => ({ ...song, source: 'catalog', storefront: 'AU' }))
 
 const quoted = cell => /[,;"\n]/.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell
-const saved = (rows = [HEADER, ...ROWS], separator = ',', lineEnd = '\n') => rows.map(cells => cells.map(quoted).join(separator) + lineEnd).join('')
-const withColumn = (name, cells) => saved([HEADER, ...ROWS.map((row, index) => row.with(HEADER.indexOf(name), cells[index]))])
+const saved = (rows = [HEADER, ...ROWS], separator = ',', lineEnd = '\n') =>
+  rows.map(cells => cells.map(quoted).join(separator) + lineEnd).join('')
+const withColumn = (name, cells) =>
+  saved([HEADER, ...ROWS.map((row, index) => row.with(HEADER.indexOf(name), cells[index]))])
 
 test.each([
   ['nothing unusual', saved()],
@@ -44,7 +46,8 @@ test.each([
 
 test('dates that read two ways load once their order is stated', async () => {
   const text = withColumn('release_date', ['03/02/2024', '02/03/2024', '12/02/2024'])
-  await expect(catalog.importCsv(text)).rejects.toThrow('line 2: release_date "03/02/2024" could have the day or the month first; pass --dates')
+  await expect(catalog.importCsv(text))
+    .rejects.toThrow('line 2: release_date "03/02/2024" could have the day or the month first; pass --dates')
   await catalog.importCsv(text, { dates: 'dmy' })
   expect(await catalog.feed()).toEqual(SONGS)
 })
@@ -57,7 +60,7 @@ test('quotation marks inside a typed title stay', async () => {
 test.each([
   ['is empty', '', 'The file is empty'],
   ['has only a header', 'title,artist\n', 'no songs to import'],
-  ['lacks a required column', 'title,singer\nA,B', 'The header has no column artist'],
+  ['lacks a required column', 'title,mood\nA,B', 'The header has no column artist'],
   ['has no header', 'Harbour,Kai', 'No header with the columns title and artist'],
   ['has a column twice', 'title,artist,Title\nA,B,C', 'line 1: the column title is there twice'],
   ['is Latin-1', Buffer.from(`title,artist\n${'A,B\n'.repeat(20_000)}Café,Kai`, 'latin1'), 'not UTF-8'],
@@ -69,7 +72,8 @@ test.each([
   ['has a quote that swallows rows', 'title,artist\n"A,B\nC,D\n"E, F",G', 'line 2: a quotation mark is never closed'],
   ['has an endless row', `title,artist\nA,${'b'.repeat(1_100_000)}`, 'larger than 1 MB'],
   ['has a fault below a cell of two lines', 'New\r\n\r\ntitle,artist\r\n"A\r\nB",C\r\n\r\nD,\r\n', 'line 7: artist is missing'],
-  ['mixes the orders of its dates', withColumn('release_date', ['25/02/2024', '02/25/2024', '03/02/2024']), 'line 4: release_date "03/02/2024" could have'],
+  ['mixes the orders of its dates', withColumn('release_date', ['25/02/2024', '02/25/2024', '03/02/2024']),
+    'line 4: release_date "03/02/2024" could have'],
 ])('a file that %s is refused with the cause', async (_fault, content, cause) => {
   await expect(catalog.importCsv(content)).rejects.toThrow(cause)
 })
@@ -77,15 +81,9 @@ test.each([
 test.each([
   ['id', '1.44082E+09', 'was rounded by a spreadsheet'],
   ['id', 'local:1', 'starts with local:'],
-  ['album', 'a'.repeat(501), 'is longer than 500 characters'],
-  ['release_date', '2023-02-29', 'is not a date'],
-  ['duration_ms', '3:35', 'is not a whole number'],
-  ['duration_ms', '215.5', 'is not a whole number'],
-  ['duration_ms', '2.15E+05', 'written in full'],
-  ['duration_ms', '99999999999', 'from 1 to 86,400,000'],
-  ['isrc', 'AUABC24', "doesn't have 12 letters and digits"],
   ['storefronts', 'AU;India', 'two-letter region code'],
-  ['tags', '!!!', 'letters and digits'],
+  ['preview_start', '1:75', 'is not a time'],
+  ['chart:au', 'first', 'is not a whole number'],
 ])('a bad %s is refused by line and cause (%#)', async (column, cell, cause) => {
   const { message } = await catalog.importCsv([`title,artist,${column}`, `Harbour,Kai,${cell}`]).catch(error => error)
   expect(message).toContain(`line 2: ${column} "${cell.slice(0, 60)}`)

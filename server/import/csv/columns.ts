@@ -1,59 +1,68 @@
-import { z } from 'zod'
-import { SONG_LIMITS, storefrontSchema } from '@/types/song'
 import { foldWords } from '../../../common/matching/text'
-import { API_LIMITS, nameSchema } from '../../contract/requests'
-import { MAX_DURATION_MS } from '../source'
-import { isrcSchema, splitList } from '../text'
-import { SCIENTIFIC, wholeNumberSchema } from './numbers'
+import { nameSchema } from '../../contract/requests'
 
-const MOST_ITEMS = 300
-const MAX_RANK = 1_000_000_000
+/** What exporters, transfer tools and chart downloads call each column. Where a file has several, the first wins. */
+const OTHER_HEADINGS = {
+  id: ['track id', 'song id', 'spotify id', 'spotify track id', 'track uri', 'spotify uri', 'uri'],
+  title: ['track name', 'track title', 'song name', 'song title', 'song', 'name', 'track'],
+  artist: [
+    'artist name', 'artist names', 'artists name', 'artists names', 'track artist', 'track artists', 'singer',
+    'singers', 'singer name', 'performer', 'primary artist', 'primary artists',
+  ],
+  artists: [],
+  artist_ids: ['artist uris'],
+  album: ['album name', 'album title', 'track album', 'track album name', 'collection name'],
+  genre: ['genres', 'track genre', 'primary genre', 'primary genre name', 'artist genres', 'playlist genre'],
+  tags: [],
+  australian: ['aus flag', 'is australian'],
+  release_date: [
+    'released date', 'date released', 'album release date', 'track album release date', 'album date', 'released',
+    'release year', 'released year', 'year',
+  ],
+  duration_ms: ['track duration ms', 'song duration ms', 'length ms', 'track time millis'],
+  duration: ['duration s', 'duration sec', 'duration seconds', 'track duration', 'length', 'time'],
+  isrc: ['track isrc'],
+  popularity: ['track popularity', 'song popularity', 'spotify popularity'],
+  link: ['track url', 'song url', 'track link', 'track view url', 'spotify url', 'external url', 'url'],
+  storefronts: [],
+  picks: [],
+  similar_artists: [],
+  preview: ['preview url', 'track preview url', 'track preview'],
+  preview_start: [],
+  audio_hash: [],
+  artwork: ['artwork url', 'album image url', 'album art', 'album cover', 'cover url', 'cover', 'image url', 'image'],
+  thumbnail: ['thumbnail url'],
+  chart_rank: ['chart position', 'rank', 'position', 'pos', 'this week', 'daily rank', 'all time rank'],
+}
 
-const upTo = (characters: number) => z.string({ error: 'is missing' }).max(characters, { error: `is longer than ${characters} characters`, abort: true })
-const text = z.string({ error: 'is missing' }).normalize().pipe(upTo(SONG_LIMITS.text))
+/** A column such as `chart:au` holds the ranks of that chart. */
+export type ChartColumn = `chart:${string}`
+export type Column = keyof typeof OTHER_HEADINGS | ChartColumn
 
-const listOf = (item: z.ZodType<string, string>, split = splitList) => z.string().transform(split)
-  .pipe(z.array(item).max(MOST_ITEMS, `has more than ${MOST_ITEMS} entries`))
-  .transform(items => [...new Set(items)])
+/** "Release Date", "releaseDate" and "release_date" are one heading. */
+export const headingKey = (heading: string): string => foldWords(heading).join('')
 
-const tag = z.string().transform(name => foldWords(name).join('-'))
-  .refine(name => nameSchema.safeParse(name).success, `holds a tag that isn't 1 to ${API_LIMITS.name} letters and digits`)
+const COLUMN_OF_HEADING = new Map(Object.entries(OTHER_HEADINGS).flatMap(([column, headings]) =>
+  [column, ...headings].map(heading => [headingKey(heading), column as Column])))
+const PREFERENCE = [...COLUMN_OF_HEADING.keys()]
 
-// A phone in the UK reports GB.
-const storefront = z.string().toUpperCase()
-  .refine(code => storefrontSchema.safeParse(code).success, "holds something that isn't a two-letter region code, such as AU")
-  .transform(code => code === 'UK' ? 'GB' : code)
+export const isChartColumn = (column: Column | undefined): column is ChartColumn => /^chart:/.test(column ?? '')
 
-// A spreadsheet takes a numeric id for a number: it may add ".0", or round it away.
-const id = upTo(SONG_LIMITS.id)
-  .overwrite(cell => cell.replace(/^(\d+)\.0+$/, '$1'))
-  .refine(cell => !SCIENTIFIC.test(cell), 'was rounded by a spreadsheet; format the column as text and enter the ids again')
-  .refine(cell => !cell.startsWith('local:'), "starts with local:, which the app keeps for a listener's own files")
+function columnOf (heading: string): Column | undefined {
+  const [, chart] = /^chart: ?(.+)/.exec(heading.toLowerCase()) ?? []
+  return chart && nameSchema.safeParse(chart).success ? `chart:${chart}` : COLUMN_OF_HEADING.get(headingKey(heading))
+}
 
-/** The cells of a row that aren't empty, by column. */
-export const cellsSchema = z.object({
-  title: text,
-  artist: text,
-  ...z.object({
-    id,
-    album: text,
-    genre: listOf(text),
-    tags: listOf(tag),
-    release_date: upTo(100),
-    duration_ms: wholeNumberSchema(MAX_DURATION_MS),
-    isrc: isrcSchema,
-    storefronts: listOf(storefront, cell => cell.split(/[,;|/ ]/).filter(Boolean)),
-    similar_artists: listOf(text),
-    preview: upTo(SONG_LIMITS.url),
-    artwork: upTo(SONG_LIMITS.url),
-    chart_rank: wholeNumberSchema(MAX_RANK),
-  }).partial().shape,
-})
+/** The column that each heading is read as. An unknown heading has none, and nor has one that a better one beats. */
+export function columnsOf (headings: string[]): Array<Column | undefined> {
+  const candidates = headings.map(heading => ({ key: headingKey(heading), column: columnOf(heading) }))
+  const has = (wanted: Column) => candidates.some(({ column }) => column === wanted)
 
-export type Column = keyof z.infer<typeof cellsSchema>
-
-const squash = (heading: string): string => foldWords(heading).join('')
-const COLUMNS = new Map(cellsSchema.keyof().options.map(column => [squash(column), column]))
-
-/** "Release Date", "releaseDate" and "release_date" are one column. */
-export const columnOf = (heading: string): Column | undefined => COLUMNS.get(squash(heading))
+  return candidates.map(({ key, column }) => {
+    // In a chart, a bare year may be the chart's own.
+    if (!column || (key === 'year' && has('chart_rank'))) return undefined
+    if (column === 'artists' && !has('artist')) return 'artist'
+    const rivals = candidates.filter(other => other.column === column)
+    return rivals.some(other => PREFERENCE.indexOf(other.key) < PREFERENCE.indexOf(key)) ? undefined : column
+  })
+}

@@ -1,7 +1,6 @@
 import { parse } from 'csv-parse/sync'
-import { tidy } from '../text'
-import { type Column, columnOf } from './columns'
-import { LINE_BREAK, NOT_UTF8, textOf } from './records'
+import { type Column, columnsOf, headingKey } from './columns'
+import { cleanCell, LINE_BREAK, NOT_UTF8, textOf } from './records'
 
 const DELIMITERS = [',', ';', '\t', '|']
 const REQUIRED: Column[] = ['title', 'artist']
@@ -11,11 +10,18 @@ export interface Header {
   delimiter: string
   line: number
   headings: string[]
-  /** By place in the row. An unknown heading has none. */
+  /** By place in the row. A heading that isn't read has none. */
   columns: Array<Column | undefined>
   /** The most cells that a row may have. */
   width: number
 }
+
+/** Whether the column goes by the catalog's own name for it, and not by a service's. */
+export const hasOwnHeading = ({ headings, columns }: Header, column: Column): boolean =>
+  headingKey(headings[columns.indexOf(column)] ?? '') === headingKey(column)
+
+/** A service's file is taken as it comes, where the operator's own can be put right. */
+export const isServiceExport = (header: Header): boolean => REQUIRED.some(column => !hasOwnHeading(header, column))
 
 async function firstLines (path: string): Promise<string[]> {
   const chunks = textOf(path)
@@ -25,30 +31,30 @@ async function firstLines (path: string): Promise<string[]> {
 }
 
 const cellsOf = (line: string, delimiter: string): string[] =>
-  parse(line, { delimiter, ltrim: true, relax_quotes: true, skip_records_with_error: true })[0]?.map(tidy) ?? []
+  parse(line, { delimiter, ltrim: true, relax_quotes: true, skip_records_with_error: true })[0]?.map(cleanCell) ?? []
 
 function headerOf (lines: string[], delimiter: string, wanted: Column[]): Header | undefined {
   const rows = lines.map(line => cellsOf(line, delimiter))
-  const index = rows.findIndex(cells => wanted.every(column => cells.map(columnOf).includes(column)))
+  const index = rows.map(columnsOf).findIndex(columns => wanted.every(column => columns.includes(column)))
   const headings = rows[index]
   if (!headings) return undefined
-  // Some programs end every row with a separator. Where only some rows are wider than the header, their cells have slipped.
+  // Some programs end every row with a separator. Where only some rows are wider, their cells have slipped.
   const widths = rows.slice(index + 1).filter(cells => cells.some(Boolean)).map(cells => cells.length)
   const width = Math.max(headings.length, widths.length > 1 ? Math.min(...widths) : 0)
-  return { delimiter, line: index + 1, headings, columns: headings.map(columnOf), width }
+  return { delimiter, line: index + 1, headings, columns: columnsOf(headings), width }
 }
 
 const headerWith = (lines: string[], wanted: Column[]): Header | undefined =>
   DELIMITERS.map(delimiter => headerOf(lines, delimiter, wanted)).find(Boolean)
 
 function whyNoHeader (lines: string[]): string {
-  if (!lines.some(tidy)) return 'The file is empty.'
+  if (!lines.some(cleanCell)) return 'The file is empty.'
   const missing = REQUIRED.filter(column => !headerWith(lines, [column]))
   if (missing.length === 1) return `The header has no column ${missing.join()}.`
   return `No header with the columns ${REQUIRED.join(' and ')} is in the first ${MOST_LINES} lines.`
 }
 
-/** The first line that names both required columns, whichever way it is divided. Whatever stands above it is a title. */
+/** The first line that names both required columns, whichever way it is divided. What stands above it is a title. */
 export async function findHeader (path: string): Promise<Header> {
   const lines = await firstLines(path)
   const header = headerWith(lines, REQUIRED)

@@ -1,48 +1,66 @@
+import { existsSync } from 'node:fs'
 import { realpath } from 'node:fs/promises'
 import { isAbsolute, relative, resolve, sep } from 'node:path'
-import { LRUCache } from 'lru-cache'
-import { SONG_LIMITS } from '@/types/song'
-import type { MediaBatch } from '../mediaBatch'
-import { readClip, readImage } from '../mediaFiles'
+import { mediaNameOf } from '../../media/batch'
+import type { CoverAddresses } from '../../media/cover'
+import { type ImportedFile, importImageFile, importSongFiles, type PreviewOptions, type SongFile } from '../mediaFiles'
+import { mapOnEveryCore, reportFileFault } from '../mediaJobs'
+import type { SourceTools } from '../source'
+import { readCell, type ReportCell } from './cellFaults'
+import { time } from './cells'
+import type { TableRow } from './table'
 
-type MediaColumn = 'preview' | 'artwork'
-
-/** Resolves to the address to store for a cell, or rejects with what is wrong with it. */
-export type MediaCellReader = (column: MediaColumn, cell: string) => Promise<string>
+/** What became of the files that a CSV file names, by line. */
+export interface RowFiles {
+  songs: Map<number, ImportedFile>
+  covers: Map<number, CoverAddresses>
+}
 
 const HAS_SCHEME = /^[a-z][a-z\d+.-]*:(?! )/i
 
-function webAddress (cell: string): string {
-  const url = URL.parse(cell)
-  if (!url || !['http:', 'https:'].includes(url.protocol)) throw new Error('is neither an http(s) URL nor a relative path')
-  if (url.username || url.password) throw new Error('holds a sign-in, which every listener would be sent')
-  if (url.href.length > SONG_LIMITS.url) throw new Error(`is longer than ${SONG_LIMITS.url} characters`)
-  return url.href
+/** The cell, if it is a file's path and not a web address or one in the media folder. */
+export function pathIn ({ cells }: TableRow, column: 'preview' | 'artwork'): string | undefined {
+  const cell = cells.get(column)
+  return !cell || HAS_SCHEME.test(cell) || mediaNameOf(cell) ? undefined : cell
 }
 
+export const namesFile = (row: TableRow): boolean => Boolean(pathIn(row, 'preview') ?? pathIn(row, 'artwork'))
+
 /** Whatever is imported is published, so a file from someone else mustn't reach the rest of the disk. */
-async function fileInside (folder: string, cell: string): Promise<string> {
-  const path = await realpath(resolve(folder, cell.replaceAll('\\', '/'))).catch(() => undefined)
-  if (!path) throw new Error("was not found in the CSV file's folder")
+async function fileInside (folder: string, cell = ''): Promise<string> {
+  const named = resolve(folder, cell.replaceAll('\\', '/'))
+  if (!existsSync(named)) throw new Error("was not found in the CSV file's folder")
+  const path = await realpath(named)
   const route = relative(await realpath(folder), path)
   if (route.split(sep)[0] === '..' || isAbsolute(route)) throw new Error("is outside the CSV file's folder")
   return path
 }
 
-export function createMediaCellReader (folder: string, media: MediaBatch): MediaCellReader {
-  // An album's songs share a cover.
-  const recent = new LRUCache<string, string>({ max: 1000 })
+/** Makes the previews and covers for all rows at once, so that every core has work and the time left is known. */
+export async function importRowFiles (
+  table: AsyncIterable<TableRow[]>,
+  tools: SourceTools,
+  { folder, report, ...options }: PreviewOptions & { folder: string, report: ReportCell },
+): Promise<RowFiles> {
+  const rows: TableRow[] = []
+  for await (const batch of table) rows.push(...batch.filter(namesFile))
 
-  async function addFile (column: MediaColumn, cell: string): Promise<string> {
-    const path = await fileInside(folder, cell)
-    return column === 'preview' ? media.addClip(await readClip(path)) : media.addImage(await readImage(path))
+  const files: Array<SongFile & { line: number }> = []
+  for (const row of rows.filter(row => pathIn(row, 'preview'))) {
+    const refuse = (cause: string) => report(row, 'preview', cause)
+    const path = await fileInside(folder, pathIn(row, 'preview')).catch(reportFileFault(refuse))
+    const previewStartMs = readCell(row, 'preview_start', time, report)
+    if (path) files.push({ line: row.line, name: `line ${row.line}`, path, refuse, previewStartMs })
   }
+  const songs = await importSongFiles(files, tools, options)
 
-  return async (column, cell) => {
-    if (HAS_SCHEME.test(cell)) return webAddress(cell)
-    const key = `${column}/${cell}`
-    const address = recent.get(key) ?? await addFile(column, cell)
-    recent.set(key, address)
-    return address
+  const covers = await mapOnEveryCore(rows.filter(row => pathIn(row, 'artwork')), 'Scaling covers', tools, row =>
+    fileInside(folder, pathIn(row, 'artwork'))
+      .then(path => importImageFile(path, tools.media))
+      .catch(reportFileFault(cause => report(row, 'artwork', cause))))
+
+  return {
+    songs: new Map(Array.from(songs, ([{ line }, song]) => [line, song])),
+    covers: new Map(Array.from(covers, ([{ line }, cover]) => [line, cover])),
   }
 }

@@ -1,66 +1,97 @@
-import { explain } from '../../errors'
+import { SONG_LIMITS } from '@/types/song'
+import { isClip } from '../../media/preview'
 import { deriveId } from '../derivedId'
 import type { ImportRow } from '../source'
-import { cellsSchema, type Column } from './columns'
-import type { MediaCellReader } from './mediaCells'
+import { isList } from '../text'
+import { readCell, type ReportCell } from './cellFaults'
+import * as cells from './cells'
+import type { Column } from './columns'
+import { type Header, hasOwnHeading } from './header'
+import { pathIn, type RowFiles } from './mediaCells'
 import type { TableRow } from './table'
 
 /** What a row needs to know of its file. */
-export interface RowContext {
-  chart: string | undefined
-  hasStorefronts: boolean
-  readDate: (cell: string) => Promise<string>
-  readMedia: MediaCellReader
+interface RowContext {
+  header: Header
+  charts: Array<{ id: string, column: Column }>
+  readDate: (cell: string) => string
+  readAddress: (cell: string) => string
+  report: ReportCell
 }
 
-const MOST_QUOTED = 60
+type Credit = Pick<ImportRow, 'artist' | 'artists'>
 
-function describe (column: Column, cell: string | undefined, cause: string): string {
-  if (cell === undefined) return `${column} ${cause}`
-  return `${column} ${JSON.stringify(cell.length > MOST_QUOTED ? `${cell.slice(0, MOST_QUOTED)}…` : cell)} ${cause}`
-}
-
-/** The row as a song. Each thing that is wrong with it goes to `refuse`. */
-export async function readRow ({ cells, misfit }: TableRow, context: RowContext, refuse: (cause: string) => void): Promise<ImportRow | undefined> {
-  if (misfit) {
-    refuse(misfit)
-    return undefined
+/** Services list a song's artists in one cell. Commas divide it only where the number of artists' ids confirms it. */
+function readServiceCredit (cell: string, artistIds: string | undefined): Credit {
+  if (isList(cells.decodeText(cell))) {
+    const artists = cells.names(cell).slice(0, SONG_LIMITS.artists)
+    return { artist: cells.text(artists.join(', ')), artists }
   }
+  // Some exporters write a comma inside a name as "\,".
+  const unescape = (name: string) => cells.text(name.replaceAll('\\,', ','))
+  const names = cell.split(/(?<!\\), ?/)
+  if (names.length !== artistIds?.split(',').length) return { artist: unescape(cell) }
+  const artists = names.slice(0, SONG_LIMITS.artists).map(unescape)
+  return { artist: cells.text(artists.join(', ')), artists }
+}
 
-  async function attempt (column: Column, read: (cell: string) => Promise<string>): Promise<string | undefined> {
-    const cell = cells[column]
-    try {
-      return cell && await read(cell)
-    } catch (error) {
-      refuse(describe(column, cell, explain(error)))
-      return undefined
+/** Returns a function that reads a row as a song, and reports each cell that is wrong. */
+export function createRowReader ({ header, charts, readDate, readAddress, report }: RowContext) {
+  const hasOwnIds = hasOwnHeading(header, 'id')
+  const hasOwnCredits = hasOwnHeading(header, 'artist')
+
+  return (row: TableRow, files: RowFiles | undefined): ImportRow | undefined => {
+    const read = <Value>(column: Column, reader: (cell: string) => Value) => readCell(row, column, reader, report)
+    const readOrClear = (column: Column, reader: (cell: string) => string[]) =>
+      !row.cells.has(column) && header.columns.includes(column) ? [] : read(column, reader)
+    const readCredit = (cell: string): Credit =>
+      hasOwnCredits ? { artist: cells.text(cell) } : readServiceCredit(cell, row.cells.get('artist_ids'))
+
+    if (!row.cells.has('title')) report(row, 'title', 'is missing')
+    if (!row.cells.has('artist')) report(row, 'artist', 'is missing')
+    const title = read('title', cells.text)
+    const credit = read('artist', readCredit)
+    if (!title || !credit) return undefined
+
+    let ranks: ImportRow['ranks']
+    for (const chart of charts) {
+      const rank = read(chart.column, cells.rank)
+      if (rank) ranks = { ...ranks, [chart.id]: rank }
     }
-  }
 
-  const { data, error } = cellsSchema.safeParse(cells)
-  if (error) {
-    const causes = error.issues.map(({ path, message }) => {
-      const column = cellsSchema.keyof().parse(path[0])
-      return describe(column, cells[column], message)
-    })
-    new Set(causes).forEach(cause => refuse(cause))
-    return undefined
-  }
+    const id = read('id', cells.id)
+    const isrc = read('isrc', cells.isrc)
+    const song = files?.songs.get(row.line)
+    const songLength = song && !isClip(song) ? song.durationMs : undefined
+    const thumbnail = read('thumbnail', readAddress)
+    const artwork = pathIn(row, 'artwork') ? undefined : read('artwork', readAddress) ?? thumbnail
+    const cover = artwork ? { artwork, thumbnail } : files?.covers.get(row.line) ?? song?.cover
+    const hasAudioFile = pathIn(row, 'preview') !== undefined
 
-  return {
-    id: data.id ?? deriveId(data.title, data.artist, data.album, data.isrc),
-    title: data.title,
-    artist: data.artist,
-    album: data.album,
-    genres: data.genre,
-    tags: data.tags,
-    releaseDate: await attempt('release_date', context.readDate),
-    durationMs: data.duration_ms,
-    isrc: data.isrc,
-    storefronts: context.hasStorefronts ? data.storefronts ?? [] : undefined,
-    similarArtists: data.similar_artists,
-    preview: await attempt('preview', cell => context.readMedia('preview', cell)),
-    artwork: await attempt('artwork', cell => context.readMedia('artwork', cell)),
-    ranks: context.chart && data.chart_rank ? { [context.chart]: data.chart_rank } : undefined,
+    return {
+      id: id ?? deriveId(row.cells.get('title'), row.cells.get('artist'), row.cells.get('album'), isrc),
+      isIdDerived: !id || !hasOwnIds,
+      title,
+      artist: credit.artist,
+      artists: read('artists', cells.names)?.slice(0, SONG_LIMITS.artists) ?? credit.artists,
+      album: read('album', cells.text),
+      genres: read('genre', cells.genres),
+      tags: readOrClear('tags', cells.tags),
+      isAustralian: read('australian', cells.yesOrNo),
+      releaseDate: read('release_date', readDate),
+      durationMs: read('duration_ms', cells.milliseconds) ?? read('duration', cells.length) ?? songLength,
+      isrc,
+      storefronts: readOrClear('storefronts', cells.regions),
+      picks: readOrClear('picks', cells.regions),
+      similarArtists: read('similar_artists', cells.names),
+      popularity: read('popularity', cells.popularity),
+      link: read('link', cells.webAddress),
+      preview: hasAudioFile ? song?.sound.preview : read('preview', readAddress),
+      audioHash: hasAudioFile ? song?.sound.audioHash : read('audio_hash', cells.hash),
+      previewStartMs: hasAudioFile ? song?.sound.previewStartMs : read('preview_start', cells.time),
+      artwork: cover?.artwork,
+      thumbnail: cover?.thumbnail,
+      ranks,
+    }
   }
 }
