@@ -20,8 +20,9 @@ const fillsPage = new URLSearchParams(location.search).get('frame') === '0' ||
 
 if (fillsPage) {
   if (window.frameElement) obeyAirplaneMode(window.frameElement)
+  const usesCatalog = document.body.dataset.catalog === 'true'
   start(
-    createStandIns({ switches, origin: location.origin, usesCatalog: document.body.dataset.catalog === 'true', cover }),
+    createStandIns({ switches, origin: location.origin, usesCatalog, cover }),
     { shell: createBrowserShell(root), Gradient, files, dialogs, cacheFolder },
   )
 } else {

@@ -11,6 +11,7 @@ import { createStandIns } from './services'
 // Whatever address this bundle came from reaches the dev server, from an emulator and from a device alike.
 const { origin } = new URL(NativeModules.SourceCode.getConstants().scriptURL)
 
+const usesCatalog = process.env.EXPO_PUBLIC_DEV_CATALOG === 'true'
 const { switches, loaded } = createStoredSwitches()
 const cover = createCover()
 const phone = createPhone()
@@ -23,6 +24,6 @@ const shell: Shell = {
 
 addControlsToDevMenu(switches, cover)
 start(
-  createStandIns({ switches: switches.get, origin, usesCatalog: process.env.EXPO_PUBLIC_DEV_CATALOG === 'true', cover }),
+  createStandIns({ switches: switches.get, origin, usesCatalog, cover }),
   { ...phone, shell },
 )

@@ -13,13 +13,23 @@ export interface Switches {
   owned: ProductId[]
   /** Milliseconds added to feed, audio and artwork requests. */
   latency: number
+  /** Hands in what a release does, and no stand-in. This is read once, at launch. */
+  release: boolean
   /** The sizes of the sample catalog, its library and its longest playlist. These are read once, at launch. */
   songs?: number
   library?: number
   tracks?: number
 }
 
-export const DEFAULT_SWITCHES: Switches = { subscriber: false, sync: true, auth: 'ask', purchase: 'purchased', owned: [], latency: 0 }
+export const DEFAULT_SWITCHES: Switches = {
+  subscriber: false,
+  sync: true,
+  auth: 'ask',
+  purchase: 'purchased',
+  owned: [],
+  latency: 0,
+  release: false,
+}
 
 /** While a page has this cookie, the dev server drops its requests for songs and media. */
 export const OFFLINE_COOKIE = 'riffdeck-offline=1'
@@ -27,14 +37,16 @@ export const OFFLINE_COOKIE = 'riffdeck-offline=1'
 export const latencySchema = z.coerce.number().int().min(0).max(60_000)
 
 const size = z.coerce.number().int().min(0).max(1_000_000)
+const products = z.array(z.enum(['offline_library', 'remove_ads']))
 
 const querySchema = z.object({
   subscriber: z.stringbool(),
   sync: z.stringbool(),
   auth: z.enum(['ask', 'denied', 'restricted']),
   purchase: z.enum(['purchased', 'cancelled', 'pending', 'failed']),
-  owned: z.string().transform(list => list.split(',').filter(Boolean)).pipe(z.array(z.enum(['offline_library', 'remove_ads']))),
+  owned: z.string().transform(list => list.split(',').filter(Boolean)).pipe(products),
   latency: latencySchema,
+  release: z.stringbool(),
   songs: size,
   library: size,
   tracks: size,
@@ -51,6 +63,7 @@ const toText = (value: Switches[keyof Switches]) => String(typeof value === 'boo
 
 /** The inverse of `parseSwitches`. It leaves defaults out. */
 export function formatSwitches (switches: Switches): string {
-  const changed = querySchema.keyof().options.filter(name => toText(switches[name]) !== toText(DEFAULT_SWITCHES[name]))
+  const names = querySchema.keyof().options
+  const changed = names.filter(name => toText(switches[name]) !== toText(DEFAULT_SWITCHES[name]))
   return changed.map(name => `${name}=${toText(switches[name])}`).join('&')
 }

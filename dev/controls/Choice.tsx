@@ -24,7 +24,9 @@ interface ChoiceProps<Value> {
 export function Choice<const Value> ({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
     <Group label={label}>
-      {Object.entries(options).map(([name, option]) => <Chip key={name} label={name} isSelected={option === value} onPress={() => onChange(option)} />)}
+      {Object.entries(options).map(([name, option]) => (
+        <Chip key={name} label={name} isSelected={option === value} onPress={() => onChange(option)} />
+      ))}
     </Group>
   )
 }

@@ -5,12 +5,18 @@ import { readSettings } from '../../server/settings'
 import { startServer } from '../../server/start'
 import { catalogRows } from '../catalog/rows'
 
-/** Runs the real catalog server behind the page's address, with the sample songs if its database has none. */
-export const catalog: FastifyPluginAsync = async app => {
+const EMPTY_CATALOG = `The catalog is empty. Fill it with one of:
+  npm run catalog -- import FOLDER
+  npm run dev -- --sample-songs`
+
+/** Runs the real catalog server behind the page's address. */
+export const catalog: FastifyPluginAsync<{ loadsSampleSongs: boolean }> = async (app, { loadsSampleSongs }) => {
   const settings = readSettings({ LOG_LEVEL: 'warn', ...process.env, HOST: '127.0.0.1', PORT: '0' })
-  if (await isCatalogEmpty(settings)) {
-    console.log('The catalog is empty: loading the sample songs.')
+  if (loadsSampleSongs) {
+    console.log('Loading the sample songs into the catalog.')
     await importCatalog(settings, catalogRows)
+  } else if (await isCatalogEmpty(settings)) {
+    console.log(EMPTY_CATALOG)
   }
 
   const server = await startServer(settings)

@@ -10,9 +10,15 @@ const environmentSchema = z.object({
   DATABASE_URL: variable(z.string().optional()),
 })
 
+const FLAG = { type: 'boolean', default: false } as const
+
 export function readSettings () {
-  const { values } = parseArgs({ options: { production: { type: 'boolean', default: false } } })
+  const { values } = parseArgs({ options: { production: FLAG, 'sample-songs': FLAG } })
   const { data, error } = environmentSchema.safeParse(process.env)
   if (error) throw new Error(z.prettifyError(error))
-  return { host: data.HOST, port: data.PORT, usesCatalog: data.DATABASE_URL !== undefined, isProduction: values.production }
+
+  const usesCatalog = data.DATABASE_URL !== undefined
+  const loadsSampleSongs = values['sample-songs']
+  if (loadsSampleSongs && !usesCatalog) throw new Error('--sample-songs needs DATABASE_URL.')
+  return { host: data.HOST, port: data.PORT, usesCatalog, loadsSampleSongs, isProduction: values.production }
 }

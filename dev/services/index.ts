@@ -1,4 +1,5 @@
 import type { Services } from '@/types/host'
+import { createCatalogClient } from '../../server/client'
 import type { Cover } from '../cover'
 import type { Switches } from '../switches'
 import { createLocalAds } from './ads'
@@ -17,6 +18,9 @@ interface StandInOptions {
 }
 
 export function createStandIns ({ switches, origin, usesCatalog, cover }: StandInOptions): Services {
+  // The same as index.js, which a test holds it to.
+  if (switches().release) return { music: createCatalogClient(origin) }
+
   const music = createSampleMusic({ switches, store, origin, sizes: switches() })
   return {
     music: usesCatalog ? withCatalog(music, { origin, switches }) : music,

@@ -6,8 +6,18 @@ test('an address with no switches gives the defaults', () => {
 })
 
 test('every switch is read, and written back the same', () => {
-  const query = 'subscriber=1&sync=0&auth=denied&purchase=pending&owned=offline_library,remove_ads&latency=300&songs=0'
-  const switches = { subscriber: true, sync: false, auth: 'denied', purchase: 'pending', owned: ['offline_library', 'remove_ads'], latency: 300, songs: 0 }
+  const query = 'subscriber=1&sync=0&auth=denied&purchase=pending&owned=offline_library,remove_ads' +
+    '&latency=300&release=1&songs=0'
+  const switches = {
+    subscriber: true,
+    sync: false,
+    auth: 'denied',
+    purchase: 'pending',
+    owned: ['offline_library', 'remove_ads'],
+    latency: 300,
+    release: true,
+    songs: 0,
+  }
 
   expect(parseSwitches(`?${query}`)).toEqual(switches)
   expect(formatSwitches(switches)).toBe(query)
