@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react'
+import type { PropsWithChildren } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useNavigator } from '@/components/AppProviders'
 import { Badge } from '@/components/common/Badge'
 import { IconButton } from '@/components/common/IconButton'
 import { Text } from '@/components/common/Text'
 import { useLayout } from '@/components/common/useLayout'
+import { TrackAlbumLink, TrackHeart } from '@/components/localLibrary/TrackControls'
 import { useProblem } from '@/components/player/playbackWords'
 import { Heart } from '@/components/song/Heart'
 import { t } from '@/lang'
@@ -22,12 +23,13 @@ function Source ({ song }: { song: Song }) {
   return mode && <Badge label={t.player.modes[mode]} />
 }
 
-/** Everything from the title down. An imported song can't be liked or added to a playlist. */
-export function Controls ({ song, queueButton }: { song: Song, queueButton?: ReactNode }) {
+/** Everything from the title down. Its children join the last row of buttons. */
+export function Controls ({ song, children }: PropsWithChildren<{ song: Song }>) {
   const navigator = useNavigator()
   const { isShort, isTall } = useLayout()
   const gap = isTall ? spacing.xl : spacing.sm
   const isCatalog = song.source === 'catalog'
+  const addToPlaylist = () => navigator.open('AddToPlaylist', { songs: [song] })
   return (
     <View style={[styles.controls, { gap, paddingBottom: gap }]}>
       <View>
@@ -35,20 +37,17 @@ export function Controls ({ song, queueButton }: { song: Song, queueButton?: Rea
           <View style={styles.words}>
             <Text role='heading' variant='title' numberOfLines={isShort ? 1 : 2}>{song.title}</Text>
             <Text tone='soft' isTight numberOfLines={1}>{song.artist}</Text>
+            {!isCatalog && <TrackAlbumLink song={song} />}
           </View>
-          {isCatalog && <Heart song={song} size='lg' />}
+          {isCatalog ? <Heart song={song} size='lg' /> : <TrackHeart song={song} />}
         </View>
         <SeekBar key={song.id}><Source song={song} /></SeekBar>
       </View>
       <View style={styles.transport}><Transport /></View>
       <View style={styles.extras}>
-        <View style={styles.slot}><SleepButton /></View>
-        {isCatalog && (
-          <View style={styles.slot}>
-            <IconButton icon='add-circle-outline' label={t.common.addToPlaylist} onPress={() => navigator.open('AddToPlaylist', { songs: [song] })} />
-          </View>
-        )}
-        {queueButton && <View style={styles.slot}>{queueButton}</View>}
+        <SleepButton />
+        {isCatalog && <IconButton icon='add-circle-outline' label={t.common.addToPlaylist} onPress={addToPlaylist} />}
+        {children}
       </View>
     </View>
   )
@@ -60,6 +59,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginRight: -spacing.sm },
   transport: { marginHorizontal: -spacing.sm },
   words: { flex: 1 },
-  extras: { flexDirection: 'row' },
-  slot: { flex: 1, alignItems: 'center' },
+  extras: { flexDirection: 'row', justifyContent: 'space-around' },
 })

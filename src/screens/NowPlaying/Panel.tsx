@@ -1,8 +1,9 @@
-import { useState } from 'react'
+import { type PropsWithChildren, type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Artwork } from '@/components/common/Artwork'
 import { Room } from '@/components/common/Room'
 import { useLayout } from '@/components/common/useLayout'
+import { Lyrics } from '@/components/localLibrary/Lyrics'
 import { t } from '@/lang'
 import { radii, shadows, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
@@ -10,38 +11,50 @@ import { Controls } from './Controls'
 import { Queue } from './Queue'
 import { Toggle } from './Toggle'
 
+/** What can take the cover's place. */
+const VIEWS = {
+  lyrics: { icon: 'text', label: t.player.lyrics },
+  queue: { icon: 'list', label: t.player.queue },
+} as const
+
+type ViewName = keyof typeof VIEWS
+
+interface ArrangementProps extends PropsWithChildren {
+  controls: ReactNode
+}
+
 function LargeCover ({ song }: { song: Song }) {
   return (
     <Room style={styles.stage}>
-      {({ width, height }) => <View style={styles.cover}><Artwork song={song} size={Math.min(width, height, sizes.card.artwork.maxOnTablet)} radius={radii.card} /></View>}
+      {({ width, height }) => (
+        <View style={styles.cover}>
+          <Artwork song={song} size={Math.min(width, height, sizes.card.artwork.maxOnTablet)} radius={radii.card} />
+        </View>
+      )}
     </Room>
   )
 }
 
-/** On a phone the queue takes the cover's place. */
-function PhonePanel ({ song }: { song: Song }) {
+function OnPhone ({ controls, children }: ArrangementProps) {
   const { isShort } = useLayout()
-  const [showsQueue, setShowsQueue] = useState(false)
   return (
     <View style={isShort ? styles.columns : styles.fill}>
-      <View style={styles.centered}>{showsQueue ? <Queue /> : <LargeCover song={song} />}</View>
-      <View style={isShort && styles.centered}>
-        <Controls song={song} queueButton={<Toggle icon='list' label={t.player.queue} isOn={showsQueue} onPress={() => setShowsQueue(!showsQueue)} />} />
-      </View>
+      <View style={styles.centered}>{children}</View>
+      <View style={isShort && styles.centered}>{controls}</View>
     </View>
   )
 }
 
 /** A tablet has room for the queue as well: under the controls, or, held upright, under both columns. */
-function TabletPanel ({ song }: { song: Song }) {
+function OnTablet ({ controls, children }: ArrangementProps) {
   const { width, height } = useLayout()
   const isUpright = height > width
   return (
     <View style={styles.padded}>
       <View style={[styles.columns, isUpright && { maxHeight: width / 2 }]}>
-        <LargeCover song={song} />
+        <View style={styles.centered}>{children}</View>
         <View style={styles.centered}>
-          <Controls song={song} />
+          {controls}
           {!isUpright && <Queue />}
         </View>
       </View>
@@ -52,7 +65,23 @@ function TabletPanel ({ song }: { song: Song }) {
 
 export function Panel ({ song }: { song: Song }) {
   const { isWide, isShort } = useLayout()
-  return isWide && !isShort ? <TabletPanel song={song} /> : <PhonePanel song={song} />
+  const isTablet = isWide && !isShort
+  const [chosen, setChosen] = useState<ViewName>()
+  const isOffered = { lyrics: song.source === 'local', queue: !isTablet }
+  const shown = chosen && isOffered[chosen] ? chosen : undefined
+
+  const toggle = (name: ViewName) => isOffered[name] && (
+    <Toggle {...VIEWS[name]} isOn={shown === name} onPress={() => setChosen(shown === name ? undefined : name)} />
+  )
+
+  const Arrangement = isTablet ? OnTablet : OnPhone
+  return (
+    <Arrangement controls={<Controls song={song}>{toggle('lyrics')}{toggle('queue')}</Controls>}>
+      {shown === undefined && <LargeCover song={song} />}
+      {shown === 'lyrics' && <Lyrics song={song} />}
+      {shown === 'queue' && <Queue />}
+    </Arrangement>
+  )
 }
 
 const styles = StyleSheet.create({

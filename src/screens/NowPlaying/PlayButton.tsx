@@ -19,7 +19,12 @@ export function PlayButton () {
   const wantsSound = useWantsSound()
   const { icon, label } = status === 'failed' ? RETRY : playOrPause(wantsSound)
   return (
-    <Touchable aria-label={label} isDisabled={status === 'unavailable'} onPress={() => dispatch(togglePlayback())} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      isDisabled={status === 'unavailable'}
+      onPress={() => dispatch(togglePlayback())}
+      style={styles.button}
+    >
       <Gradient colors={gradients.neon} {...diagonal} style={StyleSheet.absoluteFill} />
       <Icon name={icon} size='xl' tone='onAccent' />
     </Touchable>
@@ -27,5 +32,13 @@ export function PlayButton () {
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.play, height: sizes.play, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radii.pill, boxShadow: shadows.pink },
+  button: {
+    width: sizes.play,
+    height: sizes.play,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    boxShadow: shadows.pink,
+  },
 })

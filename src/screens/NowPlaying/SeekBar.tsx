@@ -10,7 +10,10 @@ import { colors, sizes, spacing } from '@/theme'
 import { formatDuration } from '@/utils/format'
 
 // VoiceOver lists these too, by their names if they have no label.
-const SPOKEN_ACTIONS = [{ name: 'increment', label: t.player.seekForward }, { name: 'decrement', label: t.player.seekBack }]
+const SPOKEN_ACTIONS = [
+  { name: 'increment', label: t.player.seekForward },
+  { name: 'decrement', label: t.player.seekBack },
+]
 const SPOKEN_STEP = 0.1
 
 /** The only part of the panel that renders on a tick. Its children stand between the two times. */
@@ -29,7 +32,8 @@ export function SeekBar ({ children }: PropsWithChildren) {
     setHold(undefined)
   }
 
-  const step = ({ nativeEvent }: AccessibilityActionEvent) => seekTo(played + (nativeEvent.actionName === 'increment' ? SPOKEN_STEP : -SPOKEN_STEP))
+  const step = ({ nativeEvent }: AccessibilityActionEvent) =>
+    seekTo(played + (nativeEvent.actionName === 'increment' ? SPOKEN_STEP : -SPOKEN_STEP))
 
   return (
     <View>
@@ -63,7 +67,9 @@ export function SeekBar ({ children }: PropsWithChildren) {
       <View style={styles.times}>
         <Text testID='elapsed' variant='note' isTight style={styles.time}>{formatDuration(elapsedMs)}</Text>
         {children}
-        <Text variant='note' isTight style={[styles.time, styles.remaining]}>{hasLength && t.player.remaining(formatDuration(durationMs - elapsedMs))}</Text>
+        <Text variant='note' isTight style={[styles.time, styles.remaining]}>
+          {hasLength && t.player.remaining(formatDuration(durationMs - elapsedMs))}
+        </Text>
       </View>
     </View>
   )
@@ -71,7 +77,13 @@ export function SeekBar ({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   slider: { height: sizes.touch },
-  times: { minHeight: spacing.xl, flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm, pointerEvents: 'none' },
+  times: {
+    minHeight: spacing.xl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -spacing.sm,
+    pointerEvents: 'none',
+  },
   time: { flex: 1 },
   remaining: { textAlign: 'right' },
 })

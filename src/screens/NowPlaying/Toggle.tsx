@@ -16,8 +16,9 @@ interface ToggleProps {
 
 /** An icon button that lights up while its setting is on. */
 export function Toggle ({ icon, label, note, isOn, onPress }: ToggleProps) {
+  const style = [styles.toggle, isOn && styles.on]
   return (
-    <Touchable aria-label={label} accessibilityHint={note} isSelected={isOn} onPress={onPress} style={[styles.toggle, isOn && styles.on]}>
+    <Touchable aria-label={label} accessibilityHint={note} isSelected={isOn} onPress={onPress} style={style}>
       <Icon name={icon} tone={isOn ? 'cyan' : 'text'} />
       {note !== undefined && <Text variant='label' tone='cyan' isTight>{note}</Text>}
     </Touchable>

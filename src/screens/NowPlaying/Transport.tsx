@@ -8,22 +8,40 @@ import { useHasNext, useIsShuffled, useQueueOrigin, useRepeat } from '@/store/qu
 import { PlayButton } from './PlayButton'
 import { Toggle } from './Toggle'
 
+function ShuffleButton () {
+  const dispatch = useDispatch()
+  const isShuffled = useIsShuffled()
+  return <Toggle icon='shuffle' label={t.common.shuffle} isOn={isShuffled} onPress={() => dispatch(toggleShuffle())} />
+}
+
+function RepeatButton () {
+  const dispatch = useDispatch()
+  const repeat = useRepeat()
+  return (
+    <Toggle
+      icon='repeat'
+      label={t.player.repeat[repeat]}
+      note={repeat === 'one' ? t.player.repeatOneMark : undefined}
+      isOn={repeat !== 'off'}
+      onPress={() => dispatch(cycleRepeat())}
+    />
+  )
+}
+
 /** The deck has its own order and never repeats, so only a list gets Shuffle and Repeat. */
 export function Transport () {
   const dispatch = useDispatch()
   const isList = useQueueOrigin() !== undefined
   const hasNext = useHasNext()
-  const isShuffled = useIsShuffled()
-  const repeat = useRepeat()
+  const previous = () => dispatch(playPrevious())
+  const next = () => dispatch(playNext())
   return (
     <View style={[styles.row, isList && styles.spread]}>
-      {isList && <Toggle icon='shuffle' label={t.common.shuffle} isOn={isShuffled} onPress={() => dispatch(toggleShuffle())} />}
-      <IconButton icon='play-skip-back' size='lg' label={t.player.previous} onPress={() => dispatch(playPrevious())} />
+      {isList && <ShuffleButton />}
+      <IconButton icon='play-skip-back' size='lg' label={t.player.previous} onPress={previous} />
       <PlayButton />
-      <IconButton icon='play-skip-forward' size='lg' label={t.player.next} isDisabled={!hasNext} onPress={() => dispatch(playNext())} />
-      {isList && (
-        <Toggle icon='repeat' label={t.player.repeat[repeat]} note={repeat === 'one' ? t.player.repeatOneMark : undefined} isOn={repeat !== 'off'} onPress={() => dispatch(cycleRepeat())} />
-      )}
+      <IconButton icon='play-skip-forward' size='lg' label={t.player.next} isDisabled={!hasNext} onPress={next} />
+      {isList && <RepeatButton />}
     </View>
   )
 }

@@ -20,13 +20,21 @@ export function NowPlayingScreen () {
   const isWaiting = useSongStatus(song?.id) === 'waiting'
   const insets = useSafeAreaInsets()
   return (
-    <SheetBase label={t.player.nowPlaying} snapPoints={FULL_HEIGHT} enableDynamicSizing={false} activeOffsetY={SLOP} failOffsetX={SLOP}>
+    <SheetBase
+      label={t.player.nowPlaying}
+      snapPoints={FULL_HEIGHT}
+      enableDynamicSizing={false}
+      activeOffsetY={SLOP}
+      failOffsetX={SLOP}
+    >
       <View style={styles.panel}>
         {song && <Backdrop song={song} />}
         <View style={[styles.content, insets]}>
           <TopBar song={song} />
           {isWaiting && <OfflineBanner />}
-          {song ? <Panel song={song} /> : <StateView icon='musical-notes' title={t.player.nothingPlaying} message={t.player.nothingPlayingHint} />}
+          {song
+            ? <Panel song={song} />
+            : <StateView icon='musical-notes' title={t.player.nothingPlaying} message={t.player.nothingPlayingHint} />}
         </View>
       </View>
     </SheetBase>
