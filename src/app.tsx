@@ -1,6 +1,7 @@
 import { AppProviders } from '@/components/AppProviders'
 import { createCore } from '@/core'
 import { launch, showScreen } from '@/core/boot'
+import { logError } from '@/core/log'
 import { createDevice } from '@/plugins/device'
 import { createPlayer } from '@/plugins/player'
 import { sharing } from '@/plugins/sharing'
@@ -39,5 +40,6 @@ export function start (services: Services, { shell, Gradient, ...platform }: Pla
     Providers: ({ children }) => <AppProviders app={app}>{children}</AppProviders>,
     onLaunch: () => { void store.dispatch(launch()) },
     onScreenShown: screen => store.dispatch(showScreen(screen)),
+    onError: (activity, error) => store.dispatch(logError(activity, error)),
   })
 }

@@ -30,4 +30,6 @@ export const connect = (): Thunk<Promise<void>> => async (dispatch, getState, { 
   }
 }
 
-export const openSystemSettings = (): Thunk => (_dispatch, _getState, { device }) => device.openSystemSettings()
+export const openSystemSettings = (): Thunk => (_dispatch, _getState, { device, log }) => {
+  device.openSystemSettings().catch(error => log.error('opening the system settings', error))
+}

@@ -1,7 +1,9 @@
 import type { ScreenHandle } from '@/components/screen/ScreenContext'
 
+type ShellHandle = ScreenHandle & { goBack: () => void }
+
 /** Completes what a shell can do for a screen. The shell calls `goBack` when Android's Back is pressed on it. */
-export function createHandle ({ name, close, setTitle }: Omit<ScreenHandle, 'setBackAction'>): ScreenHandle & { goBack: () => void } {
+export function createHandle ({ name, close, setTitle }: Omit<ScreenHandle, 'setBackAction'>): ShellHandle {
   let closing: Promise<void> | undefined
   let backAction: (() => void) | undefined
   const closeOnce = () => (closing ??= close())

@@ -24,8 +24,11 @@ export function createNativeShell (): Shell {
 
   async function show (...[name, routeProps]: Route) {
     const tab = selectedTab()
-    if (isModal(name)) await Navigation.showModal(screenLayout(name, { routeProps }))
-    else if (tab) await Promise.all([closeModals(), Navigation.push(stackId(tab), screenLayout(name, { tab, routeProps }))])
+    if (isModal(name)) {
+      await Navigation.showModal(screenLayout(name, { routeProps }))
+    } else if (tab) {
+      await Promise.all([closeModals(), Navigation.push(stackId(tab), screenLayout(name, { tab, routeProps }))])
+    }
   }
 
   /** Buttons stay live until the new screen covers them, so a second tap is dropped until then. */
@@ -65,8 +68,9 @@ export function createNativeShell (): Shell {
       })
     },
 
-    mount ({ Providers, onLaunch, onScreenShown }) {
-      for (const name of SCREEN_NAMES) Navigation.registerComponent(name, () => createScreenRoot(name, Providers, tracker))
+    mount (hooks) {
+      const { onLaunch, onScreenShown } = hooks
+      for (const name of SCREEN_NAMES) Navigation.registerComponent(name, () => createScreenRoot(name, hooks, tracker))
 
       const report = reportFront(onScreenShown)
       stage.subscribe(() => report(stage.get()))

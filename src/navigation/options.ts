@@ -17,7 +17,12 @@ export const DEFAULT_OPTIONS: Options = {
   topBar: {
     background: { color: colors.page },
     title: { color: colors.text, fontFamily: type.title.fontFamily, fontSize: type.title.fontSize },
-    backButton: { color: colors.cyan, displayMode: 'minimal', accessibilityLabel: t.navigation.back, testID: 'header-Back' },
+    backButton: {
+      color: colors.cyan,
+      displayMode: 'minimal',
+      accessibilityLabel: t.navigation.back,
+      testID: 'header-Back',
+    },
     noBorder: true,
     elevation: 0,
   },
@@ -61,7 +66,14 @@ const MODAL: Options = {
 }
 
 function headerButton ({ opens, icon }: HeaderButton): OptionsTopBarButton {
-  return { id: opens, icon: image(icon), color: colors.cyan, accessibilityLabel: t.navigation.titles[opens], showAsAction: 'always', testID: `header-${opens}` }
+  return {
+    id: opens,
+    icon: image(icon),
+    color: colors.cyan,
+    accessibilityLabel: t.navigation.titles[opens],
+    showAsAction: 'always',
+    testID: `header-${opens}`,
+  }
 }
 
 export function screenOptions (name: ScreenName): Options {
@@ -81,5 +93,6 @@ export function screenOptions (name: ScreenName): Options {
 
 export function tabOptions (name: TabName): Options {
   const { title, icon, selectedIcon } = ROUTES[name]
-  return { bottomTab: { text: title, icon: image(icon), selectedIcon: image(selectedIcon), popToRoot: true, testID: `tab-${name}` } }
+  const icons = { icon: image(icon), selectedIcon: image(selectedIcon) }
+  return { bottomTab: { text: title, ...icons, popToRoot: true, testID: `tab-${name}` } }
 }

@@ -12,13 +12,14 @@ import type { Tracker } from './tracker'
 
 const BACK_BUTTON_ID = 'RNN.hardwareBackButton'
 
-const createNativeHandle = (name: ScreenName, id: string) => createHandle({
+const createNativeHandle = (name: ScreenName, id: string, onError: ShellHooks['onError']) => createHandle({
   name,
   async close () {
     try {
       await (isModal(name) ? Navigation.dismissModal(id) : Navigation.pop(id))
-    } catch {
-      // It has gone already, by Back or on the way to a tab.
+    } catch (error) {
+      // Most likely it has gone already, by Back or on the way to a tab.
+      onError('closing a screen', error)
     }
   },
   // Navigation warns of options merged while a screen is still mounting, which is when effects set a title.
@@ -36,9 +37,10 @@ function isOutOfSight ([shown]: Stage, id: string) {
 }
 
 /** Makes the React root of one screen. */
-export function createScreenRoot (name: ScreenName, Providers: ShellHooks['Providers'], { stage, visitedTabs }: Tracker) {
+export function createScreenRoot (name: ScreenName, { Providers, onError }: ShellHooks, tracker: Tracker) {
+  const { stage, visitedTabs } = tracker
   return function ScreenRoot ({ componentId, routeProps }: { componentId: string, routeProps?: object }) {
-    const [handle] = useState(() => createNativeHandle(name, componentId))
+    const [handle] = useState(() => createNativeHandle(name, componentId, onError))
     const tab = tabOf(componentId)
     // iOS 26 mounts every tab at launch, and each would read its lists while the first song is starting.
     const isWanted = useSyncExternalStore(visitedTabs.subscribe, () => !tab || visitedTabs.get().has(tab))

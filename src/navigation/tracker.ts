@@ -49,7 +49,14 @@ export function trackNativeStage () {
     if (modals.delete(componentId)) publish()
   })
 
-  return { stage, visitedTabs, selectedTab: () => selectedTab, hasModals: () => modals.size > 0, onTabSelected, onRootSet }
+  return {
+    stage,
+    visitedTabs,
+    selectedTab: () => selectedTab,
+    hasModals: () => modals.size > 0,
+    onTabSelected,
+    onRootSet,
+  }
 }
 
 export type Tracker = ReturnType<typeof trackNativeStage>

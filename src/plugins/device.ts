@@ -23,14 +23,6 @@ const randomHex = (from: number, count: number) => (from + Math.floor(Math.rando
 const createUuid = () =>
   'xxxxxxxx-xxxx-4xxx-vxxx-xxxxxxxxxxxx'.replace(/x/g, () => randomHex(0, 16)).replace('v', randomHex(8, 4))
 
-async function openSystemSettings () {
-  try {
-    await Linking.openSettings()
-  } catch {
-    // A browser or a managed device has no settings page to open.
-  }
-}
-
 export function createDevice (): Device {
   // Left alone, netinfo calls a Google address to test the connection.
   NetInfo.configure({ reachabilityShouldRun: () => false })
@@ -50,7 +42,7 @@ export function createDevice (): Device {
       else if (type === 'none' || globalThis.navigator?.onLine === false) listener(false)
     }),
     isMetered: () => isMetered,
-    openSystemSettings,
+    openSystemSettings: async () => await Linking.openSettings(),
     createUuid,
   }
 }

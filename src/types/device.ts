@@ -10,7 +10,8 @@ export interface Device {
   onConnectionChange: (listener: (isConnected: boolean) => void) => void
   /** Whether the listener may be paying for each byte. */
   isMetered: () => boolean
-  openSystemSettings: () => void
+  /** It rejects in a browser, and on a managed device that has no such page. */
+  openSystemSettings: () => Promise<void>
   createUuid: () => string
 }
 

@@ -11,6 +11,7 @@ export interface ShellHooks {
   onLaunch: () => void
   /** The screen that now fills the window. Now Playing counts; smaller sheets and dialogs don't. */
   onScreenShown: (screen: ScreenName) => void
+  onError: (activity: string, error: unknown) => void
 }
 
 /** Draws the tabs, headers and modals of the route table. */

@@ -18,7 +18,8 @@ export function ProgressLine ({ isNeon }: { isNeon?: boolean }) {
     const share = durationMs > 0 ? Math.min(1, positionMs / durationMs) : 0
     const stepMs = positionMs - lastPositionMs.current
     lastPositionMs.current = positionMs
-    played.set(stepMs > 0 && stepMs < MAX_TICK_MS ? withTiming(share, { duration: stepMs, easing: Easing.linear }) : share)
+    const isTick = stepMs > 0 && stepMs < MAX_TICK_MS
+    played.set(isTick ? withTiming(share, { duration: stepMs, easing: Easing.linear }) : share)
   })
   const reach = useAnimatedStyle(() => ({ transform: [{ scaleX: played.get() }] }))
 

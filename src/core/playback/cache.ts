@@ -1,19 +1,16 @@
 import { CACHE_BYTES, SPARE_BYTES } from '@/config/cache'
 import { records } from '@/config/records'
 import { t } from '@/lang'
-import { describeFile, selectRemovableFiles } from '@/store/cache/selectors'
+import { describeFile, selectRemovableFiles, sizeOf } from '@/store/cache/selectors'
 import {
   cacheCleared, fileGivenUp, filesAdded, filesRemoved, likedHashesRead, likesChanged, songHash,
 } from '@/store/cache/slice'
 import { selectNamesToKeep } from '@/store/cache/wanted'
-import type { RootState } from '@/store/reducer'
 import type { CachedFile } from '@/types/device'
 import type { Reaction } from '@/types/reaction'
 import type { Thunk } from '../context'
 import { notify } from '../notices'
 import { put } from '../storage'
-
-const sizeOf = (files: CachedFile[]) => files.reduce((sum, file) => sum + file.bytes, 0)
 
 /** Finds what earlier launches left in the cache. The app works without it, so it never rejects. */
 export const openCache = (): Thunk<Promise<void>> => async (dispatch, _, { cacheFolder, storage, log }) => {
@@ -36,23 +33,6 @@ export const removeFiles = (files: CachedFile[]): Thunk<Promise<void>> => async 
   }
 }
 
-/** The files that the player isn't using, by what they are for, each group with its most useful first. */
-function selectFilesByUse (state: RootState) {
-  const upcoming = new Map(selectNamesToKeep(state).map((name, place) => [name, place]))
-  const liked = new Map(state.cache.likedHashes.map((hash, place) => [hash, upcoming.size + place]))
-  const groups: Record<'needed' | 'spare' | 'played', Array<{ file: CachedFile, rank: number }>> =
-    { needed: [], spare: [], played: [] }
-
-  for (const file of selectRemovableFiles(state)) {
-    const { hash, kind } = describeFile(file)
-    const rank = upcoming.get(file.name) ?? (kind === 'full' ? undefined : liked.get(hash))
-    if (rank !== undefined) groups.needed.push({ file, rank })
-    else groups[kind === 'full' ? 'played' : 'spare'].push({ file, rank: -file.savedAt })
-  }
-  const inOrder = (group: keyof typeof groups) => groups[group].sort((a, b) => a.rank - b.rank).map(({ file }) => file)
-  return { needed: inOrder('needed'), spare: inOrder('spare'), playedInFull: inOrder('played') }
-}
-
 /** The files from the first one that doesn't fit. */
 function beyond (files: CachedFile[], maxBytes: number): CachedFile[] {
   let bytes = 0
@@ -62,18 +42,24 @@ function beyond (files: CachedFile[], maxBytes: number): CachedFile[] {
   })
 }
 
-/** Keeps what is playing, then what is coming up, then likes from the newest, then whatever else is newest. */
+/** Keeps what is playing, then what is coming up, then likes from the newest. Other files share a smaller room. */
 export const trimCache = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   const state = getState()
-  const { needed, spare, playedInFull } = selectFilesByUse(state)
-  const playingBytes = sizeOf(Object.values(state.cache.files)) - sizeOf(selectRemovableFiles(state))
-  const room = CACHE_BYTES - playingBytes
-  const crowdedOut = beyond(needed, room)
+  // Upcoming files are known by their whole names, and liked ones by the hash that their names start with.
+  const ranks = new Map([...selectNamesToKeep(state), ...state.cache.likedHashes].map((key, rank) => [key, rank]))
+  const rankOf = (file: CachedFile) => ranks.get(file.name) ?? ranks.get(describeFile(file).hash) ?? Infinity
+  const isFullAndPlayed = (file: CachedFile) => describeFile(file).kind === 'full' && !ranks.has(file.name)
 
+  const removable = selectRemovableFiles(state)
+  const keepable = removable.filter(file => !isFullAndPlayed(file))
+  const needed = keepable.filter(file => rankOf(file) < Infinity).sort((a, b) => rankOf(a) - rankOf(b))
+  const spare = keepable.filter(file => rankOf(file) === Infinity).sort((a, b) => b.savedAt - a.savedAt)
+
+  const playingBytes = sizeOf(Object.values(state.cache.files)) - sizeOf(removable)
+  const crowdedOut = beyond(needed, CACHE_BYTES - SPARE_BYTES - playingBytes)
   // Some of them may still be wanted, and must not be downloaded over and over.
   for (const { name } of crowdedOut) dispatch(fileGivenUp(name))
-  const unused = beyond(spare, Math.min(SPARE_BYTES, room - sizeOf(needed)))
-  await dispatch(removeFiles([...crowdedOut, ...unused, ...playedInFull]))
+  await dispatch(removeFiles([...crowdedOut, ...beyond(spare, SPARE_BYTES), ...removable.filter(isFullAndPlayed)]))
 }
 
 /** Nothing is downloaded again until another song starts. */

@@ -64,7 +64,7 @@ const updateCurrentSong = (song: Song): Thunk => (dispatch, getState) => {
 
   const hasMoved = mode === 'preview' && song.previewUrl !== before?.previewUrl
   if (song.isRemoved) dispatch(playbackEvent({ type: 'noSource', loadId }))
-  else if (hasMoved && status === 'buffering' && !hasSounded) dispatch(playbackEvent({ type: 'sourceFailed', loadId }))
+  else if (hasMoved && status === 'buffering' && !hasSounded) dispatch(playbackEvent({ type: 'reopen' }))
 }
 
 const applyUpdate = ({ apply }: SongUpdate): Thunk => (dispatch, getState) => {

@@ -1,6 +1,5 @@
 import { useSelector } from '../useSelector'
-import { selectRemovableFiles } from './selectors'
+import { selectRemovableFiles, sizeOf } from './selectors'
 
 /** How much clearing the cache would free. */
-export const useCacheBytes = () =>
-  useSelector(state => selectRemovableFiles(state).reduce((sum, file) => sum + file.bytes, 0))
+export const useCacheBytes = () => useSelector(state => sizeOf(selectRemovableFiles(state)))

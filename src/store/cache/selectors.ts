@@ -23,6 +23,8 @@ export function describeFile ({ name }: CachedFile) {
   return { hash, kind }
 }
 
+export const sizeOf = (files: CachedFile[]) => files.reduce((sum, file) => sum + file.bytes, 0)
+
 export const selectCachedFile = (state: RootState, song: Song, kind: FileKind): CachedFile | undefined =>
   state.cache.files[fileNamesOf(song)[kind]]
 

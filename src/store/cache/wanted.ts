@@ -61,7 +61,7 @@ export const selectWantedFiles = createSelector(
   (nextAudio, queued, cards, isSettledIn, likes) => [
     ...nextAudio,
     ...queued.map(coverOf),
-    ...[...likes, ...isSettledIn ? cards : []].filter(isInCatalog).flatMap(song => [previewOf(song), coverOf(song)]),
+    ...[...isSettledIn ? cards : [], ...likes].filter(isInCatalog).flatMap(song => [previewOf(song), coverOf(song)]),
   ].filter(isPresent),
 )
 

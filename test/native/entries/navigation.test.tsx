@@ -7,7 +7,9 @@ import { Navigation } from 'react-native-navigation'
 import { Toast } from '@/components/common/Toast'
 import { t } from '@/lang'
 import { RoutedScreen } from '@/screens/RoutedScreen'
-import { front, perform, press, pressBackOn, pressNative, see, sendAppearEvent, sendLaunchEvent, topCard } from './phone'
+import {
+  front, perform, press, pressBackOn, pressNative, see, sendAppearEvent, sendLaunchEvent, topCard,
+} from './phone'
 import { launchReleaseToDiscover } from './release'
 
 beforeAll(launchReleaseToDiscover)
@@ -44,6 +46,14 @@ test.each([
   expect(front().queryByText('Settings')).toBeNull()
 })
 
+test('only the tab on show draws a mini player', async () => {
+  await pressNative('tab-Liked')
+  await pressNative('tab-Playlists')
+
+  expect(screen.getAllByTestId('mini-player', { includeHiddenElements: true })).toHaveLength(1)
+  expect(front().getByTestId('mini-player')).toBeTruthy()
+})
+
 test('taps that land before a page has opened are dropped', async () => {
   const taps = ['header-Settings', 'header-Settings', 'header-Search'].map(id => front().getByTestId(id))
   await perform(() => taps.forEach(button => fireEvent.press(button)))
@@ -58,7 +68,10 @@ test('a sheet is a transparent modal, and hides what it covers from screen reade
   await press(/^Now Playing/)
 
   await waitFor(() => expect(screen.queryByTestId('top-card')).toBeNull())
-  expect(showModal.mock.lastCall[0].component).toMatchObject({ name: 'NowPlaying', options: { modalPresentationStyle: 'overCurrentContext', hardwareBackButton: { dismissModalOnPress: false } } })
+  expect(showModal.mock.lastCall[0].component).toMatchObject({
+    name: 'NowPlaying',
+    options: { modalPresentationStyle: 'overCurrentContext', hardwareBackButton: { dismissModalOnPress: false } },
+  })
 
   await pressBackOn('NowPlaying')
   expect(await screen.findByTestId('top-card')).toBeTruthy()

@@ -56,7 +56,10 @@ describe.each(platforms)('a song that is playing on %s', platform => {
     engine.emit('remote-seek', { position: 12.5 })
     engine.emit('remote-seek', { position: -9223372036854776 })
     await settle()
-    expect(player.events).toEqual([...commands.map(command => ({ type: 'remote', command })), { type: 'remoteSeek', positionMs: 12500 }])
+    expect(player.events).toEqual([
+      ...commands.map(command => ({ type: 'remote', command })),
+      { type: 'remoteSeek', positionMs: 12500 },
+    ])
     expect(engine.heard).toBe('song')
   })
 })

@@ -49,6 +49,13 @@ describe.each(platforms)('loading songs on %s', platform => {
     expect(engine.heard).toBe('next')
   })
 
+  test('each song has its own volume', async () => {
+    player.load('quiet', { source: { url: 'quiet', volume: 0.25 } })
+    expect(engine.volume).toBe(0.25)
+    player.load('plain')
+    expect(engine.volume).toBe(1)
+  })
+
   test('a missing clip is one error', async () => {
     engine.sources.set('gone', 'missing')
     player.load('gone')

@@ -1,3 +1,4 @@
+import { MISSES_TO_STOP, REQUEST_TIMEOUT_MS } from '@/config/limits'
 import { engine } from '../../support/native/trackPlayerEngine'
 import { platforms, runOnPhone, setAppState, settle } from '../../support/native/trackPlayerPhone'
 import { watchPlayer } from './watchPlayer'
@@ -18,6 +19,15 @@ describe.each(platforms)('setting the player up on %s', platform => {
     expect(engine.setupCount).toBe(1)
     expect(engine.options.capabilities).toEqual(['play', 'pause', 'previous', 'next', 'seek'])
     expect(engine.starts).toEqual([{ url: 'b', position: 0 }])
+  })
+
+  test('can happen ahead, so that the first song goes straight to the native player', async () => {
+    const player = watchPlayer()
+    player.prepare()
+    await settle()
+    player.load('a')
+
+    expect([engine.setupCount, engine.track.url, engine.playWhenReady]).toEqual([1, 'a', true])
   })
 
   test('waits for the foreground', async () => {
@@ -57,6 +67,23 @@ describe('the Android service', () => {
 
   test('is registered before any load', () => {
     expect(watchPlayer().registerTask.mock.calls).toEqual([['TrackPlayer', expect.any(Function)]])
+  })
+
+  test('never finishes, since timers stop in the background once it has', async () => {
+    const [[, findTask]] = watchPlayer().registerTask.mock.calls
+    const finished = jest.fn()
+    findTask()().then(finished)
+    await settle(3_600_000)
+
+    expect(finished).not.toHaveBeenCalled()
+  })
+
+  test('stays in the foreground through five songs that each stall, are looked up and stall again', async () => {
+    watchPlayer().load('a')
+    await settle()
+
+    expect(engine.options.android.stopForegroundGracePeriod * 1000)
+      .toBeGreaterThan(MISSES_TO_STOP * 3 * REQUEST_TIMEOUT_MS)
   })
 
   test('starts although the library is late to see the foreground', async () => {

@@ -16,7 +16,15 @@ export function watchPlayer () {
     events,
     registerTask,
     load: (url, request = {}) =>
-      player.load({ loadId: ++lastId, source: { url }, title: 'Night Tram', artist: 'Odessa Vale', positionMs: 0, autoplay: true, ...request }),
+      player.load({
+        loadId: ++lastId,
+        source: { url },
+        title: 'Night Tram',
+        artist: 'Odessa Vale',
+        positionMs: 0,
+        autoplay: true,
+        ...request,
+      }),
     statuses: (loadId = lastId) => eventsOf(loadId, 'status', 'error').map(event => event.status ?? 'error'),
     status: () => eventsOf(lastId, 'status').at(-1).status,
     progress: () => eventsOf(lastId, 'progress').map(event => [event.positionMs, event.durationMs]),

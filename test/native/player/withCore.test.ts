@@ -48,15 +48,20 @@ describe.each(platforms)('the core with the real plugins on %s', platform => {
     expect(await after(engine.deliverLateEvents)).toEqual(playing(51))
     expect(app.cards()[0].title).toBe('Song 51')
     expect(await app.likes()).toEqual(titles(seen))
-    expect(engine.starts).toEqual(Array.from({ length: 51 }, (_, index) => ({ url: song(index + 1).previewUrl, position: 0 })))
+    expect(engine.starts)
+      .toEqual(Array.from({ length: 51 }, (_, index) => ({ url: song(index + 1).previewUrl, position: 0 })))
   })
 
   test('the next card plays from the file fetched ahead', async () => {
-    await after(() => disk.downloads.find(({ options }) => options.fromUrl === song(2).previewUrl).respond('ID3 and a tune'))
+    const download = disk.downloads.find(({ options }) => options.fromUrl === song(2).previewUrl)
+    await after(() => download.respond('ID3 and a tune'))
     expect(await after(like)).toEqual({ ...playing(2), heard: expect.stringMatching(/^file:.*\.mp3$/) })
   })
 
-  test.each([['missing', 1000], ['stalled', 31000]])('a preview that is %s fails, and the next swipe plays', async (fault, ms) => {
+  test.each([
+    ['missing', 1000],
+    ['stalled', 31000],
+  ])('a preview that is %s fails, and the next swipe plays', async (fault, ms) => {
     engine.sources.set(song(2).previewUrl, fault)
     expect(await after(like, ms)).toEqual(silent(2, 'failed'))
     expect(await after(like)).toEqual(playing(3))

@@ -18,7 +18,7 @@ export function createDeviceDouble (region) {
     isForeground: () => isForeground,
     onForegroundChange: listener => listeners.foreground.push(listener),
     onConnectionChange: listener => listeners.connection.push(listener),
-    openSystemSettings () { device.timesSettingsOpened++ },
+    async openSystemSettings () { device.timesSettingsOpened++ },
     isMetered: () => false,
     createUuid: randomUUID,
   }

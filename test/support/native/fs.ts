@@ -15,7 +15,9 @@ const plain = path => path.replace(/^file:\/\//, '')
 const failure = (code, message) => Object.assign(new Error(message), { code })
 const missing = path => failure('ENOENT', `ENOENT: no such file or directory, open '${path}'`)
 // iOS translates its messages.
-const noSpace = () => isIos() ? failure('NSCocoaErrorDomain:640', 'Das Volume ist voll.') : failure('RNFS', 'write failed: ENOSPC (No space left on device)')
+const noSpace = () => isIos()
+  ? failure('NSCocoaErrorDomain:640', 'Das Volume ist voll.')
+  : failure('RNFS', 'write failed: ENOSPC (No space left on device)')
 
 /** What a test sees and sets. */
 export const disk = {
@@ -31,12 +33,14 @@ export const disk = {
   reset () {
     DocumentDirectoryPath = '/app/Documents'
     const folders = new Set([DocumentDirectoryPath, CachesDirectoryPath, LibraryDirectoryPath, TemporaryDirectoryPath])
-    Object.assign(disk, { files: new Map(), folders, excludedFromBackup: new Set(), freeBytes: Infinity, downloads: [] })
+    Object.assign(disk, { files: new Map(), folders, excludedFromBackup: new Set(), freeBytes: Infinity })
+    disk.downloads = []
   },
 
   /** As an update does on iOS. */
   moveDocuments (target) {
-    const moved = path => isWithin(path, DocumentDirectoryPath) ? target + path.slice(DocumentDirectoryPath.length) : path
+    const moved = path =>
+      isWithin(path, DocumentDirectoryPath) ? target + path.slice(DocumentDirectoryPath.length) : path
     disk.files = new Map([...disk.files].map(([path, content]) => [moved(path), content]))
     disk.folders = new Set([...disk.folders].map(moved))
     DocumentDirectoryPath = target
@@ -67,7 +71,9 @@ export async function mkdir (path, options = {}) {
 
 export async function readdir (path) {
   if (!disk.folders.has(plain(path))) throw missing(path)
-  return [...disk.files.keys(), ...disk.folders].filter(entry => parentOf(entry) === plain(path)).map(entry => entry.split('/').pop())
+  return [...disk.files.keys(), ...disk.folders]
+    .filter(entry => parentOf(entry) === plain(path))
+    .map(entry => entry.split('/').pop())
 }
 
 export const readDir = async path => (await readdir(path))
@@ -79,10 +85,11 @@ export async function read (path, length = 0, position = 0, encoding = 'utf8') {
   return content.subarray(position, isIos() && length === 0 ? undefined : position + length).toString(encoding)
 }
 
-export const appendFile = async (path, text, encoding = 'utf8') => store(plain(path), Buffer.from(text, encoding), disk.files.get(plain(path)))
+export const appendFile = async (path, text, encoding = 'utf8') =>
+  store(plain(path), Buffer.from(text, encoding), disk.files.get(plain(path)))
 
 export async function copyFile (from, to) {
-  if (isIos() && disk.files.has(plain(to))) throw failure('NSCocoaErrorDomain:516', 'An item with the same name already exists.')
+  if (isIos() && disk.files.has(plain(to))) throw failure('NSCocoaErrorDomain:516', 'The item already exists.')
   store(plain(to), contentOf(plain(from)))
 }
 
@@ -122,7 +129,8 @@ export function downloadFile (options) {
         if (isOk && !download.isStopped) options.progress?.({ jobId, contentLength, bytesWritten: body.length })
         try {
           // Android writes in place, so a stopped download leaves part of a file.
-          if (isOk && !(download.isStopped && isIos())) store(plain(options.toFile), Buffer.from(body).subarray(0, download.isStopped ? 1 : undefined))
+          const written = Buffer.from(body).subarray(0, download.isStopped ? 1 : undefined)
+          if (isOk && !(download.isStopped && isIos())) store(plain(options.toFile), written)
           if (download.isStopped) aborted()
           else resolve({ jobId, statusCode, headers, bytesWritten: isOk ? body.length : 0 })
         } catch (error) {

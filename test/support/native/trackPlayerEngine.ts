@@ -4,7 +4,7 @@ import { DeviceEventEmitter, Platform } from 'react-native'
 export const isIos = () => Platform.OS === 'ios'
 
 /** Android decodes it on the main thread each time that it draws the notification. */
-export const EMBEDDED_COVER = 'the picture inside the audio file'
+const EMBEDDED_COVER = 'the picture inside the audio file'
 
 const coverDelayMs = url => url.includes('slow') ? 1000 : 10
 
@@ -75,7 +75,8 @@ export const engine = {
   },
 
   finishBuffering (seconds) {
-    Object.assign(engine, { duration: seconds, position: engine.pendingSeek ?? engine.position, pendingSeek: undefined })
+    const position = engine.pendingSeek ?? engine.position
+    Object.assign(engine, { duration: seconds, position, pendingSeek: undefined })
     engine.setState('ready')
     engine.startSound()
   },
@@ -102,7 +103,8 @@ export const engine = {
   },
 
   fail () {
-    engine.emit('playback-error', isIos() ? { error: 'failed' } : { code: 'android-io-bad-http-status', message: 'Source error' })
+    const error = isIos() ? { error: 'failed' } : { code: 'android-io-bad-http-status', message: 'Source error' }
+    engine.emit('playback-error', error)
     engine.setState('error')
   },
 
@@ -110,7 +112,7 @@ export const engine = {
     if (!engine.heard) return
     engine.position = Math.min(engine.position + seconds, engine.duration)
     if (engine.position === engine.duration) engine.setState('ended')
-    else engine.emit('playback-progress-updated', { position: engine.position, duration: engine.duration, buffered: 0, track: 0 })
+    else engine.emit('playback-progress-updated', { position: engine.position, duration: engine.duration, track: 0 })
   },
 
   /** Android goes silent without a word. */
@@ -131,7 +133,8 @@ export const engine = {
   unplug: () => engine.setPlayWhenReady(false, { keepsState: isIos() }),
 
   /** On iOS, as patches/ has it. */
-  pressHeadsetButton: () => engine.emit(engine.playWhenReady && engine.state !== 'ended' ? 'remote-pause' : 'remote-play'),
+  pressHeadsetButton: () =>
+    engine.emit(engine.playWhenReady && engine.state !== 'ended' ? 'remote-pause' : 'remote-play'),
 }
 
 engine.reset()

@@ -13,7 +13,7 @@ export function setAppState (state) {
 /** Lets commands, buffering and events run their course. */
 export const settle = (ms = 50) => jest.advanceTimersByTimeAsync(ms)
 
-/** Gives each test of the enclosing block a fresh phone of that platform, with the app on screen and the clock in hand. */
+/** Gives each test of the enclosing block a fresh phone, with the app on screen and the clock in hand. */
 export function runOnPhone (platform) {
   beforeEach(() => {
     jest.useFakeTimers()

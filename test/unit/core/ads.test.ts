@@ -34,7 +34,7 @@ beforeEach(() => {
   world.music.songs = songs(1, 200)
 })
 
-it('shows the first interstitial on the 25th swipe, counting across a relaunch and not counting an undone one', async () => {
+it('shows the first interstitial on the 25th swipe, across a relaunch and not counting an undone one', async () => {
   await (await world.launch()).swipe('skip', 20)
   const app = await world.launch()
   await app.swipe('like', 4)
@@ -114,7 +114,7 @@ it('does not let an unavailable card move on behind the ad', async () => {
 
 it.each([
   ['its source broke behind the ad', app => app.player.emit({ type: 'error' })],
-  ['the ad had a window of its own, which closed before the app was back in front', app => app.device.setForeground(false)],
+  ['the ad closed before the app was back in front', app => app.device.setForeground(false)],
 ])('resumes the song although %s', async (_, happen) => {
   const app = await world.launch()
   await app.swipe('skip', 25)
@@ -152,7 +152,10 @@ it('goes on playing when an ad fails, and keeps the count', async () => {
 })
 
 it('shows a buyer no ad, not even while a slow launch reads the cache with the store out of reach', async () => {
-  world.billing = { getProducts: async () => [], readEntitlements: async () => ({ offlineLibrary: false, removeAds: true }) }
+  world.billing = {
+    getProducts: async () => [],
+    readEntitlements: async () => ({ offlineLibrary: false, removeAds: true }),
+  }
   await world.launch()
   world.billing.readEntitlements = () => Promise.reject(new Error('Offline'))
   world.disk.latency = () => delay(50)

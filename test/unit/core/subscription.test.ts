@@ -73,6 +73,15 @@ it('drops to previews with one notice when a stream is refused', async () => {
   expect(app.notices).toEqual([t.notices.subscriptionLapsed])
 })
 
+it('plays the preview, as a preview, where a song has no full stream', async () => {
+  world.music.play = async () => { throw new MusicError('failed') }
+  const app = await world.launch()
+  expect(playing(app)).toEqual(['preview', song(1).previewUrl])
+
+  await app.swipe('skip')
+  expect([...playing(app), app.notices]).toEqual(['preview', `cached:${song(2).previewUrl}`, []])
+})
+
 it('gives up on a song whose stream is refused and whose preview is broken', async () => {
   const app = await world.launch()
   world.music.play = () => delay(100).then(() => { throw new MusicError('refused') })
