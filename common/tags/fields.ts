@@ -132,11 +132,6 @@ export function tagFields (tags: Tags): TagFields {
   }
 }
 
-export function textFields (common: ICommonTagsResult) {
-  const { title, artist, album, genres, isrc, releaseDate } = tagFields({ common, native: {} })
-  return { title, artist, album, genre: genres?.[0], isrc, releaseDate }
-}
-
 /** The front cover, or else the first picture. */
 export const frontPicture = ({ picture: pictures = [] }: ICommonTagsResult): Uint8Array | undefined =>
   (pictures.find(({ type }) => type === 'Cover (front)') ?? pictures[0])?.data

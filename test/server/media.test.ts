@@ -10,8 +10,10 @@ const storedFiles = () => readdir(catalog.settings.mediaDir)
 
 let hertz = 300
 /** A short file that sounds like no other. */
-const writeClip = (name, options = {}) =>
-  catalog.write(name, audioFile(tone(1, hertz += 10), name.split('.').at(-1).toLowerCase(), options))
+function writeClip (name, options = {}) {
+  hertz += 10
+  return catalog.write(name, audioFile(tone(1, hertz), name.split('.').at(-1).toLowerCase(), options))
+}
 
 describe('a folder', () => {
   test('gives a song for each kind of audio file', async () => {
