@@ -1,9 +1,12 @@
 import proxy from '@fastify/http-proxy'
 import type { FastifyPluginAsync } from 'fastify'
+import { PATHS } from '../../server/contract/requests'
 import { importCatalog, isCatalogEmpty } from '../../server/import'
 import { readSettings } from '../../server/settings'
 import { startServer } from '../../server/start'
 import { catalogRows } from '../catalog/rows'
+
+const API_PREFIXES = new Set(Object.values(PATHS).map(path => `/${path.split('/')[0]}`))
 
 const EMPTY_CATALOG = `The catalog is empty. Fill it with one of:
   npm run catalog -- import FOLDER
@@ -21,5 +24,5 @@ export const catalog: FastifyPluginAsync<{ loadsSampleSongs: boolean }> = async 
 
   const server = await startServer(settings)
   app.addHook('onClose', () => server.close())
-  await app.register(proxy, { upstream: server.url, prefix: '/v1', rewritePrefix: '/v1' })
+  for (const prefix of API_PREFIXES) await app.register(proxy, { upstream: server.url, prefix, rewritePrefix: prefix })
 }
