@@ -9,8 +9,8 @@ export const removeSongs = (settings: Settings, ids: string[]) => changeCatalog(
   const { db, version } = change
   const songs = await db.selectFrom('songs').select(STORED_COLUMNS).where(sql<boolean>`id = any (${ids})`).execute()
   const known = new Set(songs.map(song => song.id))
-  const unknown = ids.filter(id => !known.has(id))
-  if (unknown.length > 0) throw new Error(unknown.map(id => `No song has the id ${JSON.stringify(id)}.`).join('\n'))
+  const faults = ids.filter(id => !known.has(id)).map(id => `No song has the id ${JSON.stringify(id)}.`)
+  if (faults.length > 0) throw new Error([...faults, 'Nothing was removed.'].join('\n'))
 
   const removal = { removed_in: version.change, charts: {}, preview: null, artwork: null, thumbnail: null }
   const edits = songs

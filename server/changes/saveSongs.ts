@@ -26,35 +26,45 @@ const factsOf = (song: StoredSong): SongFacts => ({
   charts: song.charts,
 })
 
+/** PostgreSQL's text for an array of numbers or names. The driver's own way to write it is many times slower. */
+const arrayOf = (values: Array<number | string>): string => `{${JSON.stringify(values).slice(1, -1)}}`
+
 /** The rows of `feed_entries` and `song_lookups` that these songs have from a day on, as two table expressions. */
 function derivedRows (songs: StoredSong[], from: Day) {
   const entries = []
   const lookups = []
-  for (const song of songs.filter(song => song.removed_in === null)) {
+  for (const song of songs) {
     const facts = factsOf(song)
     const position = positionByPopularity(facts)
-    for (const entry of entriesOf(facts, from)) entries.push({ key: song.key, entry })
+    // A removed song keeps its look-ups, so that an import knows it under another id.
     for (const hash of lookupHashesOf(song)) lookups.push({ key: song.key, hash, position })
+    if (song.removed_in !== null) continue
+    for (const entry of entriesOf(facts, from)) entries.push({ key: song.key, entry })
   }
   return {
     entries: sql`unnest(
-      ${entries.map(({ key }) => key)}::integer[],
-      ${entries.map(({ entry }) => entry.list)}::text[],
-      ${entries.map(({ entry }) => entry.position)}::bigint[],
-      ${entries.map(({ entry }) => entry.starts)}::integer[],
-      ${entries.map(({ entry }) => entry.ends)}::integer[]
+      ${arrayOf(entries.map(({ key }) => key))}::integer[],
+      ${arrayOf(entries.map(({ entry }) => entry.list))}::text[],
+      ${arrayOf(entries.map(({ entry }) => entry.position))}::bigint[],
+      ${arrayOf(entries.map(({ entry }) => entry.starts))}::integer[],
+      ${arrayOf(entries.map(({ entry }) => entry.ends))}::integer[]
     ) as given (song_key, list, position, starts, ends)`,
     lookups: sql`unnest(
-      ${lookups.map(({ key }) => key)}::integer[],
-      ${lookups.map(({ hash }) => hash)}::integer[],
-      ${lookups.map(({ position }) => position)}::bigint[]
+      ${arrayOf(lookups.map(({ key }) => key))}::integer[],
+      ${arrayOf(lookups.map(({ hash }) => hash))}::integer[],
+      ${arrayOf(lookups.map(({ position }) => position))}::bigint[]
     ) as given (song_key, hash, position)`,
   }
 }
 
+function toSongRow (song: StoredSong): object {
+  const search = searchColumns(song)
+  return Object.assign({}, song, search, { search_keys: arrayOf(search.search_keys) })
+}
+
 /** One statement that adds songs to the catalog. It passes over those whose id is taken, and returns their keys. */
 export function insertSongs (db: Database, songs: StoredSong[], version: Version): CompiledQuery<{ key: number }> {
-  const rows = JSON.stringify(songs.map(song => ({ ...song, ...searchColumns(song) })))
+  const rows = JSON.stringify(songs.map(toSongRow))
   const { entries, lookups } = derivedRows(songs, version.day)
   return sql<{ key: number }>`
     with added as (

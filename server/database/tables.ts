@@ -1,8 +1,11 @@
 import type { Kysely } from 'kysely'
 import type { Entry, SongFacts } from '../../common/feeds/entries'
 
-/** What imports say about a song. */
-export interface SongDetails {
+/** All else that is stored about a song is worked out from this. */
+export interface StoredSong {
+  /** Counts up in the order that songs were first imported. */
+  key: number
+  id: string
   title: string
   artist: string
   artists: string[]
@@ -25,13 +28,6 @@ export interface SongDetails {
   thumbnail: string | null
   audio_hash: string | null
   preview_start_ms: number | null
-}
-
-/** All else that is stored about a song is worked out from this. */
-export interface StoredSong extends SongDetails {
-  /** Counts up in the order that songs were first imported. */
-  key: number
-  id: string
   charts: NonNullable<SongFacts['charts']>
   /** The change that took it down. The row stays, so that the next import doesn't bring it back. */
   removed_in: number | null
@@ -43,12 +39,12 @@ interface SongRow extends StoredSong {
   search_keys: number[]
 }
 
-export interface EntryRow extends Entry {
+interface EntryRow extends Entry {
   song_key: number
   change: number
 }
 
-export interface LookupRow {
+interface LookupRow {
   hash: number
   position: number
   song_key: number

@@ -2,7 +2,7 @@ import { sql } from 'kysely'
 import { listsOf } from '../../common/feeds/entries'
 import type { Database } from '../database/tables'
 
-/** For each ranked id in `staged`, its `charts`. A song ranked twice keeps its better rank, and ties keep their order. */
+/** The `charts` of each staged song. One that is ranked twice keeps its better rank, and ties keep their order. */
 export const STAGED_CHARTS = sql`
   select id, jsonb_object_agg(chart, jsonb_build_object('rank', rank, 'place', place)) as charts
   from (

@@ -1,60 +1,49 @@
-import type { SongDetails } from '../database/tables'
+import { BLANK_SONG, type StoredSong } from '../database/tables'
 import type { ImportRow } from './source'
 
-type Details = Partial<SongDetails>
+/** A column of yes and no sets this one tag, and leaves the others. */
+function withAustralianTag (tags: string[], isAustralian: boolean | undefined): string[] {
+  if (isAustralian === undefined || isAustralian === tags.includes('australian')) return tags
+  return isAustralian ? [...tags, 'australian'] : tags.filter(tag => tag !== 'australian')
+}
 
-/** What the row doesn't give is undefined. */
-const columnsOf = (row: ImportRow): { [Column in keyof SongDetails]: SongDetails[Column] | undefined } => ({
+const whole = (number: number | null): number | null => number && Math.round(number)
+
+/** The song that a row makes of a stored one, or of none. Each value that it gives replaces the old one. */
+export const applyRow = (row: ImportRow, key: number, song = BLANK_SONG): StoredSong => ({
+  key,
+  id: row.id,
   title: row.title,
   artist: row.artist,
-  artists: row.artists,
-  album: row.album,
-  genres: row.genres,
-  tags: row.tags,
-  release_date: row.releaseDate,
-  duration_ms: row.durationMs && Math.ceil(row.durationMs),
-  isrc: row.isrc,
-  storefronts: row.storefronts,
-  picks: row.picks,
-  similar_artists: row.similarArtists,
-  popularity: row.popularity && Math.round(row.popularity),
-  link: row.link,
-  preview: row.preview,
-  artwork: row.artwork,
-  thumbnail: row.thumbnail,
-  audio_hash: row.audioHash,
-  preview_start_ms: row.previewStartMs && Math.round(row.previewStartMs),
+  artists: row.artists ?? (row.artist === song.artist ? song.artists : []),
+  album: row.album ?? song.album,
+  genres: row.genres ?? song.genres,
+  tags: withAustralianTag(row.tags ?? song.tags, row.isAustralian),
+  release_date: row.releaseDate ?? song.release_date,
+  duration_ms: whole(row.durationMs ?? song.duration_ms),
+  isrc: row.isrc ?? song.isrc,
+  storefronts: row.storefronts ?? song.storefronts,
+  picks: row.picks ?? song.picks,
+  similar_artists: row.similarArtists ?? song.similar_artists,
+  popularity: whole(row.popularity ?? song.popularity),
+  link: row.link ?? song.link,
+  preview: row.preview ?? song.preview,
+  artwork: row.artwork ?? song.artwork,
+  thumbnail: row.thumbnail ?? (row.artwork && row.artwork !== song.artwork ? null : song.thumbnail),
+  audio_hash: row.audioHash ?? song.audio_hash,
+  preview_start_ms: whole(row.previewStartMs ?? song.preview_start_ms),
+  charts: song.charts,
+  removed_in: null,
 })
 
-/** The columns that a row gives. */
-export const detailsOf = (row: ImportRow): Details =>
-  Object.fromEntries(Object.entries(columnsOf(row)).filter(([, value]) => value !== undefined))
-
-/** A later import replaces each value that it gives, and with it any value that only went with the old one. */
-export function corrected<Song extends Details> (song: Song, given: Details): Song {
-  const isReplaced = (column: keyof Details) => given[column] !== undefined && given[column] !== song[column]
-  return {
-    ...song,
-    ...(isReplaced('artist') && song.artists && { artists: [] }),
-    ...(isReplaced('artwork') && song.thumbnail && { thumbnail: null }),
-    ...given,
+/** Joins two accounts of a song from one import. Lists are joined, and otherwise the first value counts. */
+export function joined<Account extends ImportRow | StoredSong> (first: Account, second: Account): Account {
+  const account = { ...first }
+  for (const field of Object.keys(second) as Array<keyof Account>) {
+    const [earlier, later] = [first[field], second[field]]
+    const isList = Array.isArray(earlier) && Array.isArray(later)
+    Object.assign(account, { [field]: isList ? [...new Set([...earlier, ...later])] : earlier ?? later })
   }
-}
-
-/** A column of yes and no sets this one tag, and leaves the others. */
-export function withAustralianTag<Song extends SongDetails> (song: Song, isAustralian: boolean | undefined): Song {
-  if (isAustralian === undefined || isAustralian === song.tags.includes('australian')) return song
-  return { ...song, tags: isAustralian ? [...song.tags, 'australian'] : song.tags.filter(tag => tag !== 'australian') }
-}
-
-const JOINED_LISTS = ['genres', 'tags', 'storefronts', 'picks', 'similar_artists'] as const
-
-/** Two rows of one import: their lists are joined, and otherwise the first value counts. */
-export function joined<Song extends Details> (first: Song, second: Details): Song {
-  const given = Object.fromEntries(Object.entries(first).filter(([, value]) => value !== null))
-  const song = { ...first, ...corrected(second, given) }
-  for (const list of JOINED_LISTS) {
-    if (first[list] && second[list]) song[list] = [...new Set([...first[list], ...second[list]])]
-  }
-  return song
+  // These two only describe the credit and the artwork that they came with.
+  return { ...account, artists: first.artists, thumbnail: (first.artwork ? first : second).thumbnail }
 }

@@ -10,7 +10,8 @@ import type { Source } from './source'
 import { openStaging, type Staging } from './staging'
 
 // An import is one change to the catalog, in three steps:
-// 1. The source's rows are read into a temporary table. If any has a fault, the import ends here.
+// 1. The source's rows are read into a temporary table, or straight into an empty catalog.
+//    If any has a fault, the import ends here.
 // 2. Rows that came without an id are matched to the songs that they describe.
 // 3. Each song's rows are merged with what is stored, and saved if they change it.
 

@@ -2,13 +2,13 @@ import { isDeepStrictEqual } from 'node:util'
 import { sql } from 'kysely'
 import { type Change, saveSongs, type SongEdit } from '../changes/saveSongs'
 import { inBatches } from '../database/batches'
-import { BLANK_SONG, STORED_COLUMNS, type StoredSong } from '../database/tables'
+import { STORED_COLUMNS, type StoredSong } from '../database/tables'
 import { STAGED_CHARTS, stageReplacedCharts } from './charts'
-import { corrected, detailsOf, joined, withAustralianTag } from './details'
+import { applyRow, joined } from './details'
 import { isChartLine } from './matching'
 import type { ImportRow } from './source'
 
-/** All that an import says about one id, beside what the catalog has. */
+/** All that an import says about one id, beside what the catalog has. A song that only leaves a chart has no rows. */
 interface StagedSong {
   id: string
   rows: ImportRow[]
@@ -33,56 +33,57 @@ export interface MergeCounts {
 }
 
 const STAGED_SONGS = sql<StagedSong>`
-  select id, rows, charts, (
+  select id, coalesce(rows, '[]') as rows, charts, (
     select to_json(song) from (select ${sql.raw(STORED_COLUMNS.join())} from songs where songs.id = grouped.id) song
   ) as stored
   from (
-    select id, min(place) as place, coalesce(json_agg(given order by place) filter (where given is not null), '[]') as rows
+    select id, min(place) as place, json_agg(given order by place) filter (where given is not null) as rows
     from staged group by id
   ) grouped
   left join (${STAGED_CHARTS}) ranked using (id)
   order by place
 `
 
-function withRows (song: StoredSong, rows: ImportRow[], isStored: boolean): StoredSong {
-  const { title, artist, artists } = song
-  const names = { title, artist, artists, ...(song.album && { album: song.album }) }
-  const given = rows.map(row => isStored && isChartLine(row) ? { ...detailsOf(row), ...names } : detailsOf(row))
-  return corrected(song, given.reduce(joined, {}))
+function corrected (song: StoredSong, rows: ImportRow[]): StoredSong {
+  if (rows.length === 0) return song
+  const { id, title, artist, artists } = song
+  const given = rows.map(row =>
+    isChartLine(row) ? { ...row, id, title, artist, artists, album: song.album ?? row.album } : { ...row, id })
+  return applyRow(given.reduce(joined), song.key, song)
 }
 
 /** Moves the staged rows into the catalog, one song for each id. A song that is already as imported isn't written. */
-export async function mergeStagedRows (change: Change, { lastKey, restoresRemoved }: MergeOptions): Promise<MergeCounts> {
+export async function mergeStagedRows (change: Change, options: MergeOptions): Promise<MergeCounts> {
+  const isFirstImport = options.lastKey === 0
   const replacedCharts = await stageReplacedCharts(change.db)
   const counts = { added: 0, updated: 0, known: 0, skipped: 0, charts: replacedCharts.map(id => ({ id, songs: 0 })) }
 
-  function merged ({ id, rows, charts, stored }: StagedSong): StoredSong {
-    const start = stored ?? { ...BLANK_SONG, id, key: lastKey + counts.added + 1 }
-    const song = lastKey === 0 ? rows.map(detailsOf).reduce<StoredSong>(joined, start) : withRows(start, rows, !!stored)
-    const otherCharts = Object.entries(song.charts).filter(([chart]) => !replacedCharts.includes(chart))
-    return {
-      ...withAustralianTag(song, rows.find(row => row.isAustralian !== undefined)?.isAustralian),
-      charts: { ...Object.fromEntries(otherCharts), ...charts },
-      removed_in: null,
-    }
+  function withRows ({ rows, stored }: StagedSong): StoredSong {
+    if (!stored) return applyRow(rows.reduce(joined), options.lastKey + counts.added + 1)
+    return isFirstImport ? rows.map(row => applyRow(row, stored.key)).reduce(joined, stored) : corrected(stored, rows)
+  }
+
+  function withCharts (song: StoredSong, { charts }: StagedSong): StoredSong {
+    const kept = Object.entries(song.charts).filter(([id]) => !replacedCharts.includes(id))
+    return { ...song, charts: { ...Object.fromEntries(kept), ...charts } }
   }
 
   for await (const batch of inBatches(change.db, STAGED_SONGS)) {
     const edits: SongEdit[] = []
     for (const staged of batch) {
       const before = staged.stored ?? undefined
-      if (before?.removed_in && !restoresRemoved) {
+      if (before?.removed_in && !options.restoresRemoved) {
         counts.skipped++
         continue
       }
-      const after = merged(staged)
+      const after = withCharts(withRows(staged), staged)
       const isChanged = !isDeepStrictEqual(before, after)
       if (isChanged) edits.push({ before, after })
 
       for (const chart of counts.charts) chart.songs += Number(Object.hasOwn(after.charts, chart.id))
       if (!before || before.removed_in) {
         counts.added++
-      } else if (lastKey > 0) {
+      } else if (!isFirstImport) {
         counts.known += Number(staged.rows.length > 0)
         counts.updated += Number(isChanged)
       }

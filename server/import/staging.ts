@@ -1,9 +1,15 @@
 import { sql } from 'kysely'
 import { type Change, insertSongs } from '../changes/saveSongs'
-import { BATCH_SIZE } from '../database/batches'
-import { BLANK_SONG, type Database } from '../database/tables'
-import { detailsOf, withAustralianTag } from './details'
+import { dropIndexes } from '../database/indexes'
+import type { Database } from '../database/tables'
+import { applyRow } from './details'
 import type { ImportRow } from './source'
+
+/** Few enough to fit in the socket's buffer, so that PostgreSQL can start on a batch at once. */
+const BATCH_SIZE = 200
+
+/** A first import of this many rows builds the indexes at its end. The catalog has nothing to serve meanwhile. */
+const LARGE_IMPORT = 20_000
 
 interface PlacedRow {
   /** Its place in the source, from 1. */
@@ -35,11 +41,11 @@ export async function openStaging ({ db, version }: Change, isFirstImport: boole
   let rowCount = 0
   let added = 0
   let written = Promise.resolve()
+  let buildIndexes: (() => Promise<void>) | undefined
 
   function prepareWrite (rows: PlacedRow[]): () => Promise<void> {
     if (!isFirstImport) return () => stage(db, rows)
-    const songs = rows.map(({ place, row }) =>
-      withAustralianTag({ ...BLANK_SONG, key: place, id: row.id, ...detailsOf(row) }, row.isAustralian))
+    const songs = rows.map(({ place, row }) => applyRow(row, place))
     const insertion = insertSongs(db, songs, version)
     return async () => {
       const repeated = new Set((await db.executeQuery(insertion)).rows.map(({ key }) => key))
@@ -62,10 +68,14 @@ export async function openStaging ({ db, version }: Change, isFirstImport: boole
     async add (row) {
       batch.push({ place: ++rowCount, row })
       if (batch.length === BATCH_SIZE) await send()
+      if (isFirstImport && rowCount === LARGE_IMPORT) {
+        buildIndexes = await dropIndexes(db, ['songs', 'song_lookups', 'feed_entries'])
+      }
     },
     async finish () {
       await send()
       await written
+      await buildIndexes?.()
       await sql`analyze staged (id, ranks)`.execute(db)
       return added
     },

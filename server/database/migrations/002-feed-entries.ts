@@ -19,7 +19,8 @@ const SET_SONGS_ASIDE = sql`
     group by key
   )
   select
-    row_number() over (order by key) as key, id, title, artist, album, genres, tags, duration_ms, isrc, preview, artwork,
+    row_number() over (order by key) as key,
+    id, title, artist, album, genres, tags, duration_ms, isrc, preview, artwork,
     to_char(release_date, 'YYYY-MM-DD') as release_date,
     coalesce(storefronts, '{}') as storefronts,
     coalesce(similar_artists, '{}') as similar_artists,
