@@ -1,34 +1,66 @@
-import { statSync } from 'node:fs'
+import { createWriteStream } from 'node:fs'
 import { resolve } from 'node:path'
-import { readArguments, USAGE } from './command/arguments'
-import { printCounts, printingListener } from './command/report'
-import { explain, failCommand } from './errors'
-import { importCatalog } from './import'
-import { type CsvOptions, csvSource } from './import/csv/csvSource'
-import { folderSource } from './import/folderSource'
-import type { Source } from './import/source'
-import { readSettings } from './settings'
+import { pipeline } from 'node:stream/promises'
+import { removeSongs } from './changes/remove'
+import { type Command, readCommand, USAGE } from './command/arguments'
+import { exportCatalog } from './command/export'
+import { findSongs } from './command/find'
+import { runImport, sourceAt } from './command/import'
+import { reportCatalog } from './command/report'
+import { counted } from './command/words'
+import { withMigratedDatabase } from './database/migrate'
+import type { Database } from './database/tables'
+import { failCommand } from './errors'
+import { storedMediaSource } from './import/mediaUpgrade'
+import { readSettings, type Settings } from './settings'
 
-function sourceAt (path: string, options: CsvOptions): Source {
-  const entry = statSync(path, { throwIfNoEntry: false })
-  if (entry?.isFile()) return csvSource(path, options)
-  if (!entry?.isDirectory()) throw new Error(`There is no file or folder at ${path}.`)
-  if (options.chart ?? options.dates) throw new Error('--chart and --dates are for a CSV file, not a folder.')
-  return folderSource(path)
+// npm runs scripts in the project's root, and keeps the caller's folder in INIT_CWD.
+const callersPath = (path: string): string => resolve(process.env.INIT_CWD ?? '', path)
+
+/** A reader such as `head` closes the pipe once it has seen enough. */
+function allowClosedPipe (error: NodeJS.ErrnoException): void {
+  if (error.code !== 'EPIPE') throw error
+}
+
+/** Writes text about the catalog as it is at one moment, to a file or else to standard output. */
+function print (settings: Settings, describe: (db: Database) => AsyncIterable<string>, path?: string): Promise<void> {
+  return withMigratedDatabase(settings.databaseUrl, database => database.transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(db => pipeline(describe(db), path ? createWriteStream(callersPath(path)) : process.stdout))
+    .catch(allowClosedPipe))
+}
+
+async function runRemove (settings: Settings, ids: string[]): Promise<void> {
+  const { songs, total } = await removeSongs(settings, ids)
+  for (const song of songs) {
+    console.log(`${song.removed_in ? 'Already removed' : 'Removed'} ${song.id}: ${song.title} by ${song.artist}`)
+  }
+  console.log(`The catalog now has ${counted(total, 'song')}.`)
+}
+
+function run (command: Command, settings: Settings): Promise<void> {
+  const [path = ''] = command.operands
+  switch (command.name) {
+    case 'import': {
+      const { chart, dates, 'preview-seconds': previewSeconds } = command
+      const source = sourceAt(callersPath(path), { chart, dates, previewSeconds })
+      return runImport(settings, source, { restoresRemoved: command.restore, isDryRun: command['dry-run'] })
+    }
+    case 'previews': {
+      const source = storedMediaSource({ previewSeconds: command['preview-seconds'] })
+      return runImport(settings, source, { allowsNoRows: true })
+    }
+    case 'remove': return runRemove(settings, command.operands)
+    case 'find': return print(settings, db => findSongs(db, command.operands.join(' '), command.missing))
+    case 'export': return print(settings, exportCatalog, path)
+    case 'report': return print(settings, reportCatalog)
+  }
 }
 
 async function main (): Promise<void> {
-  const request = readArguments(process.argv.slice(2))
-  if (!request) return console.log(USAGE)
-
-  // npm runs scripts in the project's root, and keeps the caller's folder in INIT_CWD.
-  const source = sourceAt(resolve(process.env.INIT_CWD ?? '', request.path), request.options)
-  const settings = readSettings(process.env)
-  try {
-    printCounts(await importCatalog(settings, source, printingListener()))
-  } catch (error) {
-    throw new Error(`${explain(error)}\nNothing was imported.`)
-  }
+  const command = readCommand(process.argv.slice(2))
+  if (command) await run(command, readSettings(process.env))
+  else console.log(USAGE)
 }
 
 main().catch(failCommand)

@@ -1,8 +1,5 @@
-import type { Feed, FeedKind } from '@/types/feed'
+import type { FeedDefinition, FeedKind } from '@/types/feed'
 import { type Genre, GENRE_IDS, type GenreId, MAIN_GENRES } from './genres'
-
-/** A feed before the listener's region is known. */
-export type FeedDefinition = Omit<Feed, 'storefront'>
 
 const FRESH_GENRES: GenreId[] = [
   'pop', 'electronic', 'indie', 'k-pop', 'bollywood', 'punjabi', 'hindi-pop', 'regional-indian',

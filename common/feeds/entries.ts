@@ -87,16 +87,18 @@ export function positionByPopularity (song: Pick<SongFacts, 'key' | 'popularity'
   return positionOf(song, obscurity * 2 ** SHUFFLE_BITS + shuffle)
 }
 
+const entry = (list: string, position: number, starts: Day, ends = LAST_DAY): Entry =>
+  ({ list, position, starts, ends })
+
 /** Every place that a song has in a feed, today or later. */
 export function entriesOf (song: SongFacts, today: Day): Entry[] {
   const released = song.releaseDate ? dayOf(song.releaseDate) : FIRST_DAY
   const established = released + NEW_RELEASE_DAYS
   const byDate = positionOf(song, LAST_DAY - released)
   const byPopularity = positionByPopularity(song)
-  const entry = (list: string, position: number, starts = released, ends = LAST_DAY): Entry =>
-    ({ list, position, starts, ends })
 
   const genreIds = [...new Set(song.genreIds)]
+  const charts = Object.entries(song.charts ?? {})
   const newIn = established > today ? genreIds : []
   const freshQueries = [
     'all',
@@ -105,8 +107,8 @@ export function entriesOf (song: SongFacts, today: Day): Entry[] {
     ...selectingStorefronts(song).map(storefront => `storefront:${storefront}`),
   ]
   return [
-    ...freshQueries.map(query => entry(`fresh/${query}`, byDate)),
-    ...Object.entries(song.charts ?? {}).map(([id, { place }]) => entry(`chart/${id}`, positionOf(song, place))),
+    ...freshQueries.map(query => entry(`fresh/${query}`, byDate, released)),
+    ...charts.map(([id, { place }]) => entry(`chart/${id}`, positionOf(song, place), released)),
     ...genreIds.map(id => entry(`genre/${id}`, byPopularity, established)),
     ...newIn.map(id => entry(`new/${id}`, byPopularity, released, established)),
   ]

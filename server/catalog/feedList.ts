@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
-import { chartFeed, type FeedDefinition, genreFeed, inChipOrder, STANDARD_FEEDS } from '../../common/feeds/definitions'
+import type { FeedDefinition } from '@/types/feed'
+import { chartFeed, genreFeed, inChipOrder, STANDARD_FEEDS } from '../../common/feeds/definitions'
 import { dayOf, listsOf } from '../../common/feeds/entries'
 import type { Reader } from '../database/reader'
 import { isListedOn, withSongs } from './entryStore'

@@ -29,7 +29,12 @@ async function withPlayableEditions (reader: Reader, songs: Song[], storefront: 
   return songs.map(song => playableEdition(song, editions))
 }
 
-export async function readFeed (reader: Reader, feed: FeedRequest, offset: FeedOffset, size: number): Promise<FeedPage> {
+export async function readFeed (
+  reader: Reader,
+  feed: FeedRequest,
+  offset: FeedOffset,
+  size: number,
+): Promise<FeedPage> {
   const store = await openEntryStore(reader, row => toFeedSong(row, feed))
   const page = await readFeedPage(store, feed, offset, size)
   return {

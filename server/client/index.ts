@@ -1,5 +1,5 @@
 import type { z } from 'zod'
-import { type AuthState, type Catalog, MusicError, type MusicService } from '@/types/music'
+import { type AuthState, MusicError, type MusicService } from '@/types/music'
 import type { Song } from '@/types/song'
 import { chunk } from '@/utils/lists'
 import { FEED_LIMITS } from '../../common/feeds/page'
@@ -10,7 +10,8 @@ import { request } from './request'
 const readAuth = async (): Promise<AuthState> => ({ status: 'restricted', canPlayCatalog: false, librarySyncOn: false })
 const refuse = (): Promise<never> => Promise.reject(new MusicError('refused'))
 
-export function createCatalog (baseUrl: string): Catalog {
+/** The catalog API as a music service. No streaming service stands behind it, so it offers previews and no library. */
+export function createCatalogClient (baseUrl: string): MusicService {
   const root = baseUrl.replace(/\/*$/, '/')
 
   const get = <Answer>(schema: z.ZodType<Answer>, path: string, query: Record<string, string> | string[][]) =>
@@ -53,19 +54,14 @@ export function createCatalog (baseUrl: string): Catalog {
         get(RECEIVED_ANSWERS.songs, PATHS.songs, [['storefront', storefront], ...batch.map(id => ['id', id])])))
       return withAddresses(answers.flatMap(answer => answer.songs))
     },
+    authorize: readAuth,
+    readAuth,
+    play: refuse,
+    listPlaylists: refuse,
+    fetchPlaylistTracks: refuse,
+    fetchLibrarySongs: refuse,
+    createPlaylist: refuse,
+    renamePlaylist: refuse,
+    addToPlaylist: refuse,
   }
 }
-
-/** The catalog API as a music service. No streaming service stands behind it, so it offers previews and no library. */
-export const createCatalogClient = (baseUrl: string): MusicService => ({
-  ...createCatalog(baseUrl),
-  authorize: readAuth,
-  readAuth,
-  play: refuse,
-  listPlaylists: refuse,
-  fetchPlaylistTracks: refuse,
-  fetchLibrarySongs: refuse,
-  createPlaylist: refuse,
-  renamePlaylist: refuse,
-  addToPlaylist: refuse,
-})

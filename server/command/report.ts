@@ -1,27 +1,44 @@
-import type { ImportCounts, ImportOptions } from '../import'
+import { sql } from 'kysely'
+import { dayOf, listsOf } from '../../common/feeds/entries'
+import { isListedOn } from '../catalog/entryStore'
+import { listFeeds } from '../catalog/feedList'
+import { isReleased } from '../catalog/songs'
+import type { Database } from '../database/tables'
+import { IS_MISSING } from './find'
+import { figure } from './words'
 
-const PROGRESS_INTERVAL_MS = 1000
+const line = (count: number, what: string): string => `${figure(count).padStart(11)}  ${what}\n`
 
-const figure = (count: number): string => count.toLocaleString('en')
-const counted = (count: number, noun: string): string => `${figure(count)} ${noun}${count === 1 ? '' : 's'}`
+async function * countSongs (db: Database): AsyncGenerator<string> {
+  const conditions = {
+    'in the catalog': sql`removed_in is null`,
+    'not released yet': sql`removed_in is null and not ${isReleased()}`,
+    'with no preview': IS_MISSING.preview,
+    'with no cover': IS_MISSING.cover,
+    'with no genre': IS_MISSING.genre,
+    removed: sql`removed_in is not null`,
+  }
+  const counts = await db.selectFrom('songs')
+    .select(Object.entries(conditions).map(([what, isMet]) => sql<number>`count(*) filter (where ${isMet})`.as(what)))
+    .executeTakeFirstOrThrow()
+  for (const [what, count] of Object.entries(counts)) yield line(count, what)
+}
 
-/** Progress goes to standard error, so that standard output is the same on every run. */
-export function printingListener (): ImportOptions {
-  let shownAt = performance.now()
-  return {
-    onNote: message => console.log(message),
-    onRow (rows) {
-      if (performance.now() - shownAt < PROGRESS_INTERVAL_MS) return
-      shownAt = performance.now()
-      console.error(`Read ${counted(rows, 'row')}…`)
-    },
-    onSaving: rows => console.error(`Read ${counted(rows, 'row')}. Saving them and ordering the feeds…`),
+async function * countFeeds (db: Database): AsyncGenerator<string> {
+  const feeds = await listFeeds({ read: async build => (await db.executeQuery(build(db).compile(db))).rows })
+  for (const feed of feeds) {
+    const { count } = await db.selectFrom('feed_entries')
+      .select(db.fn.countAll<number>().as('count'))
+      .where('list', 'in', listsOf(feed))
+      .where(isListedOn(dayOf(Date.now())))
+      .executeTakeFirstOrThrow()
+    yield line(count, `${feed.label} (${feed.kind}/${feed.query})`)
   }
 }
 
-export function printCounts ({ rows, songs, added, total, charts }: ImportCounts): void {
-  for (const chart of charts) {
-    console.log(`The chart ${chart.id} now has ${counted(chart.songs, 'song')}.`)
-  }
-  console.log(`Imported ${counted(songs, 'song')} from ${counted(rows, 'row')}: ${figure(added)} new, ${figure(songs - added)} already there. The catalog has ${counted(total, 'song')}.`)
+export async function * reportCatalog (db: Database): AsyncGenerator<string> {
+  yield 'Songs\n'
+  yield * countSongs(db)
+  yield '\nFeeds\n'
+  yield * countFeeds(db)
 }

@@ -1,28 +1,19 @@
 import { z } from 'zod'
-import { feedKindSchema } from '@/types/feed'
+import { feedDefinitionSchema } from '@/types/feed'
 import { songSchema, storefrontSchema } from '@/types/song'
 
 const catalogSongSchema = songSchema.omit({ isRemoved: true })
   .refine(song => song.source === 'catalog')
   .describe("`previewUrl`, `artworkUrl` and `thumbnailUrl` are absolute, or relative to the API's address.")
 
-const name = songSchema.shape.artist
 const ids = z.array(songSchema.shape.id)
-
-const feedSchema = z.object({
-  id: name,
-  kind: feedKindSchema,
-  label: name,
-  storefront: storefrontSchema,
-  query: name,
-  refreshHours: z.number().positive(),
-})
+const feedSchema = feedDefinitionSchema.extend({ storefront: storefrontSchema })
 
 type ListOf = <Item>(item: z.ZodType<Item>) => z.ZodType<Item[]>
 
 function describeAnswers (listOf: ListOf) {
   const songs = listOf(catalogSongSchema)
-  const artist = z.object({ name, songs })
+  const artist = z.object({ name: songSchema.shape.artist, songs })
   return {
     songs: z.object({ songs }),
     feeds: z.object({ feeds: listOf(feedSchema) }),

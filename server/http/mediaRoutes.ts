@@ -14,10 +14,13 @@ export const mediaRoutes: FastifyPluginAsyncZod<{ settings: Settings }> = async 
   await app.register(serveStatic, { root: settings.mediaDir, serve: false, index: false, maxAge: '1y', immutable: true })
 
   app.get(`/${PATHS.media}/:name`, {
-    schema: { summary: 'An imported clip or cover, whole or by range', params: z.object({ name: z.string().max(100) }) },
+    schema: {
+      summary: 'A preview or a cover, whole or by range',
+      params: z.object({ name: z.string().max(100) }),
+    },
     config: { rateLimit: { max: settings.requestsPerMinute * MEDIA_ALLOWANCE } },
   }, async ({ params }, reply) => {
     if (!MEDIA_NAME.test(params.name)) return reply.callNotFound()
-    return reply.header('x-content-type-options', 'nosniff').sendFile(params.name)
+    return reply.sendFile(params.name)
   })
 }

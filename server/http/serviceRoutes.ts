@@ -5,10 +5,13 @@ import { FAILURES } from './failures'
 
 export const serviceRoutes: FastifyPluginAsyncZod<{ reader: Reader }> = async (app, { reader }) => {
   app.get('/health', {
-    schema: { summary: 'Whether this instance can read the catalog', response: { 200: healthSchema, 503: FAILURES[503] } },
+    schema: {
+      summary: 'Whether this instance can read the catalog',
+      response: { 200: healthSchema, 503: FAILURES[503] },
+    },
     config: { rateLimit: false },
   }, async (_request, reply) => {
-    await reader.read(db => db.selectFrom('songs').select('key').limit(0))
+    await reader.read(db => db.selectFrom('changes').select('change').limit(0))
     return reply.header('cache-control', 'no-store').send({ status: 'ok' })
   })
 

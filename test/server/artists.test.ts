@@ -2,7 +2,7 @@ import { range } from '@/utils/lists'
 import { idsOf, row, setUpCatalog } from './support/catalog'
 
 const catalog = setUpCatalog()
-const pageOf = (name, offset) => catalog.api.fetchArtist(name, 'AU', offset)
+const pageOf = (name, offset) => catalog.client.fetchArtist(name, 'AU', offset)
 
 test("an artist's songs are those that credit them, the most popular first, under the catalog's spelling", async () => {
   await catalog.load([

@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { REQUEST_TIMEOUT_MS } from '@/config/limits'
-import { createCatalog, createCatalogClient } from '../../server/client'
+import { createCatalogClient } from '../../server/client'
 import { feedOf } from './support/catalog'
 
 const SONG = { id: 'a', title: 'Harbour', artist: 'Kai', source: 'catalog', storefront: 'AU' }
@@ -23,7 +23,7 @@ beforeEach(async () => {
   server = createServer(request => requests.push(request)).listen(0, '127.0.0.1')
   await once(server, 'listening')
   base = `http://127.0.0.1:${server.address().port}/music/api`
-  client = { ...createCatalogClient(`${base}/`), ...createCatalog(`${base}/`) }
+  client = createCatalogClient(`${base}/`)
 })
 
 afterEach(() => {
@@ -46,7 +46,8 @@ test('a request names the page and nothing about the listener', async () => {
   await fetchPage()
   expect(requests[0].url).toBe('/music/api/v2/feeds/fresh/genre%3Apop?storefront=AU&offset=a.b.c&size=25')
   // Node keeps no cookies, but a phone does unless it is told not to.
-  expect(spy.mock.calls[0][1]).toEqual({ credentials: 'omit', headers: { accept: JSON_TYPE }, signal: expect.anything() })
+  expect(spy.mock.calls[0][1])
+    .toEqual({ credentials: 'omit', headers: { accept: JSON_TYPE }, signal: expect.anything() })
 })
 
 test("media stays below the API's address unless it has a web address", async () => {

@@ -10,7 +10,7 @@ function readerOf (kind, query) {
   const songs = new Map()
   let offset = ''
   async function read (size) {
-    const page = await catalog.api.fetchFeed(feedOf(kind, query), offset, size)
+    const page = await catalog.client.fetchFeed(feedOf(kind, query), offset, size)
     offset = page.nextOffset
     if (page.isRestart) songs.clear()
     page.leftIds.forEach(id => songs.delete(id))
@@ -31,7 +31,8 @@ test('one answer tells what has joined, changed and gone above the offset, and r
   await read(5)
   expect(await read(0)).toMatchObject({ ...NO_NEWS, songs: [], hasMore: true })
 
-  await catalog.load([row('backdated', { releaseDate: daysFromNow(-2) }), row('s3', { title: 'Corrected' }), row('end')])
+  await catalog.load([row('backdated', { releaseDate: daysFromNow(-2) }), row('end')])
+  await catalog.load([row('s3', { title: 'Corrected' })])
   await catalog.remove(['s1', 's6'])
   const page = await read(5)
   expect(page).toMatchObject({ changed: ['backdated', 's3'], leftIds: ['s1'], songs: ['s5', 's7', 's8', 's9', 'end'] })
@@ -56,9 +57,9 @@ test('a song dated in the future is in no answer, and arrives on its day with no
   await catalog.load([row('soon', { artist: 'Kai', releaseDate: daysFromNow(2), ranks: { au: 1 } })])
   const elsewhere = async () => [
     await catalog.feed('chart', 'au'),
-    await catalog.api.search('kai', 'AU'),
-    await catalog.api.fetchSongs(['soon'], 'AU'),
-    (await catalog.api.fetchArtist('Kai', 'AU')).songs,
+    await catalog.client.search('kai', 'AU'),
+    await catalog.client.fetchSongs(['soon'], 'AU'),
+    (await catalog.client.fetchArtist('Kai', 'AU')).songs,
   ].flatMap(idsOf)
 
   passDays(1)
@@ -89,9 +90,9 @@ describe('a reader starts from the top again', () => {
     expect(await read(1)).toMatchObject({ isRestart: true, songs: ['s0'], removedIds: ['gone'] })
   })
 
-  test.each(['25', '1.g3s.1', 'zzzzzzzzzzz.zzzz.zzzzzzzzzzz'])("with %s, which isn't this catalog's offset", async offset => {
+  test.each(['25', '1.g3s.1', 'zzzzzzzzzzz.zzzz.zzzzzzzzzzz'])('with the foreign offset %s', async offset => {
     await catalog.load([row('a')])
-    const page = await catalog.api.fetchFeed(feedOf('fresh', 'all'), offset)
+    const page = await catalog.client.fetchFeed(feedOf('fresh', 'all'), offset)
     expect(page).toMatchObject({ isRestart: true, songs: [{ id: 'a' }] })
   })
 
@@ -122,7 +123,7 @@ test('whatever happens to the catalog, a reader ends with an exact copy of each 
     fc.record({ chart: fc.uniqueArray(id, { minLength: 1, maxLength: 6 }) }),
     fc.record({ remove: id }),
     fc.record({ days: fc.constantFrom(1, 2, 27) }),
-    { weight: 3, arbitrary: fc.record({ size: fc.constantFrom(0, 1, 2, 5) }) }
+    { weight: 3, arbitrary: fc.record({ size: fc.constantFrom(0, 1, 2, 5) }) },
   )
 
   await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 25, maxLength: 25 }), async steps => {

@@ -1,13 +1,13 @@
 import { range } from '@/utils/lists'
 import { STANDARD_FEEDS } from '../../common/feeds/definitions'
 import { GENRE_IDS, genresOf, MAIN_GENRES } from '../../common/feeds/genres'
-import { daysFromNow, feedOf, idsOf, passDays, row, setUpCatalog } from './support/catalog'
+import { daysFromNow, idsOf, passDays, row, setUpCatalog } from './support/catalog'
 
 const catalog = setUpCatalog()
 const preview = 'https://media.example/a.mp3'
 
 describe('the list of feeds', () => {
-  const chips = async () => (await catalog.api.listFeeds('AU')).map(({ kind, label }) => `${kind}: ${label}`)
+  const chips = async () => (await catalog.client.listFeeds('AU')).map(({ kind, label }) => `${kind}: ${label}`)
 
   test('is empty for an empty catalog, whose standard feeds all answer', async () => {
     expect(await chips()).toEqual([])
@@ -24,7 +24,7 @@ describe('the list of feeds', () => {
       'fresh: All New', 'fresh: Pop', 'fresh: Australian Picks', 'chart: Australia', 'genre: Pop', 'genre: Rock',
       'genre: Metal', 'chart: NZ Top 40', 'genre: Reggae', 'genre: Sea Shanties',
     ])
-    for (const { kind, query } of await catalog.api.listFeeds('AU')) {
+    for (const { kind, query } of await catalog.client.listFeeds('AU')) {
       expect(await catalog.feed(kind, query)).not.toEqual([])
     }
   })
@@ -57,7 +57,7 @@ describe('Fresh Finds', () => {
     expect(idsOf(await catalog.feed('fresh', 'tag:australian'))).toEqual(['local'])
   })
 
-  test('selects for a storefront what is on offer and was picked for it, charts there or comes from there', async () => {
+  test('has for a storefront the songs on offer that were picked, chart there or come from there', async () => {
     await catalog.load([
       row('plain', { ranks: { global: 1 } }),
       row('picked', { picks: ['AU', 'IN'] }),
@@ -147,7 +147,7 @@ describe("the listener's region", () => {
       expect(await catalog.feed('fresh', 'all', storefront)).toMatchObject(expected)
       expect(await catalog.client.search('mira', storefront)).toMatchObject(expected)
       expect(await catalog.client.fetchSongs(['a'], storefront)).toMatchObject(expected)
-      expect(await catalog.api.fetchArtist('Mira Vale', storefront)).toMatchObject({ songs: expected })
+      expect(await catalog.client.fetchArtist('Mira Vale', storefront)).toMatchObject({ songs: expected })
     }
   })
 
@@ -156,7 +156,7 @@ describe("the listener's region", () => {
     await catalog.load([row('au', { title: 'Harbour (Remastered)', preview, storefronts: ['AU'] })])
     expect(await catalog.feed('chart', 'global', 'AU')).toMatchObject([{ id: 'au', previewUrl: preview, chartRank: 7 }])
     expect(idsOf(await catalog.feed('chart', 'global', 'IN'))).toEqual(['in'])
-    expect(idsOf((await catalog.api.fetchArtist('Mira Vale', 'AU')).songs)).toEqual(['au'])
+    expect(idsOf((await catalog.client.fetchArtist('Mira Vale', 'AU')).songs)).toEqual(['au'])
   })
 })
 

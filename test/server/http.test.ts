@@ -28,8 +28,8 @@ describe('caching', () => {
     expect((await other.get(path, condition)).status).toBe(200)
   })
 
-  const readIds = async ({ api }, storefront, size) =>
-    idsOf((await api.fetchFeed(feedOf('fresh', 'all', storefront), '', size)).songs)
+  const readIds = async ({ client }, storefront, size) =>
+    idsOf((await client.fetchFeed(feedOf('fresh', 'all', storefront), '', size)).songs)
 
   test('an instance keeps a feed page for each address', async () => {
     const server = await catalog.serve({ FEED_CACHE_SECONDS: '300' })
@@ -54,13 +54,14 @@ describe('caching', () => {
   })
 })
 
-test.each(['br', 'gzip', 'identity'])('a list comes in the encoding %s to a caller who accepts that', async encoding => {
+test.each(['br', 'gzip', 'identity'])('a list comes as %s to a caller who accepts that', async encoding => {
   await catalog.load(range(0, 25).map(index => row(`s${index}`)))
   for (const path of [PAGE, '/v1/search?storefront=AU&term=mira']) {
     const response = await catalog.get(path, { 'accept-encoding': encoding })
     expect(response.headers.get('content-encoding') ?? 'identity').toBe(encoding)
     expect((await response.json()).songs).toHaveLength(25)
-    const again = await catalog.get(path, { 'accept-encoding': encoding, 'if-none-match': response.headers.get('etag') })
+    const etag = response.headers.get('etag')
+    const again = await catalog.get(path, { 'accept-encoding': encoding, 'if-none-match': etag })
     expect(again.status).toBe(304)
   }
 })

@@ -21,7 +21,7 @@ const catalog = setUpCatalog()
 /** More requests at once than the server has connections. */
 const rush = (server, paths = PATHS) =>
   Promise.all(range(0, 24).map(index => server.get(paths[index % paths.length])))
-const readFeed = server => server.api.fetchFeed(feedOf('fresh', 'all'), '')
+const readFeed = server => server.client.fetchFeed(feedOf('fresh', 'all'), '')
 const statusesOf = responses => [...new Set(responses.map(response => response.status))]
 
 test.each([

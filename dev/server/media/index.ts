@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
 import { LRUCache } from 'lru-cache'
 import parseRange from 'range-parser'
 import { z } from 'zod'
-import { GENRE_IDS } from '@/config/genres'
+import { GENRE_IDS } from '../../../common/feeds/genres'
 import { recordFullSong, recordPreview } from './clips'
 import { drawCover } from './covers'
 

@@ -2,7 +2,7 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
 import { removeSongs } from '../../../server/changes/remove'
-import { createCatalog, createCatalogClient } from '../../../server/client'
+import { createCatalogClient } from '../../../server/client'
 import { importCatalog } from '../../../server/import'
 import { csvSource } from '../../../server/import/csv/csvSource'
 import { readSettings } from '../../../server/settings'
@@ -39,7 +39,7 @@ export function setUpCatalog () {
       const server = await startServer(readSettings({ ...catalog.env, ...SERVER_ENV, ...env }))
       servers.push(server)
       const get = (path, headers = {}) => fetch(server.url + path, { headers })
-      return { ...server, client: createCatalogClient(server.url), api: createCatalog(server.url), get }
+      return { ...server, client: createCatalogClient(server.url), get }
     },
     async write (name, content) {
       const path = join(catalog.folder, name)
@@ -63,7 +63,7 @@ export function setUpCatalog () {
       const songs = []
       let page = { hasMore: true, nextOffset: '' }
       while (page.hasMore) {
-        page = await catalog.api.fetchFeed(feedOf(kind, query, storefront), page.nextOffset)
+        page = await catalog.client.fetchFeed(feedOf(kind, query, storefront), page.nextOffset)
         songs.push(...page.songs)
       }
       return songs

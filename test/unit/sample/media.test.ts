@@ -1,7 +1,7 @@
 import Fastify from 'fastify'
 import { parseBuffer } from 'music-metadata'
 import sharp from 'sharp'
-import { GENRE_IDS } from '@/config/genres'
+import { GENRE_IDS } from '../../../common/feeds/genres'
 import { range } from '@/utils/lists'
 import { sampleMedia } from '../../../dev/server/media'
 import { INSTRUMENTS } from '../../../dev/server/media/clips/instruments'

@@ -1,4 +1,4 @@
-import type { GenreId } from '@/config/genres'
+import type { GenreId } from '../../../../common/feeds/genres'
 import { mixLoop } from './mixer'
 import { writeScore } from './score'
 import { fade, toSamples } from './signal'

@@ -1,4 +1,4 @@
-import type { GenreId } from '@/config/genres'
+import type { GenreId } from '../../../../common/feeds/genres'
 import { range } from '@/utils/lists'
 import { createRandom, cycle, type Random } from '../../../catalog/random'
 import { ASIAN_STYLES } from './asianStyles'

@@ -1,1 +1,0 @@
-export { GENRE_IDS, type GenreId } from '../../common/feeds/genres'
