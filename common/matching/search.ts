@@ -1,5 +1,5 @@
-import { artistChoices } from './artists'
-import { readCredit } from './credits'
+import type { Song } from '@/types/song'
+import { readCredit, splitNames } from './credits'
 import { oncePerItem } from './oncePerItem'
 import { type Recording, uniqueRecordings } from './recordings'
 import { readQuery } from './searchQuery'
@@ -34,29 +34,37 @@ export function createSearch<Item extends object> (fieldsOf: (item: Item) => (st
 
 export const songSearch = createSearch<Recording>(({ title, artist }) => [title, artist])
 
-/** A whole title or artist comes first, then one that starts with the query, then one that holds it, then the rest. */
-function distance (song: Recording, query: string[]): number {
+/** The names that a query may aim at, each with a space around every word. */
+const namesOf = oncePerItem((song: Recording): string[] => {
   const { title, credit } = readCredit(song)
-  const names = [title, `${title} ${credit}`, `${credit} ${title}`, song.title, ...artistChoices(song)].map(searchWords)
+  const others = [song.title, ...song.artists ?? splitNames(credit)].filter(name => name !== title && name !== credit)
+  const [titleWords, creditWords, ...rest] = [title, credit, ...others].map(name => searchWords(name).join(' '))
+  const both = [`${titleWords} ${creditWords}`, `${creditWords} ${titleWords}`]
+  return [titleWords, creditWords, ...both, ...rest].map(words => ` ${words} `)
+})
+
+/** A whole name comes first. Then whole words come before a half-typed one, and a name's start before its middle. */
+function distance (song: Recording, query: string[]): number {
+  const names = namesOf(song)
   const letters = query.join('')
   const phrase = ` ${query.join(' ')} `
-  if (names.some(name => name.join('') === letters)) return 0
-  const texts = names.map(name => ` ${name.join(' ')} `)
-  if (texts.some(text => text.startsWith(phrase))) return 1
-  if (texts.some(text => text.includes(phrase))) return 2
-  return texts.some(text => text.startsWith(phrase.trimEnd())) ? 3 : 4
+  if (names.some(name => name.replaceAll(' ', '') === letters)) return 0
+  if (names.some(name => name.startsWith(phrase))) return 1
+  if (names.some(name => name.includes(phrase))) return 2
+  return names.some(name => name.startsWith(phrase.trimEnd())) ? 3 : 4
 }
 
-/** The results of a catalog search: the closest first, the more popular among equals, and one song a recording. */
-export function bestMatches<Item extends Recording & { popularity?: number }> (
-  songs: readonly Item[],
-  query: string,
-  limit: number
-): Item[] {
+type Result = Recording & Pick<Song, 'popularity' | 'previewUrl'>
+
+const byAppeal = (a: Result, b: Result): number =>
+  Number(!a.previewUrl) - Number(!b.previewUrl) || (b.popularity ?? 0) - (a.popularity ?? 0)
+
+/** The results of a catalog search, with one song a recording. Among equally close ones, a playable hit comes first. */
+export function bestMatches<Item extends Result> (songs: readonly Item[], query: string, limit: number): Item[] {
   const words = searchWords(query)
   if (words.length === 0) return []
   const ranked = songSearch.filter(songs, query)
     .map(song => ({ song, distance: distance(song, words) }))
-    .sort((a, b) => a.distance - b.distance || (b.song.popularity ?? 0) - (a.song.popularity ?? 0))
+    .sort((a, b) => a.distance - b.distance || byAppeal(a.song, b.song))
   return uniqueRecordings(ranked.map(({ song }) => song)).slice(0, limit)
 }

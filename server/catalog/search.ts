@@ -1,4 +1,4 @@
-import { sql } from 'kysely'
+import { type Expression, sql } from 'kysely'
 import type { Song } from '@/types/song'
 import { bestMatches, FIELD_BREAK } from '../../common/matching/search'
 import { readQuery, type TypedWord } from '../../common/matching/searchQuery'
@@ -7,51 +7,66 @@ import { API_LIMITS } from '../contract/requests'
 import type { Reader } from '../database/reader'
 import type { Database } from '../database/tables'
 import { searchKeyOf } from './searchKeys'
-import { publishedSongs, SHOWN_COLUMNS, toSong } from './songs'
+import { publishedSongs, SHOWN_COLUMNS, type ShownRow, toSong } from './songs'
+
+// A search takes up to three steps, the cheapest first:
+// 1. The titles and artists that start with the term. A common word fills the results here.
+// 2. The songs in which each typed word starts a word.
+// 3. If there is nothing so far, the songs that write two typed words as one, further into a name.
 
 const LAST_CHARACTER = '\u{10FFFF}'
 
 /** More than are shown, since some will be further releases of one recording. */
-const CANDIDATES = 2 * API_LIMITS.searchResults
-
-const songs = (db: Pick<Database, 'selectFrom'>) => publishedSongs(db).select(SHOWN_COLUMNS)
+const MOST_MATCHES = 80
+/** Bounds the work for a term whose keys are common, and whose text is not. */
+const MOST_ROWS_CHECKED = 5000
 
 function startingWith (db: Database, column: 'search_title' | 'search_artist', letters: string) {
   const name = sql<string>`replace(${sql.ref(column)}, ' ', '')`
-  const matches = songs(db)
+  const matches = publishedSongs(db)
+    .select(SHOWN_COLUMNS)
     .where(name, '>=', letters)
     .where(name, '<', letters + LAST_CHARACTER)
     .orderBy(name)
+    .orderBy('popularity', order => order.desc().nullsLast())
     .limit(API_LIMITS.searchResults)
   return db.selectFrom(matches.as('matches')).selectAll()
 }
 
-export const conditionsFor = ({ spellings, pattern }: TypedWord) => [
-  sql<boolean>`search_keys && ${sql.val(spellings.map(searchKeyOf))}`,
-  sql<boolean>`(' ' || search_title || ${FIELD_BREAK} || ' ' || search_artist) ~ ${pattern}`,
-]
+const searchText = sql<string>`' ' || search_title || ${FIELD_BREAK} || ' ' || search_artist`
 
 // Kept apart from its limit, or PostgreSQL would scan the table in the hope of early matches that may not exist.
-const holdingEvery = (db: Database, words: TypedWord[]) => db
-  .with(
-    table => table('matches').materialized(),
-    query => songs(query).where(({ and }) => and(words.flatMap(conditionsFor)))
-  )
-  .selectFrom('matches')
-  .selectAll()
-  .limit(CANDIDATES)
+const matching = (db: Database, words: TypedWord[], keyConditions: Expression<boolean>[]) => db
+  .with(table => table('indexed').materialized(), query => publishedSongs(query)
+    .select([...SHOWN_COLUMNS, searchText.as('text')])
+    .where(({ and }) => and(keyConditions)))
+  .with('checked', query => query.selectFrom('indexed').selectAll().limit(MOST_ROWS_CHECKED))
+  .selectFrom('checked')
+  .select(SHOWN_COLUMNS)
+  .where(({ and, eb }) => and(words.map(({ pattern }) => eb('text', '~', pattern))))
+  .limit(MOST_MATCHES)
 
-/** A common word fills the results from the first, cheap query, so its many other matches are never gathered. */
+const hasKeyOfAny = (spellings: string[]) => sql<boolean>`search_keys && ${sql.val(spellings.map(searchKeyOf))}`
+
 export async function searchSongs (reader: Reader, term: string, storefront: string): Promise<Song[]> {
   const words = readQuery(term)
   if (words.length === 0) return []
   const letters = searchWords(term).join('')
 
-  const starting = await reader.read(db =>
-    startingWith(db, 'search_title', letters).unionAll(startingWith(db, 'search_artist', letters)))
-  const closest = bestMatches(starting.map(row => toSong(row, storefront)), term, API_LIMITS.searchResults)
-  if (closest.length === API_LIMITS.searchResults) return closest
+  let found: Song[] = []
+  function keepBest (rows: ShownRow[]) {
+    found = bestMatches([...found, ...rows.map(row => toSong(row, storefront))], term, API_LIMITS.searchResults)
+  }
 
-  const holding = await reader.read(db => holdingEvery(db, words))
-  return bestMatches([...closest, ...holding.map(row => toSong(row, storefront))], term, API_LIMITS.searchResults)
+  keepBest(await reader.read(db =>
+    startingWith(db, 'search_title', letters).unionAll(startingWith(db, 'search_artist', letters))))
+  if (found.length < API_LIMITS.searchResults) {
+    const asTyped = words.map(({ spellings }) => hasKeyOfAny(spellings.slice(0, 1)))
+    keepBest(await reader.read(db => matching(db, words, asTyped)))
+  }
+  if (found.length === 0 && words.length > 1) {
+    const joinedOrNot = words.map(({ spellings }) => hasKeyOfAny(spellings))
+    keepBest(await reader.read(db => matching(db, words, joinedOrNot)))
+  }
+  return found
 }

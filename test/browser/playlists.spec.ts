@@ -1,8 +1,10 @@
-import { expect, expectAccessible, expectSong, goBack, openApp, openTab, screen, test, topTitle } from './support'
+import {
+  expect, expectAccessible, expectSong, goBack, openApp, openTab, screen, setForeground, test, topTitle,
+} from './support'
 import { button } from './support/deck'
 import { failOnce, openPlaylist, playlistRow, titlesShown } from './support/playlists'
 
-test('a playlist shows its tracks and plays them in order, with no rename or handles unless the app made it', async ({ page }) => {
+test('a playlist plays its tracks in order, and has no rename or handles unless the app made it', async ({ page }) => {
   await openApp(page, { subscriber: true })
   await openTab(page, 'Playlists')
   await expect(playlistRow(screen(page), 'Australian Essentials')).toContainText('40 tracks · Read-only')
@@ -19,7 +21,9 @@ test('a playlist shows its tracks and plays them in order, with no rename or han
   await expectAccessible(page)
 })
 
-test('a playlist is created and renamed, and a failed write keeps what was typed', async ({ page, allowConsole }) => {
+test('a playlist is created and renamed, a failed write keeps the text, and a name in use leads to it', async ({
+  page, allowConsole,
+}) => {
   allowConsole(/status of 500/)
   const dialog = page.getByRole('dialog')
   const field = dialog.getByRole('textbox', { name: 'Playlist name' })
@@ -42,6 +46,12 @@ test('a playlist is created and renamed, and a failed write keeps what was typed
   await expect(screen(page).getByRole('heading', { name: 'लंबी यात्रा 🚗' })).toBeVisible()
   await goBack(page)
   await expect(playlistRow(screen(page), 'लंबी यात्रा 🚗')).toContainText('0 tracks')
+
+  await button(screen(page), 'New playlist').click()
+  await field.fill('slow sunday')
+  await button(dialog, 'Create').click()
+  await expect(screen(page).getByRole('heading', { name: 'Slow Sunday' })).toBeVisible()
+  await expect(screen(page).getByText('You already have a playlist called “Slow Sunday”')).toBeVisible()
 })
 
 test('on a wide window a playlist opens beside the list', async ({ page }) => {
@@ -51,9 +61,13 @@ test('on a wide window a playlist opens beside the list', async ({ page }) => {
   await openPlaylist(page, 'Shaadi Season')
 
   const chosen = screen(page).getByRole('button', { name: 'Shaadi Season', pressed: true })
-  const [row, track] = await Promise.all([chosen.boundingBox(), screen(page).getByTestId('song-row').first().boundingBox()])
+  const tracks = screen(page).getByTestId('song-row')
+  const [row, track] = await Promise.all([chosen.boundingBox(), tracks.first().boundingBox()])
   expect(track.x).toBeGreaterThanOrEqual(row.x + row.width)
   await expectAccessible(page)
+
+  await page.setViewportSize({ width: 844, height: 390 })
+  await expect(tracks.nth(1)).toBeInViewport({ ratio: 1 })
 })
 
 test('20,000 library songs mount only the visible rows, and a search of them is the queue', async ({ page }) => {
@@ -82,6 +96,20 @@ test('20,000 library songs mount only the visible rows, and a search of them is 
   await expect(player).toContainText(second)
 })
 
+test('Songs play while they load, and are read again on a later return to the app', async ({ page }) => {
+  await openApp(page, { subscriber: true, library: 252 })
+  const lastPage = new Promise(resolve => page.route('**/fetchLibrarySongs?offset=250', resolve, { times: 1 }))
+  await openTab(page, 'Playlists')
+  await button(screen(page), 'Songs').click()
+  await button(screen(page), 'Play all').click()
+  await (await lastPage).continue()
+  await expect(screen(page).getByRole('searchbox', { name: 'Search 252 songs' })).toBeVisible()
+
+  await page.clock.setSystemTime(Date.now() + 60_000)
+  await setForeground(page, false)
+  await Promise.all([page.waitForRequest('**/fetchLibrarySongs?offset=0'), setForeground(page, true)])
+})
+
 test('songs that have arrived stay when a later page fails, and Retry brings the rest', async ({ page, allowConsole }) => {
   allowConsole(/status of 500/)
   await openApp(page, { subscriber: true, library: 300 })
@@ -106,11 +134,13 @@ test('an empty library says where songs come from', async ({ page }) => {
 })
 
 const openList = page => openTab(page, 'Playlists')
+const openTracks = page => playlistRow(screen(page), 'Slow Sunday').click()
+const openSongs = page => button(screen(page), 'Songs').click()
 
 for (const { name, call, row, open } of [
   { name: 'the playlists', call: 'listPlaylists', row: 'playlist-row', open: openList },
-  { name: "a playlist's tracks", call: 'fetchPlaylistTracks', row: 'song-row', open: page => playlistRow(screen(page), 'Slow Sunday').click() },
-  { name: "the library's songs", call: 'fetchLibrarySongs', row: 'song-row', open: page => button(screen(page), 'Songs').click() },
+  { name: "a playlist's tracks", call: 'fetchPlaylistTracks', row: 'song-row', open: openTracks },
+  { name: "the library's songs", call: 'fetchLibrarySongs', row: 'song-row', open: openSongs },
 ]) {
   test.describe(name, () => {
     test.beforeEach(async ({ page }) => {

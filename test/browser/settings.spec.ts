@@ -61,7 +61,6 @@ test('after "Not now", Connect leads to full songs', async ({ page }) => {
 for (const [name, switches, status, actions] of [
   ['after a denial, Settings links to the system settings', { auth: 'denied' }, 'Access is turned off', ['Open system settings']],
   ['with no service, Settings shows no button that would do nothing', { auth: 'restricted' }, "Full playback isn't available", []],
-  ['without a subscription, Settings says that one is needed', {}, 'A subscription is needed', ['Connect']],
 ]) {
   test(name, async ({ page }) => {
     await openApp(page, switches, 'Allow')
@@ -71,6 +70,17 @@ for (const [name, switches, status, actions] of [
     await expect(screenButton(page, /Connect|system settings/)).toHaveText(actions)
   })
 }
+
+test('without a subscription, Settings says that one is needed, and a check gives its result', async ({ page }) => {
+  await openApp(page, {}, 'Allow')
+  await openSettings(page)
+  await expect(screen(page).getByText('A subscription is needed')).toBeVisible()
+  await expect(screenButton(page, /Connect/)).toHaveCount(0)
+
+  await screenButton(page, /Check subscription/).click()
+
+  await expect(screen(page).getByText('No subscription found')).toBeVisible()
+})
 
 test.describe('on a device set to India', () => {
   test.use({ locale: 'en-IN' })

@@ -49,6 +49,14 @@ test('gives at most 50 songs, with the whole match among them however late it wa
   expect(ids[0]).toBe('whole')
 })
 
+test('gives the most popular songs of a title or an artist that has more than 50', async () => {
+  await catalog.load(range(0, 70).flatMap(popularity => [
+    row(`title-${popularity}`, { title: 'Hello', artist: `Singer ${popularity}`, popularity }),
+    row(`artist-${popularity}`, { title: `Tune ${popularity}`, artist: 'Ann', popularity }),
+  ]))
+  expect([(await search('hello'))[0], (await search('ann'))[0]]).toEqual(['title-69', 'artist-69'])
+})
+
 test('takes a title that folding makes many times longer', async () => {
   const title = range(0, 500).map(index => String.fromCodePoint(0x3300 + index * 7 % 88)).join('')
   await catalog.load([row('a', { title })])

@@ -30,3 +30,10 @@ it('ranks by closeness and then by popularity, with one row for a recording', ()
 
   expect(bestMatches(songs, 'rem', 9).map(song => song.id)).toEqual(['Stand', 'Remind Me', 'Remember', 'Run (Remix)'])
 })
+
+it('keeps the release of a recording that has a preview', () => {
+  const silent = { id: 'a', title: 'Stand', artist: 'Ann', popularity: 90 }
+  const playable = { id: 'b', title: 'Stand - Single Version', artist: 'Ann', previewUrl: 'stand.m4a' }
+
+  expect(bestMatches([silent, playable], 'stand', 9)).toEqual([playable])
+})
