@@ -12,7 +12,7 @@ const NAME_FOLLOWS = String.raw`\s+(?!(?:me|you|u|us|him|her|it|my|your|our|his|
 const GUEST_NOTE = new RegExp(String.raw`^\s*(?:f(?:ea)?t[.\s]|featuring\s|(?:duet )?with${NAME_FOLLOWS})(.+)`, 'i')
 const EDITION_NOTE = new RegExp(
   String.raw`^\s*(?:music )?from${NAME_FOLLOWS}|re-?master|\b(?:single|album|lp) ver(?:sion|\.)\s*$|^bonus track$`,
-  'i'
+  'i',
 )
 const OTHER_TAKE = /^[^"“]*\b(?:live|(?:re)?mix|acoustic|instrumental|demo)\b|\b(?:live|remix)\s*$/i
 const REMIX = /\bremix\b/i

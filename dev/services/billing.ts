@@ -38,8 +38,13 @@ const grant = (account: Account, ids: ProductId[]): Account => ({
   awaitingApproval: account.awaitingApproval.filter(id => !ids.includes(id)),
 })
 
+interface Options {
+  switches: () => Switches
+  store: KeyValueStore
+}
+
 /** An app store that takes no money. `store` is kept apart from the app's data, so it outlives a reinstall. */
-export function createLocalBilling ({ switches, store }: { switches: () => Switches, store: KeyValueStore }): LocalBilling {
+export function createLocalBilling ({ switches, store }: Options): LocalBilling {
   const read = async (): Promise<Account> => accountSchema.parse(JSON.parse((await store.getMany([KEY]))[KEY] ?? '{}'))
   const update = async (change: (account: Account) => Account): Promise<void> =>
     store.setMany({ [KEY]: JSON.stringify(change(await read())) })
@@ -56,7 +61,9 @@ export function createLocalBilling ({ switches, store }: { switches: () => Switc
     async purchase (id) {
       const outcome = switches().purchase
       if (outcome === 'purchased') await update(account => grant(account, [id]))
-      if (outcome === 'pending') await update(account => ({ ...account, awaitingApproval: union(account.awaitingApproval, [id]) }))
+      if (outcome === 'pending') {
+        await update(account => ({ ...account, awaitingApproval: union(account.awaitingApproval, [id]) }))
+      }
       return outcome
     },
 

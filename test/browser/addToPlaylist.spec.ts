@@ -1,4 +1,6 @@
-import { expect, expectAccessible, openApp, openTab, screen, setForeground, setSwitches, swipe, test, topCard, topTitle } from './support'
+import {
+  expect, expectAccessible, openApp, openTab, screen, setForeground, setSwitches, swipe, test, topCard, topTitle,
+} from './support'
 import { failOnce, openPlaylist, openSheet, playlistRow, recordWrites, sheet, titlesShown } from './support/playlists'
 
 const field = page => sheet(page).getByRole('textbox', { name: 'New playlist' })
@@ -42,7 +44,8 @@ test('a long press offers the editable playlists, and a song is added only once'
   await openApp(page, { subscriber: true })
   await topCard(page).hover()
   await page.mouse.down()
-  await expect(sheet(page).getByTestId('playlist-row')).toContainText(['Late Night Drive', 'Slow Sunday', 'Shaadi Season'])
+  await expect(sheet(page).getByTestId('playlist-row'))
+    .toContainText(['Late Night Drive', 'Slow Sunday', 'Shaadi Season'])
   await page.mouse.up()
   await expect(playlistRow(sheet(page), 'Australian Essentials')).toHaveCount(0)
 
@@ -71,7 +74,9 @@ test('the sheet keeps its song when the deck moves on', async ({ page }) => {
   await expect.poll(() => titlesShown(page)).toEqual([title])
 })
 
-test('a bad name or a failed write is explained, what was typed stays, and only the add is tried again', async ({ page, allowConsole }) => {
+test('a bad name or a failed write is explained, what was typed stays, and only the add is tried again', async ({
+  page, allowConsole,
+}) => {
   allowConsole(/status of 500/)
   const writes = recordWrites(page)
   await openApp(page, { subscriber: true })

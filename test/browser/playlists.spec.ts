@@ -110,7 +110,7 @@ test('Songs play while they load, and are read again on a later return to the ap
   await Promise.all([page.waitForRequest('**/fetchLibrarySongs?offset=0'), setForeground(page, true)])
 })
 
-test('songs that have arrived stay when a later page fails, and Retry brings the rest', async ({ page, allowConsole }) => {
+test('loaded songs stay when a later page fails, and Retry brings the rest', async ({ page, allowConsole }) => {
   allowConsole(/status of 500/)
   await openApp(page, { subscriber: true, library: 300 })
   await failOnce(page, 'fetchLibrarySongs?offset=250')
@@ -166,7 +166,7 @@ for (const { name, call, row, open } of [
       await expect(screen(page).getByTestId(row).first()).toBeVisible()
     })
 
-    test('wait under the offline banner, and load by themselves when the connection returns', async ({ page, context }) => {
+    test('wait under the offline banner, and load when the connection returns', async ({ page, context }) => {
       await context.setOffline(true)
       await open(page)
       await expect(screen(page).getByTestId('offline-banner')).toBeVisible()

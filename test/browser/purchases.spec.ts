@@ -1,4 +1,7 @@
-import { expect, expectAccessible, goBack, openApp, openSettings, openTab, passOnboarding, pressDevControl, screen, setSwitches, test } from './support'
+import {
+  expect, expectAccessible, goBack, openApp, openSettings, openTab, passOnboarding, pressDevControl, screen,
+  setSwitches, test,
+} from './support'
 import { screenButton } from './support/deck'
 
 const expectUnlocked = page => expect(screen(page).getByText('Import MP3, WAV or M4A files')).toBeVisible()

@@ -4,7 +4,8 @@ import { openPlaylist, recordWrites, titlesShown } from './support/playlists'
 const ROW = 64
 
 const handle = (page, title) => screen(page).getByRole('button', { name: `Reorder ${title}`, exact: true })
-const expectFirst = (page, titles) => expect.poll(async () => (await titlesShown(page)).slice(0, titles.length)).toEqual(titles)
+const expectFirst = (page, titles) =>
+  expect.poll(async () => (await titlesShown(page)).slice(0, titles.length)).toEqual(titles)
 
 async function openTracks (page) {
   await openPlaylist(page, 'Late Night Drive')
@@ -57,7 +58,8 @@ test('a track moves with no gesture, from its handle or its menu', async ({ page
   const choose = name => page.getByRole('dialog').getByRole('button', { name }).click()
 
   await handle(page, a).click()
-  await expect(page.getByRole('dialog').getByRole('button', { name: /^Move/ })).toHaveText([/Move down/, /Move to bottom/])
+  await expect(page.getByRole('dialog').getByRole('button', { name: /^Move/ }))
+    .toHaveText([/Move down/, /Move to bottom/])
   await choose('Move down')
   await expectFirst(page, [b, a, c, d])
 
@@ -73,13 +75,14 @@ test('a track moves with no gesture, from its handle or its menu', async ({ page
 test.describe('by touch', () => {
   test.use({ hasTouch: true })
 
-  test('the handle drags its track and not the list, and a cancelled touch moves nothing', async ({ page, context }) => {
+  test('the handle drags its track, not the list, and a cancelled touch moves nothing', async ({ page, context }) => {
     const [a, b, c] = await openTracks(page)
     const input = await context.newCDPSession(page)
 
     async function slide (title, distance, ending) {
       const { x, y } = await handle(page, title).boundingBox()
-      const touch = (type, share) => input.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: x + 20, y: y + 20 + distance * share }] })
+      const touch = (type, share) =>
+        input.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: x + 20, y: y + 20 + distance * share }] })
       await touch('touchStart', 0)
       for (const share of [0.25, 0.5, 0.75, 1]) await touch('touchMove', share)
       await expect(page.getByTestId('lifted-row')).toContainText(title)

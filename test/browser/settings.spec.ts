@@ -1,5 +1,7 @@
 import { version } from '../../package.json'
-import { expect, expectAccessible, expectSong, goBack, openApp, openSettings, openTab, screen, swipe, test, topCard, topTitle } from './support'
+import {
+  expect, expectAccessible, expectSong, goBack, openApp, openSettings, openTab, screen, swipe, test, topCard, topTitle,
+} from './support'
 import { screenButton } from './support/deck'
 import { answerDialog, chooseFromMenu, rowTitles } from './support/rows'
 
@@ -59,8 +61,14 @@ test('after "Not now", Connect leads to full songs', async ({ page }) => {
 })
 
 for (const [name, switches, status, actions] of [
-  ['after a denial, Settings links to the system settings', { auth: 'denied' }, 'Access is turned off', ['Open system settings']],
-  ['with no service, Settings shows no button that would do nothing', { auth: 'restricted' }, "Full playback isn't available", []],
+  [
+    'after a denial, Settings links to the system settings',
+    { auth: 'denied' }, 'Access is turned off', ['Open system settings'],
+  ],
+  [
+    'with no service, Settings shows no button that would do nothing',
+    { auth: 'restricted' }, "Full playback isn't available", [],
+  ],
 ]) {
   test(name, async ({ page }) => {
     await openApp(page, switches, 'Allow')

@@ -86,7 +86,7 @@ const CREATE_TABLES = sql`
 `
 
 const CREATE_INDEXES = sql`
-  create index songs_by_title on songs ((replace(search_title, ' ', '')));
+  create index songs_by_title on songs ((replace(search_title, ' ', '')), popularity desc nulls last);
   create index songs_by_artist on songs ((replace(search_artist, ' ', '')), popularity desc nulls last);
   create index songs_by_search_key on songs using gin (search_keys);
   create index songs_by_removal on songs (removed_in) where removed_in is not null;

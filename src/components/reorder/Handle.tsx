@@ -41,10 +41,12 @@ export function Handle ({ drag: { travel, pickUp, drop, cancel }, index, label, 
     }),
   [index, downAt, isDragging, travel, pickUp, drop, cancel])
 
+  const press = () => !isDragging.get() && onPress()
+
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false}>
-        <IconButton icon='reorder-three' tone='secondary' label={label} onPress={() => !isDragging.get() && onPress()} />
+        <IconButton icon='reorder-three' tone='secondary' label={label} onPress={press} />
       </View>
     </GestureDetector>
   )

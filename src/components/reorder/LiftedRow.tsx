@@ -17,7 +17,7 @@ function Floating ({ song, pickup, travel }: Lift & { travel: SharedValue<number
   )
 }
 
-/** The row under the finger. It is a copy that lies over the list, which recycles the real one once that scrolls away. */
+/** The row under the finger. It is a copy over the list, which recycles the real one once that scrolls away. */
 export function LiftedRow ({ drag }: { drag: RowDrag }) {
   const lift = useSyncExternalStore(drag.lift.subscribe, drag.lift.get)
   return lift && <Floating {...lift} travel={drag.travel} />

@@ -18,11 +18,11 @@ export function ReorderList ({ onMove, rowProps, menuItems, ...rest }: ReorderLi
 
   const allMenuItems = useCallback(
     (song: Song, index: number) => [...movesOf(index), ...menuItems?.(song, index) ?? []],
-    [movesOf, menuItems]
+    [movesOf, menuItems],
   )
   const renderWithProps = useCallback(
     (row: SongRowProps, index: number) => renderRow({ ...row, ...rowProps?.(row.song, index) }, index),
-    [renderRow, rowProps]
+    [renderRow, rowProps],
   )
 
   return (

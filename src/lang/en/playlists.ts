@@ -1,5 +1,7 @@
 import { formatCount, formatNumber } from '@/utils/format'
 
+type AddCounts = Record<'added' | 'alreadyThere' | 'notAdded', number>
+
 const QUOTED_CHARACTERS = 32
 
 /** A long name is cut short, so that a toast has room for what follows it. */
@@ -49,7 +51,10 @@ export const playlists = {
   summary: ({ trackCount, canEdit }: { trackCount: number, canEdit: boolean }) =>
     `${formatCount(trackCount, 'track')}${canEdit ? '' : ' · Read-only'}`,
   noPlaylists: { title: 'No playlists yet', message: 'Start one here, or hold a card on Discover.' },
-  noTracks: { title: 'No tracks yet', message: 'Hold a card on Discover, or open the menu of any song, to add it here.' },
+  noTracks: {
+    title: 'No tracks yet',
+    message: 'Hold a card on Discover, or open the menu of any song, to add it here.',
+  },
   noTracksReadOnly: { title: 'No tracks yet', message: "This playlist is read-only, so songs can't be added here." },
   findSongs: 'Find songs',
   gone: { title: 'This playlist is gone', message: "It's no longer in your library." },
@@ -94,7 +99,7 @@ export const playlists = {
   alreadyThere: (count: number) =>
     count === 1 ? 'Already in playlist' : `Already in playlist: all ${formatCount(count, 'song')}`,
   addedOne: (name: string) => `Added to ${quote(name)}`,
-  addedMany: (name: string, { added, alreadyThere, notAdded }: Record<'added' | 'alreadyThere' | 'notAdded', number>) => [
+  addedMany: (name: string, { added, alreadyThere, notAdded }: AddCounts) => [
     `Added ${formatCount(added, 'song')} to ${quote(name)}.`,
     alreadyThere > 0 && `${formatCount(alreadyThere, 'was', 'were')} already there.`,
     notAdded > 0 && `${formatCount(notAdded, 'was', 'were')} not added.`,

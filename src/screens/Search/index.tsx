@@ -28,6 +28,7 @@ export function SearchScreen () {
   const term = useAfterPause(typed)
   const query = searchQuery.useQuery(term)
   const results = useRemoteList(query)
+  const { retry } = results
   const isSearching = typed !== '' && (typed !== term || query.isFetching)
 
   return (
@@ -40,7 +41,7 @@ export function SearchScreen () {
         isBusy={isSearching}
         style={styles.field}
       />
-      <OfflineBanner onRetry={results.retry} />
+      <OfflineBanner onRetry={retry} />
       {/* The key starts each answer at its top. */}
       {typed === ''
         ? <StateView icon='search' {...t.search.blank} />

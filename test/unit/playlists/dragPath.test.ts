@@ -4,7 +4,9 @@ import { followDrag } from '@/components/reorder/dragPath'
 const pickup = { from: 20, rowCount: 100, rowHeight: 64, rowTop: 320, windowHeight: 640, offset: 960, maxOffset: 5760 }
 
 describe('a dragged row', () => {
-  it.each([[0, 20], [31, 20], [33, 21], [-33, 19], [130, 22]])('moved by %i lands at %i, and the list stays still', (travel, to) => {
+  it.each([
+    [0, 20], [31, 20], [33, 21], [-33, 19], [130, 22],
+  ])('moved by %i lands at %i, and the list stays still', (travel, to) => {
     expect(followDrag(pickup, pickup.offset, travel, 1000)).toEqual({ to, offset: pickup.offset })
   })
 

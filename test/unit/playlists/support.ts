@@ -39,7 +39,8 @@ export function createSubscriberWorld (sizes = {}) {
     return { ok: status === 200, text: async () => call }
   })
 
-  const music = createSampleMusic({ switches: () => switches, store: createDisk().connect(), origin: 'https://music.test', sizes })
+  const store = createDisk().connect()
+  const music = createSampleMusic({ switches: () => switches, store, origin: 'https://music.test', sizes })
   const world = createWorld({ music })
 
   return {
