@@ -1,21 +1,21 @@
-import { COVER, mp3, PDF, wav } from '../support/audioFiles'
+import { COVER, mp3, PDF, userFrame, wav } from '../support/audioFiles'
 import { expect, expectAccessible, expectSilence, expectSound, openApp, openTab, screen, test } from './support'
+import { importFiles } from './support/localLibrary'
 
-const TRAM = mp3({ title: 'Night Tram', artist: 'Odessa Vale', seconds: 72, cover: COVER })
+const TRAM = mp3({ title: 'Night Tram', artist: 'Odessa Vale', album: 'Lines', seconds: 72, cover: COVER })
 
 const rows = page => screen(page).getByTestId('song-row')
 const titles = page => rows(page).getByTestId('song-title')
 const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click()
 
+/** Recycled rows stay where they were in the document. */
+const titlesFromTop = page => expect.poll(() => titles(page).evaluateAll(nodes => nodes
+  .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+  .map(node => node.textContent)))
+
 async function openOfflineLibrary (page) {
   await openApp(page, { owned: ['offline_library'] })
   await openTab(page, 'Offline Library')
-}
-
-/** Presses Import, and chooses files given as `{ name: bytes }`. */
-async function importFiles (page, files) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), screen(page).getByRole('button', { name: 'Import', exact: true }).click()])
-  await chooser.setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/octet-stream' })))
 }
 
 async function chooseInMenu (page, title, item) {
@@ -117,26 +117,27 @@ test('deleting asks first, stops the track and removes its files', async ({ page
   await expect.poll(() => storedFiles(page)).toEqual([])
 })
 
-test('the list sorts by date or name, and is searched by name and artist', async ({ page }) => {
-  // Recycled rows stay where they were in the document.
-  const fromTop = () => titles(page).evaluateAll(nodes => nodes.sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y).map(node => node.textContent))
+test('the list sorts by date or name, and is searched by name, artist, album and file', async ({ page }) => {
   await openOfflineLibrary(page)
   await importFiles(page, { 'Après.wav': wav(), 'tram.mp3': TRAM })
   await importFiles(page, { 'Zinc.wav': wav(), 'TRAM.MP3': TRAM })
   await expect(screen(page).getByTestId('import-refusal')).toHaveText([/TRAM\.MP3.*Already in your library/])
-  await expect.poll(fromTop).toEqual(['Zinc', 'Après', 'Night Tram'])
+  await titlesFromTop(page).toEqual(['Zinc', 'Après', 'Night Tram'])
 
   await press(screen(page), 'Sort')
   await press(page.getByRole('dialog'), 'Name')
-  await expect.poll(fromTop).toEqual(['Après', 'Night Tram', 'Zinc'])
+  await titlesFromTop(page).toEqual(['Après', 'Night Tram', 'Zinc'])
 
   const search = screen(page).getByRole('searchbox')
   await search.fill('APRES')
   await expect(titles(page)).toHaveText(['Après'])
-  await search.fill('vale')
+  await search.fill('vale lines tram.mp3')
   await expect(titles(page)).toHaveText(['Night Tram'])
   await search.fill('polka')
   await expect(screen(page).getByText('No matching tracks')).toBeVisible()
+
+  await importFiles(page, { 'Waltz.wav': wav() })
+  await titlesFromTop(page).toEqual(['Après', 'Night Tram', 'Waltz', 'Zinc'])
 })
 
 test('a track whose file is missing says so, and can be removed', async ({ page }) => {
@@ -149,4 +150,56 @@ test('a track whose file is missing says so, and can be removed', async ({ page 
   await rows(page).getByText('File missing').click()
   await press(page.getByRole('dialog'), 'Remove')
   await expect(screen(page).getByText('Import MP3, WAV or M4A files')).toBeVisible()
+})
+
+test('an album plays in order, and Now Playing has its lyrics, heart and album', async ({ page }) => {
+  const album = { album: 'Lines', albumArtist: 'Odessa Vale', seconds: 72 }
+  const extraFrames = [userFrame('USLT', '[00:00.00]Wires hum\n[00:50.00]Take me home\n[00:51.00]Goodnight')]
+  await openOfflineLibrary(page)
+  await importFiles(page, {
+    'a.mp3': mp3({ ...album, title: 'Depot', track: '2' }),
+    'b.mp3': mp3({ ...album, title: 'Night Tram', track: '1', extraFrames }),
+  })
+  await expect(screen(page).getByText('2 tracks · 1.1 MB')).toBeInViewport()
+  await press(screen(page), 'Albums')
+  await screen(page).getByTestId('group').click()
+  await titlesFromTop(page).toEqual(['Night Tram', 'Depot'])
+  await press(screen(page), 'Play all')
+  await expectSound(page, /^blob:/)
+  await expectAccessible(page)
+  await press(screen(page), 'Back')
+
+  await page.getByTestId('mini-player').getByText('Night Tram').click()
+  const player = page.getByRole('dialog')
+  await press(player, 'Favourite')
+  await press(player, 'Lyrics')
+  await press(player, 'Take me home')
+  await expect(player.getByRole('button', { name: 'Goodnight', pressed: true })).toBeVisible()
+  await expect(player.getByRole('button', { name: 'Unfavourite' })).toBeVisible()
+  await expectAccessible(page)
+
+  await press(player, 'Lines')
+  await expect(screen(page).getByRole('heading', { name: 'Lines' })).toBeVisible()
+})
+
+test('selected tracks make a mix, in which one is edited and another is moved', async ({ page }) => {
+  await openOfflineLibrary(page)
+  await importFiles(page, { 'A.wav': wav(), 'B.wav': wav(), 'C.wav': wav() })
+  await chooseInMenu(page, 'C', 'Select')
+  await screen(page).getByRole('checkbox', { name: /^A/ }).click()
+  await press(screen(page), 'Add to mix')
+  await page.getByRole('textbox', { name: 'New mix' }).fill('Road')
+  await expectAccessible(page)
+  await press(page.getByRole('dialog'), 'Create')
+
+  await press(screen(page), 'Mixes')
+  await screen(page).getByRole('button', { name: 'Road 2 tracks' }).click()
+  await chooseInMenu(page, 'C', 'Move up')
+  await chooseInMenu(page, 'A', 'Edit')
+  await page.getByRole('textbox', { name: 'Artist' }).fill('June')
+  await expectAccessible(page)
+  await press(page.getByRole('dialog'), 'Save')
+
+  await titlesFromTop(page).toEqual(['C', 'A'])
+  await expect(rows(page).filter({ hasText: 'June' })).toBeVisible()
 })
