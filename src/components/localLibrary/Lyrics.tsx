@@ -12,7 +12,7 @@ import { readLyrics } from '@/core/localLibrary/playing'
 import { seek } from '@/core/playback/transport'
 import { t } from '@/lang'
 import { useProgressListener } from '@/store/player/hooks'
-import { sizes, spacing } from '@/theme'
+import { colors, radii, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
 import { trackIdOf } from '@/utils/localSongs'
 import { lineAt, type LyricLine } from '@/utils/lyrics'
@@ -50,7 +50,7 @@ function Lines ({ lines }: { lines: readonly LyricLine[] }) {
         onPress={() => dispatch(seek(startMs))}
         style={styles.timed}
       >
-        <Text variant='card' tone={index === current ? 'cyan' : 'soft'}>{text}</Text>
+        <Text variant='card' tone={index === current ? 'cyan' : 'secondary'}>{text}</Text>
       </Touchable>
     )
   }, [dispatch, current])
@@ -64,6 +64,7 @@ function Lines ({ lines }: { lines: readonly LyricLine[] }) {
       // This scroll view keeps its drags from the sheet around it.
       renderScrollComponent={ScrollView}
       showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.lines}
       onLoad={() => setIsDrawn(true)}
       onScrollBeginDrag={noteDrag}
       onScrollEndDrag={noteDrag}
@@ -76,7 +77,7 @@ function NoLyrics () {
   return (
     <View style={styles.message}>
       <Text variant='card' isCentered>{title}</Text>
-      <Text variant='note' tone='soft' isCentered>{message}</Text>
+      <Text variant='note' tone='secondary' isCentered>{message}</Text>
     </View>
   )
 }
@@ -103,9 +104,19 @@ export function Lyrics ({ song }: { song: Song }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, justifyContent: 'center', marginBottom: spacing.md },
-  message: { gap: spacing.xs, paddingHorizontal: spacing.xxl },
+  frame: {
+    flex: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    marginHorizontal: spacing.xxl,
+    marginTop: spacing.sm,
+    marginBottom: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.scrim,
+  },
+  lines: { paddingVertical: spacing.md },
+  message: { gap: spacing.xs, paddingHorizontal: spacing.xl },
   gap: { height: spacing.xl },
-  plain: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.xs },
-  timed: { minHeight: sizes.touch, paddingHorizontal: spacing.xxl, paddingVertical: spacing.sm },
+  plain: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  timed: { minHeight: sizes.touch, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
 })

@@ -7,8 +7,12 @@ import type { PickedFile } from '@/types/files'
 import { nowIso } from '@/utils/time'
 import type { Thunk } from '../context'
 import { notify } from '../notices'
-import { importFile } from './importFile'
+import { importFile, type ImportRun } from './importFile'
 import { loadLocalLibrary } from './load'
+import { listTracks } from './tracks'
+
+/** Drawing the list costs more than importing a small file, so new tracks join it in steps. */
+const LIST_EVERY_MS = 1000
 
 const nameOf = (file: PickedFile): string => file.name || t.localLibrary.untitled
 
@@ -31,11 +35,17 @@ export const importFiles = (): Thunk<Promise<void>> => async (dispatch, getState
   if (picked.length === 0) return
 
   const isLoaded = await dispatch(loadLocalLibrary())
-  const importedAt = nowIso()
+  const run: ImportRun = { importedAt: nowIso(), unlisted: [] }
+  let listedAt = 0
   let imported = 0
   for (const file of picked) {
-    const outcome = isLoaded ? await dispatch(importFile(file, importedAt)) : 'unreadable'
+    const outcome = isLoaded ? await dispatch(importFile(file, run)) : 'unreadable'
     await dialogs.release(file)
+    const isDue = file === picked.at(-1) || Date.now() - listedAt >= LIST_EVERY_MS
+    if (isDue && run.unlisted.length > 0) {
+      dispatch(listTracks(run.unlisted.splice(0)))
+      listedAt = Date.now()
+    }
     dispatch(fileFinished({ name: nameOf(file), outcome }))
     if (outcome === 'imported') imported++
   }

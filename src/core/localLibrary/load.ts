@@ -1,7 +1,7 @@
 import { COVERS_FOLDER, TRACKS_FOLDER } from '@/config/imports'
 import { records } from '@/config/records'
 import { TRACK_ORDERS } from '@/store/localLibrary/order'
-import { selectLocalLibraryStatus, selectTrackOrder, selectTracks } from '@/store/localLibrary/selectors'
+import { prepareGroups, selectLocalLibraryStatus, selectTrackOrder, selectTracks } from '@/store/localLibrary/selectors'
 import { filesMissed, mixesChanged, statusChanged, tracksChanged } from '@/store/localLibrary/slice'
 import { type LocalTrack, UNSETTLED } from '@/types/localTrack'
 import type { Mix } from '@/types/mix'
@@ -87,6 +87,7 @@ const load = (): Thunk<Promise<void>> => async (dispatch, getState, context) => 
   dispatch(showTracks(inOrder(tracks)))
   dispatch(filesMissed(missingIds))
   dispatch(mixesChanged(mixes))
+  prepareGroups(getState())
 }
 
 /**

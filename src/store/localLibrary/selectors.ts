@@ -57,6 +57,11 @@ const GROUP_SELECTORS = {
   mix: selectMixGroups,
 }
 
+/** Does the costly first grouping ahead of the tap that needs it. */
+export function prepareGroups (state: RootState): void {
+  for (const select of Object.values(GROUP_SELECTORS)) select(state)
+}
+
 /** The tracks of an album or an artist are not in play order here. */
 export const selectGroups = (state: RootState, kind: TrackGroup['kind']): TrackGroup[] => GROUP_SELECTORS[kind](state)
 

@@ -116,6 +116,14 @@ describe('a batch', () => {
     expect(app.tracks()).toHaveLength(100)
   })
 
+  it('shows its tracks about once a second, not after every file', async () => {
+    const lengths = new Set()
+    app.store.subscribe(() => lengths.add(app.tracks().length))
+    world.files.beforeWrite = async () => jest.advanceTimersByTime(100)
+    await app.import(...range(0, 25).map(number => pickable(`${number}.wav`, wav({ seconds: 0.1 }))))
+    expect([...lengths]).toEqual([0, 1, 11, 21, 25])
+  })
+
   it('goes on past a file that does not fit', async () => {
     world.files.capacity = 100_000
     const files = [pickable('a.wav', wav()), pickable('long.wav', wav({ seconds: 60 })), pickable('c.wav', wav())]

@@ -6,6 +6,7 @@ import {
 import { playList } from '@/core/playback/list'
 import { selectGroups } from '@/store/localLibrary/selectors'
 import { selectQueueOrigin } from '@/store/queue/selectors'
+import { restore, saveBackup } from '../../support/core/transfer'
 import {
   createPaidWorld, createUnlockedWorld, expectNothingLeftOver, openLibrary, tagged,
 } from '../../support/localLibrary'
@@ -81,9 +82,9 @@ test('deleting several tracks takes them out of every mix for good', async () =>
 describe('restored mixes', () => {
   it('wait on a new phone, even before the purchase, and join the same files in their old order', async () => {
     await app.run(toggleFavourite(app.songs('D')[0]))
-    const saved = await app.run(readMixes())
+    const backup = await saveBackup(app)
     world = createPaidWorld()
-    expect(await (await world.launch()).run(mergeMixes(saved))).toBe(2)
+    await restore(await world.launch(), backup)
 
     world.switches.owned = ['offline_library']
     app = await openLibrary(world)
