@@ -94,7 +94,8 @@ test('a failed read changes nothing, and Retry opens the library', async () => {
 })
 
 describe('a track whose file is missing', () => {
-  const missing = () => app.tracks().filter(({ id }) => selectIsMissing(app.state(), id)).map(track => track.displayName)
+  const missing = () =>
+    app.tracks().filter(({ id }) => selectIsMissing(app.state(), id)).map(track => track.displayName)
 
   beforeEach(() => { world.files.contents.delete(app.track('A').fileUri) })
 

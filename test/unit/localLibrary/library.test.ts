@@ -7,7 +7,7 @@ import { selectTracks } from '@/store/localLibrary/selectors'
 import { selectCurrentSong } from '@/store/player/selectors'
 import { range } from '@/utils/lists'
 import { COVER, mpegFrames, wav } from '../../support/audioFiles'
-import { settle, titles } from '../../support/core'
+import { settle } from '../../support/core'
 import { pickable } from '../../support/files'
 import { createUnlockedWorld, expectNothingLeftOver, openLibrary } from '../../support/localLibrary'
 

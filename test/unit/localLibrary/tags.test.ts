@@ -82,7 +82,8 @@ describe('an MP3 with no length header', () => {
   })
 
   test('keeps its tags and gives no length when it is too long to count', async () => {
-    expect(await tagsOf(mpegFrames(2.4, 32), mpegFrames(600, 256), id3v1('Long'))).toMatchObject({ title: 'Long', durationMs: undefined })
+    expect(await tagsOf(mpegFrames(2.4, 32), mpegFrames(600, 256), id3v1('Long')))
+      .toMatchObject({ title: 'Long', durationMs: undefined })
   })
 
   test('gives its ID3v1 title when the last frame is cut short', async () => {
