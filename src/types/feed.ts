@@ -34,6 +34,8 @@ export const feedCursorSchema = z.object({
   queue: z.array(songSchema),
   /** Songs that left the deck with no reaction, and wait to be offered again. */
   passed: z.array(songSchema).default([]),
+  /** More were passed than are kept, and only reading the feed again can find them. */
+  hasMorePassed: z.boolean().default(false),
   /** The queued songs that joined the feed after the listener had read past their place. */
   newIds: z.array(z.string()).default([]),
   /** Fetches in a row that found nothing more. */

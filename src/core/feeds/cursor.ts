@@ -14,6 +14,7 @@ export const newCursor = (feedId: string): FeedCursor => ({
   lastFetchedAt: nowIso(),
   queue: [],
   passed: [],
+  hasMorePassed: false,
   newIds: [],
   emptyFetches: 0,
 })
@@ -38,16 +39,18 @@ export const restarted = (cursor: FeedCursor): FeedCursor => ({ ...cursor, offse
 const editionsOf = (song: Song, songs: Song[]) => songs.filter(other => isSameRecording(song, other))
 const without = (song: Song, songs: Song[]) => songs.filter(other => !isSameRecording(song, other))
 
-export const withPassed = (cursor: FeedCursor, song: Song): FeedCursor => ({
-  ...cursor,
-  queue: without(song, cursor.queue),
-  passed: [...cursor.passed, ...editionsOf(song, cursor.queue)].slice(-MAX_PASSED),
-})
+export function withPassed (cursor: FeedCursor, song: Song): FeedCursor {
+  const passed = [...cursor.passed, ...editionsOf(song, cursor.queue)]
+  return {
+    ...cursor,
+    queue: without(song, cursor.queue),
+    passed: passed.slice(-MAX_PASSED),
+    hasMorePassed: cursor.hasMorePassed || passed.length > MAX_PASSED,
+  }
+}
 
-/** A full list of passed songs may have dropped some, which only reading the feed again can find. */
-export const withPassedQueued = (cursor: FeedCursor): FeedCursor => cursor.passed.length < MAX_PASSED
-  ? { ...cursor, queue: [...cursor.queue, ...cursor.passed], passed: [] }
-  : restarted({ ...cursor, passed: [] })
+export const withPassedQueued = (cursor: FeedCursor): FeedCursor =>
+  cursor.hasMorePassed ? restarted(cursor) : { ...cursor, queue: [...cursor.queue, ...cursor.passed], passed: [] }
 
 export function withSongOnTop (cursor: FeedCursor, song: Song): FeedCursor {
   const otherEditions = editionsOf(song, [...cursor.queue, ...cursor.passed]).filter(other => other.id !== song.id)

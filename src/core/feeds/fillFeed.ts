@@ -47,10 +47,9 @@ const openCursor = (feedId: string, isOutdated: IsOutdated): Thunk<Promise<void>
 /** Passed songs return once no others are left, but not off screen, where they would go round all night. */
 const requeuePassedAtEnd = (feedId: string): Thunk => (dispatch, getState) => {
   const cursor = selectCursor(getState(), feedId)
-  if (!cursor || cursor.hasMore || !selectIsDeckOnScreen(getState())) return
-  if (selectQueue(getState(), feedId).length === 0 && cursor.passed.some(song => selectModeFor(getState(), song))) {
-    dispatch(updateCursor(unexhausted(withPassedQueued(cursor))))
-  }
+  if (!cursor || cursor.hasMore || selectQueue(getState(), feedId).length > 0) return
+  const hasPlayable = cursor.hasMorePassed || cursor.passed.some(song => selectModeFor(getState(), song))
+  if (hasPlayable && selectIsDeckOnScreen(getState())) dispatch(updateCursor(unexhausted(withPassedQueued(cursor))))
 }
 
 /** Opens a feed's stored cursor and reads pages until it needs no more. It never rejects. */

@@ -57,6 +57,7 @@ export function mergePage (cursor: FeedCursor, page: FeedPage, { onScreen, maxAd
     ...cursor,
     queue,
     passed,
+    hasMorePassed: cursor.hasMorePassed && !startsOver,
     newIds: queue.map(song => song.id).filter(id => newIds.has(id)),
     offset: joined.length > 0 && queue.length > LONGEST_QUEUE ? TOP_OF_FEED : offset,
     hasMore: page.hasMore || !isWhole,
