@@ -4,7 +4,7 @@ import { button, deckButton, expectCard, FIRST_TITLES, openWithClockStopped } fr
 import { expectStoredReactions, relaunchWith, relaunchWithCards } from './support/stored'
 
 const [A, B, C] = FIRST_TITLES
-const FEED_REQUESTS = /\/music\/fetchFeed/
+const FEED_REQUESTS = /\/music\/(fetchFeed|listFeeds)/
 
 async function skipToUnavailableCard (page) {
   await openWithClockStopped(page, async () => {
@@ -51,12 +51,14 @@ test('skeleton cards stand exactly where the real ones then appear', async ({ pa
 
 test('a feed that fails says so, and Retry loads it', async ({ page, allowConsole }) => {
   allowConsole(/status of 500/)
-  await page.route(FEED_REQUESTS, route => route.fulfill({ status: 500 }))
+  // It fails until Retry is pressed, so that the app's own retries can't load it first.
+  await page.route(FEED_REQUESTS, async route =>
+    await page.evaluate('window.isRetried') ? route.continue() : route.fulfill({ status: 500 }))
   await openApp(page)
   await expect(page.getByRole('alert')).toContainText("Couldn't load this feed")
   await expectAccessible(page)
 
-  await page.unroute(FEED_REQUESTS)
+  await button(page, 'Retry').evaluate(retry => retry.addEventListener('click', () => { window.isRetried = true }))
   await button(page, 'Retry').click()
   await expectCard(page, A)
 })
@@ -112,8 +114,52 @@ test('a cover that is missing, empty or broken becomes placeholder art', async (
   allowConsole(/404/)
   await page.route('/gone.jpg', route => route.fulfill({ status: 404 }))
   await openApp(page)
-  await relaunchWithCards(page, { artworkUrl: undefined }, { artworkUrl: '' }, { artworkUrl: new URL('/gone.jpg', page.url()).href })
+  const broken = new URL('/gone.jpg', page.url()).href
+  await relaunchWithCards(page, { artworkUrl: undefined }, { artworkUrl: '' }, { artworkUrl: broken })
 
   await expect(page.getByTestId('deck').getByTestId('placeholder-art')).toHaveCount(3)
   await expectCard(page, A)
+})
+
+test('a cover that failed loads once it can', async ({ page }) => {
+  await page.route(/\/media\/covers\//, route => route.abort('internetdisconnected'))
+  await openApp(page)
+  await expect(topCard(page).getByTestId('placeholder-art')).toBeVisible()
+
+  await page.unrouteAll()
+  await expect(page.getByTestId('placeholder-art')).toHaveCount(0)
+  await expect(topCard(page).locator('img')).toBeVisible()
+})
+
+test('a tap does not land on a card that has only just come, after a tap or by itself', async ({ page }) => {
+  await skipToUnavailableCard(page)
+  const tapSkip = () => deckButton(page, 'Skip').click({ force: true })
+  await page.clock.runFor(100)
+  await tapSkip()
+  await expect(topCard(page).getByTestId('song-title')).toHaveText(B)
+
+  await page.clock.runFor(2000)
+  await expect(topCard(page).getByTestId('song-title')).toHaveText(C)
+  await tapSkip()
+
+  await page.clock.resume()
+  expect(await swipe(page, 'like')).toBe(C)
+  await expectStoredReactions(page, { likes: 1, skips: 1 })
+})
+
+test("Like in a card's menu likes that song, though the deck has moved on under it", async ({ page }) => {
+  await openApp(page)
+  const shortPreview = new URL('/media/previews/pop/1/2.wav', page.url()).href
+  let startPreview
+  const started = new Promise(resolve => { startPreview = resolve })
+  await page.route(shortPreview, route => started.then(() => route.continue()))
+  await relaunchWithCards(page, { previewUrl: shortPreview })
+  await button(topCard(page), `More options for ${A}`).click()
+  await expect(page.getByRole('dialog')).toBeVisible()
+
+  startPreview()
+  await expectCard(page, B)
+  await button(page.getByRole('dialog'), 'Like').click()
+  await expectStoredReactions(page, { likes: 1, skips: 0 })
+  await expectCard(page, B)
 })

@@ -11,7 +11,7 @@ import { t } from '@/lang'
 import { useSongStatus } from '@/store/player/hooks'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
-import type { CardFit } from '../deck/fitDeck'
+import { type CardFit, clearHeightOf } from '../deck/fitDeck'
 
 function Problem ({ message, canRetry }: { message: string, canRetry: boolean }) {
   const dispatch = useDispatch()
@@ -25,7 +25,7 @@ function Problem ({ message, canRetry }: { message: string, canRetry: boolean })
 }
 
 /** Over the top card's cover, whenever it is silent: why, or else a hint that a tap plays it. */
-export function CardStatus ({ song, fit: { shape, artwork } }: { song: Song, fit: CardFit }) {
+export function CardStatus ({ song, fit }: { song: Song, fit: CardFit }) {
   const status = useSongStatus(song.id)
   const reason = useProblem(song)
   if (status === 'playing') return null
@@ -33,11 +33,20 @@ export function CardStatus ({ song, fit: { shape, artwork } }: { song: Song, fit
   // The offline banner already says what a song is waiting for.
   const problem = status === 'waiting' ? undefined : reason
   const icon = status === 'waiting' ? 'cloud-offline-outline' : 'play'
+  const height = clearHeightOf(fit)
+  // On a small cover the hint goes below the corner's tag, and where even that is too tight the Play button will do.
+  const isSmall = height < sizes.verdict + sizes.touch * 2
+  if (!problem && height < sizes.touch * 2) return null
+
   return (
-    <View style={[styles.cover, { width: artwork, height: artwork }, shape === 'poster' && styles.aboveWords]}>
+    <View style={[styles.cover, { width: fit.artwork, height }, isSmall && styles.atFoot]}>
       {problem
         ? <Problem message={problem} canRetry={status === 'failed'} />
-        : <Appear testID='card-paused' style={styles.hint}><Icon name={icon} size='lg' /></Appear>}
+        : (
+          <Appear testID='card-paused' style={[styles.hint, isSmall && styles.smallHint]}>
+            <Icon name={icon} size={isSmall ? 'md' : 'lg'} />
+          </Appear>
+          )}
     </View>
   )
 }
@@ -51,7 +60,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     pointerEvents: 'box-none',
   },
-  aboveWords: { paddingBottom: sizes.card.words - sizes.card.dot },
+  atFoot: { minHeight: sizes.row, justifyContent: 'flex-end', paddingBottom: spacing.xs },
   hint: {
     width: sizes.verdict,
     height: sizes.verdict,
@@ -61,6 +70,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.overArt,
     pointerEvents: 'none',
   },
+  smallHint: { width: sizes.touch, height: sizes.touch },
   problem: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -5,11 +5,13 @@ import { t } from '@/lang'
 import { useSongMode } from '@/store/player/hooks'
 import { sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
-import type { CardFit } from '../deck/fitDeck'
+import { type CardFit, clearHeightOf } from '../deck/fitDeck'
 
-export function CardWords ({ song, fit: { shape, titleLines } }: { song: Song, fit: CardFit }) {
+export function CardWords ({ song, fit }: { song: Song, fit: CardFit }) {
+  const { shape, titleLines } = fit
   const mode = useSongMode(song)
   const isRoomy = shape === 'upright'
+  const isTitleAtTop = shape === 'sideways' || clearHeightOf(fit) < sizes.touch
   const besideButton = { marginRight: isRoomy ? sizes.touch : sizes.card.dot }
   const detail = { tone: 'secondary', isTight: true, numberOfLines: 1 } as const
   return (
@@ -20,7 +22,7 @@ export function CardWords ({ song, fit: { shape, titleLines } }: { song: Song, f
         weight='bold'
         isTight
         numberOfLines={titleLines}
-        style={shape === 'sideways' && besideButton}
+        style={isTitleAtTop && besideButton}
       >
         {song.title}
       </Text>

@@ -2,11 +2,14 @@ import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
 import { colors, radii, sizes, spacing } from '@/theme'
-import type { CardFit } from '../deck/fitDeck'
+import { type CardFit, clearHeightOf } from '../deck/fitDeck'
 import type { CardNote } from './useCardNote'
 
-/** A card's note, in the top corner of its cover. */
-export function CoverTag ({ note, fit: { shape, artwork } }: { note: CardNote, fit: CardFit }) {
+/** A card's note, in the top corner of its cover, where there is room. */
+export function CoverTag ({ note, fit }: { note: CardNote, fit: CardFit }) {
+  if (clearHeightOf(fit) < sizes.touch) return null
+
+  const { shape, artwork } = fit
   const isSmall = artwork < sizes.card.artwork.min
   const margin = isSmall ? spacing.sm : spacing.md
   const maxWidth = artwork - margin * 2 - (shape === 'sideways' ? 0 : sizes.card.dot + spacing.xs)

@@ -19,9 +19,14 @@ export const HEADROOM = CARD.peek * 2 + spacing.xs
 const CONTROLS_BELOW = sizes.verdict + spacing.lg + spacing.sm
 const CONTROLS_BESIDE = (sizes.touch + spacing.sm * 2) * 2
 const SIDEWAYS_WORDS = { min: 170, max: 250 }
+const POSTER_WORDS = CARD.words - spacing.md
 const ROOM_FOR_TWO_LINES = 1.5
 
 const poster = (side: number): CardFit => ({ shape: 'poster', width: side, height: side, artwork: side, titleLines: 1 })
+
+/** The height of the cover that no words lie over. */
+export const clearHeightOf = ({ shape, artwork }: CardFit): number =>
+  shape === 'poster' ? artwork - POSTER_WORDS : artwork
 
 /** The largest card that fits the room together with the cards behind it and the buttons. */
 export function fitDeck (room: Size, { isTablet, fontScale }: { isTablet: boolean, fontScale: number }): DeckFit {

@@ -1,6 +1,7 @@
 import { useCallback, useRef } from 'react'
 import { type LayoutRectangle, ScrollView, StyleSheet } from 'react-native'
 import { Segments } from '@/components/common/Segments'
+import { useLayout } from '@/components/common/useLayout'
 import { useDispatch } from '@/components/useDispatch'
 import { chooseFeed } from '@/core/deck/feeds'
 import { t } from '@/lang'
@@ -14,6 +15,7 @@ const KINDS = feedKindSchema.options.map(kind => ({ value: kind, label: t.feeds.
 /** Segments for the kinds of feed, over a row of chips or, beside the deck, a list. */
 export function FeedPicker ({ isSidebar }: { isSidebar: boolean }) {
   const dispatch = useDispatch()
+  const { isShort } = useLayout()
   const active = useActiveFeed()
   const feeds = useFeeds().filter(feed => feed.kind === active.kind)
   const scroller = useRef<ScrollView>(null)
@@ -27,9 +29,9 @@ export function FeedPicker ({ isSidebar }: { isSidebar: boolean }) {
 
   /** A remembered feed may be far down the line. */
   const reveal = useCallback(({ x, y }: LayoutRectangle) => {
-    const margin = sizes.touch
+    const margin = isShort ? 0 : sizes.touch
     scroller.current?.scrollTo({ x: Math.max(0, x - margin * 3), y: Math.max(0, y - margin), animated: false })
-  }, [])
+  }, [isShort])
 
   return (
     <>
