@@ -11,7 +11,7 @@ export function CardWords ({ song, fit }: { song: Song, fit: CardFit }) {
   const { shape, titleLines } = fit
   const mode = useSongMode(song)
   const isRoomy = shape === 'upright'
-  const isTitleAtTop = shape === 'sideways' || clearHeightOf(fit) < sizes.touch
+  const isTiny = clearHeightOf(fit) < sizes.touch
   const besideButton = { marginRight: isRoomy ? sizes.touch : sizes.card.dot }
   const detail = { tone: 'secondary', isTight: true, numberOfLines: 1 } as const
   return (
@@ -22,14 +22,14 @@ export function CardWords ({ song, fit }: { song: Song, fit: CardFit }) {
         weight='bold'
         isTight
         numberOfLines={titleLines}
-        style={isTitleAtTop && besideButton}
+        style={(shape === 'sideways' || isTiny) && besideButton}
       >
         {song.title}
       </Text>
       <Text variant={isRoomy ? 'body' : 'note'} style={besideButton} {...detail}>{song.artist}</Text>
       <View style={[styles.tags, besideButton]}>
         {mode && <Badge label={t.player.modes[mode]} />}
-        {song.genre !== undefined && (
+        {song.genre !== undefined && !isTiny && (
           <Text testID='song-genre' variant='note' style={styles.genre} {...detail}>{song.genre}</Text>
         )}
       </View>
