@@ -1,4 +1,4 @@
-import { feeds } from '@/lang/en/feeds'
+import { MAIN_GENRES } from '../../common/feeds/genres'
 import type { ImportRow } from '../../server/import/source'
 import { buildCatalog } from '.'
 import { linkOf, mediaOf } from './entry'
@@ -21,7 +21,7 @@ export function catalogRows (): ImportRow[] {
       tags,
       storefronts,
       similarArtists,
-      genres: [feeds.genres[entry.genre]],
+      genres: [MAIN_GENRES[entry.genre].label],
       link: linkOf(entry, path => `${USUAL_ADDRESS}/${path}`),
       popularity: entry.popularity,
       durationMs: entry.seconds * 1000,

@@ -1,11 +1,10 @@
 import { feeds as labels } from '@/lang/en/feeds'
 import type { FeedDefinition, FeedKind } from '@/types/feed'
-import { ALL_NEW, STANDARD_FEEDS } from '../../common/feeds/definitions'
+import { ALL_NEW } from '../../common/feeds/definitions'
 
 // The catalog lists its own feeds. These are the decks that the app adds.
 
 export const FIRST_FEED = ALL_NEW
-export const CATALOG_FEEDS = STANDARD_FEEDS
 
 /** The id under which fetching the list of feeds is tracked. */
 export const FEED_LIST = 'feed-list'
