@@ -1,6 +1,11 @@
-import { expect, expectSilence, expectSong, expectSound, openApp, screen, swipe, test, topCard, topTitle } from './support'
+import {
+  expect, expectSilence, expectSong, expectSound, openApp, openSettings, openTab, screen, swipe, test, topCard,
+  topTitle,
+} from './support'
+import { button, expectCard, FIRST_TITLES } from './support/deck'
+import { rowTitles } from './support/rows'
 
-const miniButton = (page, name) => screen(page).getByTestId('mini-player').getByRole('button', { name, exact: true })
+const miniButton = (page, name) => button(screen(page).getByTestId('mini-player'), name)
 
 test("a preview that stalls doesn't hold up the next card", async ({ page }) => {
   const stalled = []
@@ -42,4 +47,34 @@ test("the button follows the browser's own media keys", async ({ page }) => {
 
   await press('play')
   await expect(miniButton(page, 'Pause')).toBeVisible()
+})
+
+test('in a tunnel, cards and likes play with their covers after a relaunch, until the cache is cleared', async ({
+  page, allowConsole,
+}) => {
+  allowConsole(/net::ERR_FAILED/)
+  const countCached = () => page.evaluate(async () => (await (await caches.open('media')).keys()).length)
+  await openApp(page)
+  for (let liked = 0; liked < 3; liked++) await swipe(page, 'like')
+  await expect.poll(countCached, { timeout: 60_000 }).toBe(2 * (3 + 16))
+
+  await page.route(/\/(media|music)\//, route => route.abort())
+  await page.reload()
+  await expectCard(page, FIRST_TITLES[3])
+  for (const title of FIRST_TITLES.slice(4, 8)) {
+    await swipe(page, 'skip')
+    await expectCard(page, title)
+  }
+  await expect.poll(() => topCard(page).locator('img').first().evaluate(image => image.naturalWidth)).toBeGreaterThan(0)
+
+  await openTab(page, 'Liked & Recent')
+  await rowTitles(page).last().click()
+  await expectSong(page, FIRST_TITLES[0])
+  await expect(screen(page).getByTestId('offline-banner')).toBeVisible()
+
+  await openSettings(page)
+  await expect(page.getByTestId('cache-size')).toHaveText(/^\d\d(\.\d)? MB$/)
+  await button(page, /^Clear cache/).click()
+  await expect(page.getByTestId('cache-size')).toHaveText('0 B')
+  await expectSong(page, FIRST_TITLES[0])
 })

@@ -38,7 +38,12 @@ export function MovableRow ({ drag, index, moves, ...row }: MovableRowProps) {
         {...row}
         accessibilityActions={moves.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={({ nativeEvent }) => moveNamed(nativeEvent.actionName)}
-        trailing={<Handle drag={drag} index={index} label={t.playlists.reorder(song.title)} onPress={openMoves} />}
+        trailing={
+          <>
+            {row.trailing}
+            <Handle drag={drag} index={index} label={t.playlists.reorder(song.title)} onPress={openMoves} />
+          </>
+        }
       />
     </Animated.View>
   )

@@ -114,8 +114,10 @@ export class Load {
   /** A command goes at once, unless an earlier one is unanswered. A newer load never waits for this one's. */
   private send (command: () => Promise<unknown>) {
     const run = async () => this.isClosed ? undefined : command()
+    const answer = this.pending?.then(run) ?? run()
+    // Counted afterwards, which voids any reading that a browser prompts from inside the command.
     const number = ++this.commandCount
-    this.pending = (this.pending?.then(run) ?? run())
+    this.pending = answer
       .catch(error => this.report('failed', error))
       .then(() => {
         if (number !== this.commandCount) return

@@ -4,6 +4,7 @@ import { useNavigator } from '@/components/AppProviders'
 import { Badge } from '@/components/common/Badge'
 import { IconButton } from '@/components/common/IconButton'
 import { Text } from '@/components/common/Text'
+import { useIsSeen } from '@/components/common/useIsSeen'
 import { useLayout } from '@/components/common/useLayout'
 import { TrackAlbumLink, TrackHeart } from '@/components/localLibrary/TrackControls'
 import { useProblem } from '@/components/player/playbackWords'
@@ -23,6 +24,16 @@ function Source ({ song }: { song: Song }) {
   return mode && <Badge label={t.player.modes[mode]} />
 }
 
+/** Hearting a card's song moves the deck on, so a second tap must not reach the next song. */
+function SongHeart ({ song }: { song: Song }) {
+  const isSeen = useIsSeen(song.id)
+  return (
+    <View style={!isSeen && styles.untouchable}>
+      {song.source === 'catalog' ? <Heart song={song} size='lg' /> : <TrackHeart song={song} />}
+    </View>
+  )
+}
+
 /** Everything from the title down. Its children join the last row of buttons. */
 export function Controls ({ song, children }: PropsWithChildren<{ song: Song }>) {
   const navigator = useNavigator()
@@ -39,7 +50,7 @@ export function Controls ({ song, children }: PropsWithChildren<{ song: Song }>)
             <Text tone='soft' isTight numberOfLines={1}>{song.artist}</Text>
             {!isCatalog && <TrackAlbumLink song={song} />}
           </View>
-          {isCatalog ? <Heart song={song} size='lg' /> : <TrackHeart song={song} />}
+          <SongHeart song={song} />
         </View>
         <SeekBar key={song.id}><Source song={song} /></SeekBar>
       </View>
@@ -59,5 +70,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginRight: -spacing.sm },
   transport: { marginHorizontal: -spacing.sm },
   words: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
   extras: { flexDirection: 'row', justifyContent: 'space-around' },
 })

@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native-gesture-handler'
 import { IconButton } from '@/components/common/IconButton'
 import { List } from '@/components/common/List'
 import { SectionTitle } from '@/components/common/SectionTitle'
+import { useIsSeen } from '@/components/common/useIsSeen'
 import { useLayout } from '@/components/common/useLayout'
 import { useReorder } from '@/components/reorder/useReorder'
 import { SongRow } from '@/components/song/SongRow'
@@ -17,7 +18,6 @@ import { useCards } from '@/store/feeds/hooks'
 import { useQueue } from '@/store/queue/hooks'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { Card } from '@/types/feed'
-import type { QueueEntry } from '@/types/playback'
 import type { Song } from '@/types/song'
 
 /** The deck decides the order of its cards, so these rows can't be moved. */
@@ -34,11 +34,9 @@ function CardRows ({ cards, areUpcoming }: { cards: readonly Card[], areUpcoming
   ))
 }
 
-function RemoveButton ({ entry }: { entry: QueueEntry }) {
-  const dispatch = useDispatch()
-  const label = t.player.removeFromQueue(entry.song.title)
-  const remove = () => dispatch(removeFromQueue(entry.key))
-  return <IconButton icon='remove-circle-outline' size='sm' tone='secondary' label={label} onPress={remove} />
+function RemoveButton ({ song, onPress }: { song: Song, onPress: () => void }) {
+  const label = t.player.removeFromQueue(song.title)
+  return <IconButton icon='remove-circle-outline' size='sm' tone='secondary' label={label} onPress={onPress} />
 }
 
 /** The songs in play order, with the current one kept in view. Without a list, the deck's cards lie around them. */
@@ -56,12 +54,18 @@ export function Queue () {
   }, [dispatch, entries])
   const { listProps, renderRow, liftedRow } = useReorder(songs, move)
 
+  // The second tap of a double tap would land on the row that has moved up.
+  const isSeen = useIsSeen(entries.length)
+  const remove = useCallback((index: number) => {
+    if (isSeen && entries[index]) dispatch(removeFromQueue(entries[index].key))
+  }, [dispatch, entries, isSeen])
+
   const renderItem = useCallback<ListRenderItem<Song>>(({ item: song, index }) => renderRow({
     song,
     isDuplicate: index !== current,
     onPress: () => dispatch(playEntry(index)),
-    trailing: index !== current && entries[index] && <RemoveButton entry={entries[index]} />,
-  }, index), [dispatch, renderRow, entries, current])
+    trailing: index !== current && <RemoveButton song={song} onPress={() => remove(index)} />,
+  }, index), [dispatch, renderRow, remove, current])
 
   const isLaidOut = useRef(false)
   const showCurrent = useEffectEvent(() => {
