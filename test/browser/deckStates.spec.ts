@@ -1,5 +1,7 @@
 import { records } from '@/config/records'
-import { address, expect, expectAccessible, expectSilence, openApp, swipe, test, topCard } from './support'
+import {
+  address, expect, expectAccessible, expectSilence, openApp, setForeground, swipe, test, topCard,
+} from './support'
 import { button, deckButton, expectCard, FIRST_TITLES, openWithClockStopped } from './support/deck'
 import { expectStoredReactions, relaunchWith, relaunchWithCards } from './support/stored'
 
@@ -157,8 +159,10 @@ test("Like in a card's menu likes that song, though the deck has moved on under 
   await button(topCard(page), `More options for ${A}`).click()
   await expect(page.getByRole('dialog')).toBeVisible()
 
+  await setForeground(page, false)
   startPreview()
   await expectCard(page, B)
+  await setForeground(page, true)
   await button(page.getByRole('dialog'), 'Like').click()
   await expectStoredReactions(page, { likes: 1, skips: 0 })
   await expectCard(page, B)
