@@ -1,5 +1,5 @@
 import type { FeedDefinition } from '@/types/feed'
-import { type Day, dayOf, entriesOf, listsOf, type SongFacts } from '../../common/feeds/entries'
+import { dayOf, entriesOf, listsOf, type SongFacts } from '../../common/feeds/entries'
 import type { GenreId } from '../../common/feeds/genres'
 import type { Entry } from './entry'
 

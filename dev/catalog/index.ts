@@ -12,7 +12,8 @@ const REMIXERS = Object.values(SCENES).flatMap(scene => scene.artists)
 function remix (originals: readonly Entry[], serial: number): Entry {
   const original = cycle(originals, serial)
   const remixer = cycle(REMIXERS, original.tune + Math.floor(serial / originals.length))
-  return { ...original, ...identify(serial), title: `${original.title} (${remixer} Remix)`, album: `${original.title} (Remixes)`, popularity: 0 }
+  const names = { title: `${original.title} (${remixer} Remix)`, album: `${original.title} (Remixes)` }
+  return { ...original, ...identify(serial), ...names, popularity: 0 }
 }
 
 /**

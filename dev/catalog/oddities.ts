@@ -39,7 +39,12 @@ export function withOddities (originals: readonly Entry[], random: Random): Entr
     changes.flatMap(change => obscure.splice(0, EACH_KIND).map(entry => [entry, change(entry)] as const))
 
   const flaws = new Map(deal(FLAWS))
-  const reissues = deal(REISSUES).map(([entry, change], index) =>
-    ({ ...entry, ...identify(originals.length + index), tune: entry.tune, popularity: entry.popularity / 2, ...change }))
+  const reissues = deal(REISSUES).map(([entry, change], index) => ({
+    ...entry,
+    ...identify(originals.length + index),
+    tune: entry.tune,
+    popularity: entry.popularity / 2,
+    ...change,
+  }))
   return [...originals.map(entry => ({ ...entry, ...flaws.get(entry) })), ...reissues]
 }

@@ -33,6 +33,9 @@ export function createRandom (seed: number): Random {
     between: (low, high) => low + next() * (high - low),
     chance: probability => next() < probability,
     pick: items => cycle(items, int(0, items.length - 1)),
-    shuffle: items => items.map(item => ({ item, place: next() })).sort((a, b) => a.place - b.place).map(({ item }) => item),
+    shuffle: items => items
+      .map(item => ({ item, place: next() }))
+      .sort((a, b) => a.place - b.place)
+      .map(({ item }) => item),
   }
 }

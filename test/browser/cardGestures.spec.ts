@@ -19,8 +19,10 @@ async function touch (page, { distance, speed, ending = 'pointerup' }) {
   await expectCardAtRest(page)
   await topCard(page).getByTestId('song-title').evaluate((target, { distance, speed, ending }) => {
     const send = (type, share) => {
-      const event = new PointerEvent(type, { bubbles: true, pointerId: 1, pointerType: 'touch', buttons: 1, clientX: innerWidth / 2 + distance * share, clientY: innerHeight / 2 })
-      target.dispatchEvent(Object.defineProperty(event, 'timeStamp', { value: Math.abs(distance) * share / speed * 1000 }))
+      const place = { clientX: innerWidth / 2 + distance * share, clientY: innerHeight / 2 }
+      const event = new PointerEvent(type, { bubbles: true, pointerId: 1, pointerType: 'touch', buttons: 1, ...place })
+      const timeStamp = { value: Math.abs(distance) * share / speed * 1000 }
+      target.dispatchEvent(Object.defineProperty(event, 'timeStamp', timeStamp))
     }
     send('pointerdown', 0)
     for (let step = 1; step <= 10; step++) send('pointermove', step / 10)
@@ -103,13 +105,15 @@ test('"+", a long press and the menu each open their sheet and never pause', asy
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true, isMobile: true })
 
-  test('a finger swipes, and lifting it after a long press presses nothing in the sheet that opened under it', async ({ page, context }) => {
+  test('a finger swipes, and lifting it after a long press presses nothing in the sheet', async ({ page, context }) => {
     await openApp(page, { subscriber: true })
     await expectSong(page, A, 'full')
     const device = await context.newCDPSession(page)
-    const finger = (type, x?) => device.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: 200 }] : [] })
+    const finger = (type, x?) =>
+      device.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: 200 }] : [] })
 
-    await Promise.all([finger('touchStart', 195), finger('touchMove', 260), finger('touchMove', 345), finger('touchEnd')])
+    const moves = [['touchStart', 195], ['touchMove', 260], ['touchMove', 345], ['touchEnd']]
+    await Promise.all(moves.map(move => finger(...move)))
     await expectCard(page, B, 'full')
 
     await finger('touchStart', 195)
@@ -169,7 +173,13 @@ test('swipes with no pause between them all count, and the song heard is the car
 test('React commits nothing during a drag, though the song plays on', async ({ page }) => {
   await page.addInitScript(() => {
     window.commits = 0
-    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = { supportsFiber: true, renderers: new Map(), inject: () => 1, onCommitFiberRoot: () => window.commits++, onCommitFiberUnmount () {} }
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      renderers: new Map(),
+      inject: () => 1,
+      onCommitFiberRoot: () => window.commits++,
+      onCommitFiberUnmount () {},
+    }
   })
   const commits = () => page.evaluate(() => window.commits)
   await openApp(page, { subscriber: true, owned: ['remove_ads'] })
@@ -189,7 +199,8 @@ test('under reduced motion a card neither tilts nor flies, and swiping works', a
   allowConsole(/Reduced motion setting is enabled/)
   await page.emulateMedia({ reducedMotion: 'reduce' })
   await openApp(page)
-  await drag(topCard(page), { x: 150 }, () => expect(topCard(page)).toHaveCSS('transform', /^matrix\(1, 0, 0, 1, 1[45]\d/))
+  await drag(topCard(page), { x: 150 }, () =>
+    expect(topCard(page)).toHaveCSS('transform', /^matrix\(1, 0, 0, 1, 1[45]\d/))
   expect(await swipe(page, 'skip')).toBe(B)
   await expectCard(page, C)
 })

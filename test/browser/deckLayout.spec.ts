@@ -25,11 +25,12 @@ const overlapsIn = card => card.evaluate(element => {
     .filter(part => !part.querySelector('[data-testid]'))
     .map(part => ({ name: part.dataset.testid ?? part.parentElement.ariaLabel, box: part.getBoundingClientRect() }))
   const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom
-  return parts.flatMap((a, index) => parts.slice(0, index).filter(b => overlap(a.box, b.box)).map(b => [a.name, b.name]))
+  return parts.flatMap((a, index) =>
+    parts.slice(0, index).filter(b => overlap(a.box, b.box)).map(b => [a.name, b.name]))
 })
 
 for (const [width, height] of [[320, 568], [390, 844], [844, 390], [820, 1180], [1180, 820]]) {
-  test(`at ${width} x ${height}, with the banner and long names, nothing is cut off or inaccessible`, async ({ page }) => {
+  test(`at ${width} x ${height}, with the banner and long names, all is in view and accessible`, async ({ page }) => {
     const whole = { top: 0, bottom: height }
     await page.setViewportSize({ width, height })
     await page.goto(address())
@@ -37,7 +38,9 @@ for (const [width, height] of [[320, 568], [390, 844], [844, 390], [820, 1180], 
     await passOnboarding(page)
     await relaunchWithCards(page, WORDY)
 
-    for (const id of ['song-title', 'song-genre']) await expect(topCard(page).getByTestId(id)).toBeInViewport({ ratio: 0.99 })
+    for (const id of ['song-title', 'song-genre']) {
+      await expect(topCard(page).getByTestId(id)).toBeInViewport({ ratio: 0.99 })
+    }
     const segments = await button(page, 'Charts').boundingBox()
     const banner = await page.getByTestId('ad-banner').boundingBox()
     await expect.poll(() => faultyButtons(page.getByTestId('deck'), { top: segments.y, bottom: banner.y })).toEqual([])

@@ -19,7 +19,9 @@ async function skipToUnavailableCard (page) {
 
 test('onboarding explains the gestures and offers both choices', async ({ page }) => {
   await page.goto(address())
-  for (const line of ['Swipe right to like', 'Swipe left to skip', 'Tap to play or pause']) await expect(page.getByText(line)).toBeVisible()
+  for (const line of ['Swipe right to like', 'Swipe left to skip', 'Tap to play or pause']) {
+    await expect(page.getByText(line)).toBeVisible()
+  }
   await expect(page.getByRole('button')).toHaveText(['Allow', 'Not now'])
   await expectAccessible(page)
 })

@@ -19,5 +19,12 @@ export function Layer ({ role, isCovered, isHidden, children }: LayerProps) {
   return <div role={role} inert={isInert} aria-hidden={isInert} style={isHidden ? hidden : layer}>{children}</div>
 }
 
-const layer: CSSProperties = { position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column', overflow: 'clip', isolation: 'isolate' }
+const layer: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+  overflow: 'clip',
+  isolation: 'isolate',
+}
 const hidden: CSSProperties = { ...layer, visibility: 'hidden', opacity: 0 }

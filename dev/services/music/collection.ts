@@ -37,16 +37,18 @@ export function buildCollection ({ songs, library = LIBRARY_SIZE, tracks }: Size
     return { id, name, canEdit: true, createdByApp: false, songIds: bestFirst.slice(0, length).map(entry => entry.id) }
   }
   const among = (...genres: GenreId[]) => (entry: Entry) => genres.includes(entry.genre)
+  const drive = playlist('drive', 'Late Night Drive', tracks ?? 24, among('electronic', 'rnb', 'hip-hop'))
+  const essentials = playlist('essentials', 'Australian Essentials', 40, entry => entry.tags.includes('australian'))
 
   return {
     byId: new Map(everything.map(entry => [entry.id, entry])),
     catalog: everything.slice(0, songs ?? standard.length),
     library: collected.slice(0, library),
     playlists: [
-      { ...playlist('drive', 'Late Night Drive', tracks ?? 24, among('electronic', 'rnb', 'hip-hop')), createdByApp: tracks !== undefined },
+      { ...drive, createdByApp: tracks !== undefined },
       playlist('sunday', 'Slow Sunday', 16, among('jazz', 'indie', 'country')),
       playlist('shaadi', 'Shaadi Season', 31, among('bollywood', 'punjabi')),
-      { ...playlist('essentials', 'Australian Essentials', 40, entry => entry.tags.includes('australian')), canEdit: false },
+      { ...essentials, canEdit: false },
     ],
   }
 }

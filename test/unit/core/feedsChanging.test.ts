@@ -58,7 +58,7 @@ describe('a timed refresh', () => {
     expect(titles(app.cards())).toEqual(['Song 101'])
   })
 
-  it('follows a replaced chart from behind the cards on screen, which lose a rank that they no longer have', async () => {
+  it('follows a replaced chart from behind the cards on screen, which keep only a true rank', async () => {
     world.music.feeds['chart-global'] = ranked(songs(1, 10))
     const first = await world.launch()
     await first.run(chooseFeed('chart-global'))

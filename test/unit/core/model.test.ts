@@ -14,7 +14,7 @@ import { selectDeckStatus } from '@/store/feeds/selectors'
 import { selectNeedsConnection, selectWantsSound } from '@/store/player/selectors'
 import { selectCurrentEntry } from '@/store/queue/selectors'
 import { delay } from '@/utils/time'
-import { createWorld, settle, song, songs, SUBSCRIBER } from '../../support/core'
+import { createWorld, settle, song, songs, SUBSCRIBER, titles } from '../../support/core'
 import { indexAndRebuilt, storedReactions } from '../../support/core/history'
 
 // Songs 201 to 230 are songs 1 to 30 again under other ids, so here a title names a recording.
@@ -54,7 +54,8 @@ const steps = {
     run.changes.push({ song: likes[choice % likes.length] })
     run.app.dispatch(unlike(run.changes.at(-1).song))
   },
-  changeFeed: ({ app }, choice) => app.dispatch(chooseFeed(['fresh-all', FOR_YOU.id, ...Object.keys(FEEDS)][choice % 4])),
+  changeFeed: ({ app }, choice) =>
+    app.dispatch(chooseFeed(['fresh-all', FOR_YOU.id, ...Object.keys(FEEDS)][choice % 4])),
   control ({ app }, choice) { app.dispatch([playNext, playPrevious, tapCard, retryFeed][choice % 4]()) },
   playList ({ app }, choice) { app.dispatch(playList({ kind: 'search' }, CATALOG, choice)) },
   hideArtist ({ app }) { app.cards().slice(0, 1).forEach(top => app.dispatch(hideArtist(top))) },
@@ -63,7 +64,10 @@ const steps = {
     run.isPaused = true
   },
   finishSong: ({ app }) => app.player.sounding && app.player.finish(),
-  lookAway: ({ app }, choice) => choice % 4 < 2 ? app.device.setForeground(choice % 2 === 0) : app.dispatch(showScreen(choice % 2 ? 'Liked' : 'Discover')),
+  lookAway ({ app }, choice) {
+    if (choice % 4 < 2) app.device.setForeground(choice % 2 === 0)
+    else app.dispatch(showScreen(choice % 2 ? 'Liked' : 'Discover'))
+  },
   wait: (_, choice) => jest.advanceTimersByTimeAsync([30, 700, 6000, 20_000][choice % 4]),
   jumpClock: (_, choice) => jest.setSystemTime(Date.now() + (choice % 2 ? 1 : -1) * 25 * 3_600_000),
   changeDisk ({ world: { disk } }, choice) {
@@ -98,11 +102,11 @@ const steps = {
     jest.clearAllTimers()
     run.app = await run.world.launch()
 
-    // What is on the disk must be the listener's actions up to some point, and no earlier than the last one known to be saved.
+    // The disk must hold the listener's actions up to some point, no earlier than the last one known to be saved.
     const stored = ['like', 'skip'].flatMap(kind => storedReactions(run.world.disk, kind))
     const rows = stored.map(({ kind, songId }) => `${kind}:${songId}`).sort().join()
     const likes = (await run.app.likes()).reverse().join()
-    const matches = () => rowsAfter(run.changes) === rows && likesAfter(run.changes).map(({ title }) => title).join() === likes
+    const matches = () => rowsAfter(run.changes) === rows && titles(likesAfter(run.changes)).join() === likes
     while (run.changes.length > run.saved && !matches()) run.changes.pop()
     expect(matches()).toBe(true)
     run.saved = run.changes.length
@@ -123,8 +127,8 @@ function checkInvariants ({ app, changes, isPaused }) {
   expect([app.state().player.song.title, due, selectWantsSound(app.state())]).toEqual([app.heard(), app.heard(), true])
 }
 
-it('never brings back a reacted song, loses a saved like, sounds any song but the current one, undoes a pause or stays stuck', async () => {
-  const name = fc.oneof({ weight: 1, arbitrary: fc.constant('swipe') }, { weight: 2, arbitrary: fc.constantFrom(...Object.keys(steps)) })
+it('never brings back a reacted song, loses a like, sounds the wrong song, undoes a pause or gets stuck', async () => {
+  const name = fc.oneof(fc.constant('swipe'), { weight: 2, arbitrary: fc.constantFrom(...Object.keys(steps)) })
   const script = fc.array(fc.tuple(name, fc.noBias(fc.nat(11))), { maxLength: 90, size: 'max' })
 
   await fc.assert(fc.asyncProperty(script, async actions => {

@@ -28,7 +28,7 @@ export interface DeckActions {
 
 const holds = (card: Card) => (placed: PlacedCard) => placed.card.song.id === card.song.id
 
-/** The cards to draw, back to front. The store drops a swiped card at once, and this keeps it until it has flown off. */
+/** The cards to draw, back to front. A swiped card leaves the store at once, and is kept here while it flies off. */
 export function useDeck () {
   const dispatch = useDispatch()
   const cards = useCards()
