@@ -1,6 +1,7 @@
 import { judgeSwipe } from '@/screens/Discover/card/judgeSwipe'
 
-const release = facts => judgeSwipe({ distance: 0, velocity: 0, restMs: 0, windowWidth: 400, isCancelled: false, ...facts })
+const release = facts =>
+  judgeSwipe({ distance: 0, velocity: 0, restMs: 0, windowWidth: 400, isCancelled: false, ...facts })
 
 test.each([
   [29, undefined], [30, undefined], [31, 'like'],
