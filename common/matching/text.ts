@@ -25,7 +25,7 @@ const ASCII_WORDS = /[a-z0-9]+/g
 const WORDS = /[\p{L}\p{M}\p{N}♭♯]+|(?![©®])[\p{Extended_Pictographic}\p{Regional_Indicator}]/gu
 
 /** Sets aside case, accents and the Unicode form. */
-export function foldText (text: string): string {
+function foldText (text: string): string {
   if (isAscii(text)) return text.toLowerCase()
   return toPlainLetters(text.normalize('NFKD').toLowerCase().replace(ACCENTS, '')).normalize('NFC')
 }

@@ -1,13 +1,40 @@
-import { expect, expectAccessible, expectSong, openApp, openTab, screen, setForeground, setSwitches, sounding, test, topCard, topTitle } from './support'
+import {
+  expect, expectAccessible, expectSong, openApp, openTab, screen, setForeground, setSwitches,
+  sounding, test, topCard, topTitle,
+} from './support'
 import { openPlaylist, playlistRow } from './support/playlists'
 
 const actions = page => screen(page).getByRole('button', { name: /^(Connect|Open system settings)$/ })
 
 for (const { state, switches, answer, title, buttons } of [
-  { state: 'who was never asked', switches: {}, answer: 'Not now', title: 'Connect your music service', buttons: ['Connect'] },
-  { state: 'who denied access', switches: { auth: 'denied' }, answer: 'Allow', title: 'Music access is turned off', buttons: ['Open system settings'] },
-  { state: 'with no subscription', switches: {}, answer: 'Allow', title: 'A subscription is needed', buttons: ['Connect'] },
-  { state: 'whose access is restricted', switches: { auth: 'restricted' }, answer: 'Allow', title: "Full playback isn't available", buttons: [] },
+  {
+    state: 'who was never asked',
+    switches: {},
+    answer: 'Not now',
+    title: 'Connect your music service',
+    buttons: ['Connect'],
+  },
+  {
+    state: 'who denied access',
+    switches: { auth: 'denied' },
+    answer: 'Allow',
+    title: 'Music access is turned off',
+    buttons: ['Open system settings'],
+  },
+  {
+    state: 'with no subscription',
+    switches: {},
+    answer: 'Allow',
+    title: 'A subscription is needed',
+    buttons: ['Connect'],
+  },
+  {
+    state: 'whose access is restricted',
+    switches: { auth: 'restricted' },
+    answer: 'Allow',
+    title: "Full playback isn't available",
+    buttons: [],
+  },
 ] as const) {
   test(`a listener ${state} hears previews, and Playlists says why`, async ({ page }) => {
     await openApp(page, switches, answer)
@@ -63,12 +90,15 @@ test('a lapse takes an open playlist away with one notice, and a renewal brings 
   await expect(playAll).toBeEnabled()
   const toasts = await page.evaluateHandle(() => {
     const seen = new Set<Element>()
-    new MutationObserver(() => document.querySelectorAll('[data-testid=toast]').forEach(toast => seen.add(toast))).observe(document, { subtree: true, childList: true })
+    new MutationObserver(() => document.querySelectorAll('[data-testid=toast]').forEach(toast => seen.add(toast)))
+      .observe(document, { subtree: true, childList: true })
     return seen
   })
 
-  await setSwitches(page, { subscriber: false })
   await playAll.click()
+  await setForeground(page, false)
+  await setSwitches(page, { subscriber: false })
+  await setForeground(page, true)
 
   await expect(screen(page).getByText('A subscription is needed')).toBeVisible()
   await expect(screen(page).getByTestId('song-row')).toHaveCount(0)
