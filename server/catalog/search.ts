@@ -48,6 +48,10 @@ const matching = (db: Database, words: TypedWord[], keyConditions: Expression<bo
 
 const hasKeyOfAny = (spellings: string[]) => sql<boolean>`search_keys && ${sql.val(spellings.map(searchKeyOf))}`
 
+/** The rule as conditions on `songs`, for a caller that wants every match and can wait for them. */
+export const conditionsFor = ({ spellings, pattern }: TypedWord) =>
+  [hasKeyOfAny(spellings), sql<boolean>`(${searchText}) ~ ${pattern}`]
+
 export async function searchSongs (reader: Reader, term: string, storefront: string): Promise<Song[]> {
   const words = readQuery(term)
   if (words.length === 0) return []
