@@ -40,7 +40,7 @@ export const dayOf = (date: string | number): Day => Math.floor(new Date(date).g
 
 const FIRST_DAY = dayOf('0001-01-01')
 const LAST_DAY = dayOf('9999-12-31')
-const NEW_RELEASE_DAYS = 28
+export const NEW_RELEASE_DAYS = 28
 
 /** A position holds an order below 2^22 and then a key, which together fill a safe integer. */
 const KEYS = 2 ** 31

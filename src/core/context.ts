@@ -29,6 +29,10 @@ export interface Ports extends Services {
   navigator: Navigator
 }
 
+type TimerName =
+  | 'notice' | 'undo' | 'connection' | 'feed' | 'firstDeal'
+  | 'unavailable' | 'stall' | 'slowStart' | 'giveWay' | 'sleep'
+
 /** The thunks' extra argument. */
 export interface Context extends Omit<Ports, 'keyValueStore' | 'logStore'> {
   log: Log
@@ -41,7 +45,7 @@ export interface Context extends Omit<Ports, 'keyValueStore' | 'logStore'> {
   locateTrack: (song: Song) => Thunk<Promise<LocalSource>>
   /** For work that must not overlap other work on the same thing. */
   inTurn: Record<'history' | 'localLibrary' | 'playlists', Serial>
-  timers: Timers<'notice' | 'undo' | 'unavailable' | 'stall' | 'slowStart' | 'giveWay' | 'sleep' | 'connection' | 'feed'>
+  timers: Timers<TimerName>
 }
 
 export type Thunk<Result = void> = ThunkAction<Result, RootState, Context, UnknownAction>

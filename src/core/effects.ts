@@ -11,6 +11,7 @@ import { selectIsLockedTrackCurrent } from '@/store/localLibrary/selectors'
 import { likesOutdated, reactionsChanged } from '@/store/reactions/slice'
 import { selectCurrentSong, selectProgress, selectStatus } from '@/store/player/selectors'
 import { lengthMeasured, playbackEvent, songNeeded } from '@/store/player/slice'
+import { selectIsWaitingForSources } from '@/store/recommendations/selectors'
 import type { RootState } from '@/store/reducer'
 import { resumeAfterAd, selectIsAdOver } from './ads'
 import { refreshAuth } from './auth'
@@ -32,6 +33,7 @@ import { renameQueue, selectQueuedPlaylist } from './playlists/list'
 import { refreshEntitlements } from './purchases/entitlements'
 import { dropReactedCards } from './reactions/bulk'
 import { correctLikedAndRecent, markRemovedInLikedAndRecent } from './reactions/storedSongs'
+import { dealIfShort } from './recommendations/deal'
 import { forgetRemoteLists } from './remoteLists'
 
 type Selector<Value> = (state: RootState) => Value
@@ -97,6 +99,7 @@ export function createEffects () {
 
   onChange(selectScreen, checkConnection)
   onStart(selectIsDeckOnScreen, fillDeck)
+  onEnd(selectIsWaitingForSources, dealIfShort)
   onEnd(selectIsDeckOnScreen, touchCard)
   onStart(selectIsForeground, refreshAuth, refreshEntitlements, checkConnection)
   onEnd(selectIsForeground, savePosition, saveNow)

@@ -1,3 +1,4 @@
+import { artist } from './en/artist'
 import { backup } from './en/backup'
 import { common } from './en/common'
 import { discover } from './en/discover'
@@ -11,12 +12,14 @@ import { onboarding } from './en/onboarding'
 import { player } from './en/player'
 import { playlists } from './en/playlists'
 import { purchases } from './en/purchases'
+import { recommendations } from './en/recommendations'
 import { search } from './en/search'
 import { settings } from './en/settings'
 import { songs } from './en/songs'
 
 /** Every word that the app shows or speaks. */
 export const t = {
+  artist,
   backup,
   common,
   discover,
@@ -30,6 +33,7 @@ export const t = {
   player,
   playlists,
   purchases,
+  recommendations,
   search,
   settings,
   songs,

@@ -1,6 +1,9 @@
 import type { ScreenHandle } from '@/components/screen/ScreenContext'
 
-type ShellHandle = ScreenHandle & { goBack: () => void }
+interface ShellHandle extends ScreenHandle {
+  hasBackAction: () => boolean
+  goBack: () => void
+}
 
 /** Completes what a shell can do for a screen. The shell calls `goBack` when Android's Back is pressed on it. */
 export function createHandle ({ name, close, setTitle }: Omit<ScreenHandle, 'setBackAction'>): ShellHandle {
@@ -13,6 +16,7 @@ export function createHandle ({ name, close, setTitle }: Omit<ScreenHandle, 'set
     setTitle,
     close: closeOnce,
     setBackAction: action => { backAction = action },
+    hasBackAction: () => backAction !== undefined,
     goBack: () => (backAction ?? closeOnce)(),
   }
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState, useSyncExternalStore } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { BackHandler, StyleSheet, View } from 'react-native'
 import { Navigation } from 'react-native-navigation'
 import { RoutedScreen } from '@/screens/RoutedScreen'
 import { isModal } from '@/screens/routes'
@@ -52,6 +52,16 @@ export function createScreenRoot (name: ScreenName, { Providers, onError }: Shel
     useEffect(() => {
       const subscription = Navigation.events().registerNavigationButtonPressedListener(press => {
         if (press.componentId === componentId && press.buttonId === BACK_BUTTON_ID) handle.goBack()
+      })
+      return () => subscription.remove()
+    }, [componentId, handle])
+
+    // A tab or a page takes Back only while it has a mode to leave, such as a selection.
+    useEffect(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        const takesBack = !isModal(name) && stage.get().at(-1)?.id === componentId && handle.hasBackAction()
+        if (takesBack) handle.goBack()
+        return takesBack
       })
       return () => subscription.remove()
     }, [componentId, handle])

@@ -14,6 +14,7 @@ export const LOADERS: { [Name in ScreenName]: () => ComponentType<ScreenProps<Na
   Settings: () => (require('./Settings') as typeof import('./Settings')).SettingsScreen,
   HiddenArtists: () => (require('./HiddenArtists') as typeof import('./HiddenArtists')).HiddenArtistsScreen,
   Search: () => (require('./Search') as typeof import('./Search')).SearchScreen,
+  Artist: () => (require('./Artist') as typeof import('./Artist')).ArtistScreen,
   Playlist: () => (require('./Playlist') as typeof import('./Playlist')).PlaylistScreen,
   LocalAlbum: () => (require('./LocalLibrary') as typeof import('./LocalLibrary')).LocalAlbumScreen,
   LocalArtist: () => (require('./LocalLibrary') as typeof import('./LocalLibrary')).LocalArtistScreen,

@@ -55,6 +55,7 @@ export const ROUTES: { [Name in ScreenName]: Name extends TabName ? Tab : Presen
   Settings: page(titles.Settings),
   HiddenArtists: page(titles.HiddenArtists),
   Search: page(titles.Search),
+  Artist: page(titles.Artist),
   Playlist: { ...page(titles.Playlist), hasAds: true },
   LocalAlbum: page(titles.LocalAlbum),
   LocalArtist: page(titles.LocalArtist),

@@ -14,6 +14,7 @@ import { preferencesSlice } from './preferences/slice'
 import { purchasesSlice } from './purchases/slice'
 import { queueSlice } from './queue/slice'
 import { reactionsSlice } from './reactions/slice'
+import { recommendationsSlice } from './recommendations/slice'
 import { remoteLists } from './remoteLists'
 import { transferSlice } from './transfer/slice'
 
@@ -33,6 +34,7 @@ export const reducer = combineSlices(
   purchasesSlice,
   queueSlice,
   reactionsSlice,
+  recommendationsSlice,
   remoteLists,
   transferSlice,
 )

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import type { PickReason } from './recommendation'
 import { type Song, songSchema } from './song'
 
 export const feedKindSchema = z.enum(['fresh', 'chart', 'genre'])
@@ -43,14 +44,6 @@ export const feedCursorSchema = z.object({
 })
 
 export type FeedCursor = z.infer<typeof feedCursorSchema>
-
-/** Why For You chose a card. */
-export type PickReason =
-  | { kind: 'artist', artist: string }
-  | { kind: 'similar', artist: string }
-  | { kind: 'genre', genre: string }
-  | { kind: 'explore' }
-  | { kind: 'popular' }
 
 export interface Card {
   song: Song

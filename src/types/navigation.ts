@@ -21,6 +21,7 @@ export interface RouteProps {
   Settings: undefined
   HiddenArtists: undefined
   Search: undefined
+  Artist: { name: string }
   Playlist: { playlistId: string }
   LocalAlbum: { id: string }
   LocalArtist: { id: string }

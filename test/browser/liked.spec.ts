@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync'
 import { drag, expect, expectAccessible, expectSong, openApp, openTab, screen, swipe, test, topTitle } from './support'
-import { screenButton } from './support/deck'
-import { chooseFromMenu, rowOf, rowTitles } from './support/rows'
+import { button, screenButton } from './support/deck'
+import { answerDialog, chooseFromMenu, rowOf, rowTitles } from './support/rows'
 import { downloadFrom, restoreLikes } from './support/transfer'
 
 /** Hears and likes three cards, and opens Liked. Resolves to their titles, newest first, and that of the next card. */
@@ -95,6 +95,97 @@ test('a play leaves Recent by a swipe or by its menu, and the like stays', async
   await expect(rowTitles(page)).toHaveText(liked)
 })
 
+test('a double tap in Recent plays the row that was tapped, and one row shows as playing', async ({ page }) => {
+  const { liked } = await likeThree(page)
+  await screenButton(page, 'Recent').click()
+  const { x, y, height } = await rowOf(page, liked[1]).boundingBox()
+
+  // The second tap is made in the page, so that it comes as the rows move however slow the machine is.
+  const secondTap = await page.evaluateHandle(([x, y]) => {
+    const countRows = () => document.querySelectorAll('[data-testid=song-row]').length
+    const [rows, row] = [countRows(), document.elementFromPoint(x, y)]
+    const tap = { isDone: false }
+    new MutationObserver((_, observer) => {
+      if (countRows() === rows) return
+      observer.disconnect()
+      row.click()
+      tap.isDone = true
+    }).observe(document, { childList: true, subtree: true })
+    return tap
+  }, [x + 150, y + height / 2])
+  await rowOf(page, liked[1]).click()
+  await expect.poll(() => secondTap.jsonValue()).toEqual({ isDone: true })
+  await rowOf(page, liked[2]).hover()
+
+  await expectSong(page, liked[1])
+  await expect(rowTitles(page)).toHaveCount(5)
+  await expect(screen(page).getByRole('button', { pressed: true }).getByTestId('song-title')).toHaveText([liked[1]])
+})
+
+test('a song skipped by mistake is found in Recent and liked', async ({ page }) => {
+  await openApp(page)
+  await expectSong(page, await topTitle(page))
+  const skipped = await swipe(page, 'skip')
+  const current = await topTitle(page)
+  await expectSong(page, current)
+  await openTab(page, 'Liked & Recent')
+  await screenButton(page, 'Recent').click()
+
+  await screen(page).getByRole('searchbox').fill(current)
+  await expect(rowTitles(page)).toHaveText([current])
+  await screenButton(page, 'Clear search').click()
+  await screenButton(page, 'Skips').click()
+  await expect(rowTitles(page)).toHaveText([skipped])
+  await expect(rowOf(page, skipped)).toContainText('Skipped')
+
+  await button(rowOf(page, skipped), 'Like').click()
+  await expect(screen(page).getByText('No matches')).toBeVisible()
+  await screenButton(page, 'Liked').click()
+  await expect(rowTitles(page)).toHaveText([skipped])
+})
+
+test('Liked is headed by date, sorted and filtered, and plays as it is shown', async ({ page }) => {
+  await openApp(page)
+  await restoreLikes(page, [
+    { title: 'Afterimage', genre: 'Indie Rock' },
+    { title: 'Nullarbor', genre: 'Country' },
+    { title: 'Glass Harbour', genre: 'Indie' },
+  ])
+  await openTab(page, 'Liked & Recent')
+  await expect(screen(page).getByRole('heading', { name: /^(December 2019|January 2020)$/ })).toHaveCount(1)
+
+  await screenButton(page, 'Sort').click()
+  await answerDialog(page, 'Title')
+  await expect(rowTitles(page)).toHaveText(['Afterimage', 'Glass Harbour', 'Nullarbor'])
+  await screenButton(page, 'Indie').click()
+  await expect(rowTitles(page)).toHaveText(['Afterimage', 'Glass Harbour'])
+
+  await screenButton(page, 'Play all').click()
+  await expect(page.getByTestId('mini-player')).toContainText('Afterimage')
+})
+
+test('selected likes are played, or unliked with one Undo', async ({ page }) => {
+  const { liked } = await likeThree(page)
+  const bar = screen(page).getByRole('toolbar', { name: 'Selected songs' })
+
+  await rowOf(page, liked[2]).click({ delay: 800 })
+  await rowOf(page, liked[0]).click()
+  await expect(bar).toContainText('2 selected')
+  await expectAccessible(page)
+  await button(bar, 'Play').click()
+  await expectSong(page, liked[0])
+  await button(page.getByTestId('mini-player'), 'Next').click()
+  await expectSong(page, liked[2])
+
+  await chooseFromMenu(page, liked[1], 'Select')
+  await button(bar, 'Select all').click()
+  await rowOf(page, liked[1]).click()
+  await button(bar, 'Unlike').click()
+  await expect(rowTitles(page)).toHaveText([liked[1]])
+  await screenButton(page, 'Undo').click()
+  await expect(rowTitles(page)).toHaveText(liked)
+})
+
 test('with no likes, the list says how to get some', async ({ page }) => {
   await openApp(page)
   await openTab(page, 'Liked & Recent')
@@ -107,11 +198,24 @@ test('with no likes, the list says how to get some', async ({ page }) => {
 
 test('Liked is searched by title and artist in any script, case or accent', async ({ page }) => {
   await openApp(page)
-  await restoreLikes(page, [{ title: 'Café Été' }, { title: 'बारिश की रात' }, { title: 'Gedi Route', artist: 'ਜੱਸ ਵਿਰਕ' }, { title: '밤하늘' }, { title: 'Звезда' }])
+  await restoreLikes(page, [
+    { title: 'Café Été' },
+    { title: 'बारिश की रात' },
+    { title: 'Gedi Route', artist: 'ਜੱਸ ਵਿਰਕ' },
+    { title: '밤하늘' },
+    { title: 'Звезда' },
+  ])
   await openTab(page, 'Liked & Recent')
   const field = screen(page).getByRole('searchbox', { name: 'Search 5 liked songs' })
 
-  for (const [query, title] of [['CAFE ete', 'Café Été'], ['बारिश', 'बारिश की रात'], ['ਵਿਰਕ', 'Gedi Route'], ['하늘', '밤하늘'], ['finch ЗВЕЗ', 'Звезда']]) {
+  const found = {
+    'CAFE ete': 'Café Été',
+    बारिश: 'बारिश की रात',
+    ਵਿਰਕ: 'Gedi Route',
+    하늘: '밤하늘',
+    'finch ЗВЕЗ': 'Звезда',
+  }
+  for (const [query, title] of Object.entries(found)) {
     await field.fill(query)
     await expect(rowTitles(page)).toHaveText([title])
   }
@@ -126,7 +230,8 @@ test('Liked is searched by title and artist in any script, case or accent', asyn
 
 test('thousands of likes mount only the rows in view, and the oldest can be found', async ({ page }) => {
   await openApp(page)
-  await restoreLikes(page, Array.from({ length: 3000 }, (_, index) => ({ title: index === 0 ? 'Oldest' : `Song ${index}` })))
+  const songs = Array.from({ length: 3000 }, (_, index) => ({ title: index === 0 ? 'Oldest' : `Song ${index}` }))
+  await restoreLikes(page, songs)
   await openTab(page, 'Liked & Recent')
   const field = screen(page).getByRole('searchbox', { name: 'Search 3,000 liked songs' })
 
@@ -142,7 +247,7 @@ test('thousands of likes mount only the rows in view, and the oldest can be foun
   expect(await rowTitles(page).count()).toBeLessThan(50)
 })
 
-test('offline, playing a like shows the banner, and it starts once the connection is back', async ({ page, context }) => {
+test('offline, a like shows the banner, and starts once the connection is back', async ({ page, context }) => {
   const { liked } = await likeThree(page)
   // Routing turns the HTTP cache off, which would otherwise still hold the clip.
   await page.route(/./, route => route.continue())
@@ -178,7 +283,10 @@ test('likes that cannot be read offer Retry', async ({ page }) => {
 
 test('Liked is exported as CSV', async ({ page }) => {
   await openApp(page)
-  await restoreLikes(page, [{ title: '=1+1\nTwo', isrc: 'AUXX02700001' }, { title: 'बारिश की रात', album: 'One, "Two"' }])
+  await restoreLikes(page, [
+    { title: '=1+1\nTwo', isrc: 'AUXX02700001' },
+    { title: 'बारिश की रात', album: 'One, "Two"' },
+  ])
   await openTab(page, 'Liked & Recent')
   await screenButton(page, 'More options for Liked').click()
   await expect(page.getByRole('dialog')).not.toContainText('Add all to a playlist')

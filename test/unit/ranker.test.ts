@@ -1,105 +1,245 @@
 import fc from 'fast-check'
-import { evidenceKeys, pickNext } from '@/core/feeds/ranker'
+import { evidenceKeys } from '@/core/recommendations/evidence'
+import { pickForYou, withTrueReasons } from '@/core/recommendations/forYou'
+import { pickMoreLikeThis } from '@/core/recommendations/moreLikeThis'
 import { range } from '@/utils/lists'
-import { artistNames, songKeys } from '../../common/matching/songKeys'
-import { createRandom } from '../../dev/catalog/random'
-import { song } from '../support/core/music'
+import { expectedLikes, tasteKeys } from '@/utils/taste'
+import { artistChoices } from '../../common/matching/artists'
+import { song, songs } from '../support/core/music'
+
+const NOW = Date.parse('2027-03-01T12:00:00Z')
 
 function talliesOf ({ liked = [], skipped = [] }) {
   const tallies = new Map()
   for (const [kind, reacted] of [['likes', liked], ['skips', skipped]]) {
-    for (const key of reacted.flatMap(each => [...songKeys(each).artists, songKeys(each).genre]).filter(Boolean)) {
-      const tally = tallies.get(key) ?? { likes: 0, skips: 0 }
-      tallies.set(key, { ...tally, [kind]: tally[kind] + 1 })
+    for (const each of reacted) {
+      for (const key of tasteKeys(each)) {
+        const tally = tallies.get(key) ?? { likes: 0, skips: 0, expected: 0 }
+        tallies.set(key, { ...tally, [kind]: tally[kind] + 1, expected: tally.expected + expectedLikes(each) })
+      }
     }
   }
   return tallies
 }
 
-const atHead = songs => songs.map(each => ({ song: each, position: 0 }))
-const several = (count, fields) => range(100, 100 + count).map(number => song(number, fields))
+let serial = 1000
+const several = (count, fields) => range(0, count).map(() => song(serial++, fields))
 
-/** A pick that doesn't explore. */
-const pick = (songs, history = {}, previous = undefined) => pickNext({ candidates: atHead(songs), tallies: talliesOf(history), previous, random: () => 0.5 })
+const deal = (candidates, history = {}, options = {}) => pickForYou({
+  candidates,
+  tallies: talliesOf(history),
+  previous: [],
+  count: 1,
+  pendingCards: 0,
+  chosenGenres: [],
+  now: NOW,
+  ...options,
+})
+const pick = (...args) => deal(...args)[0]
+const numbers = cards => cards.map(card => Number(card.song.id.replace('song-', '')))
 
 describe('For You', () => {
   it('has no card when the feeds have none', () => {
-    expect(pick([])).toBeUndefined()
+    expect(deal([])).toEqual([])
   })
 
-  it('starts from the heads of the feeds', () => {
-    const candidates = [{ song: song(1), position: 9 }, { song: song(2), position: 0 }, { song: song(3), position: 1 }]
+  it('starts from the most popular songs, and calls only those popular', () => {
+    const cards = deal([30, 90, undefined, 70].map((popularity, n) => song(n, { popularity })), {}, { count: 4 })
 
-    expect(pickNext({ candidates, tallies: new Map(), previous: undefined, random: () => 0.5 })).toEqual({ song: song(2), reason: { kind: 'popular' } })
+    expect(numbers(cards)).toEqual([1, 3, 2, 0])
+    expect(cards.map(card => card.reason?.kind)).toEqual(['popular', 'popular', undefined, undefined])
   })
 
-  it('prefers a liked artist, then a similar one, then a liked genre', () => {
+  it('prefers a liked artist, then a similar one, then a liked genre, also where nothing has a popularity', () => {
     const history = { liked: [song(9, { artist: 'ZOE LUMEN', genre: 'Jazz' }), ...several(2, { genre: 'Jazz' })] }
-    const songs = [
+    const candidates = [
       song(1),
       song(2, { genre: 'Jazz' }),
       song(3, { genre: 'Jazz', similarArtists: ['Kai', 'Zoë Lumen'] }),
       song(4, { genre: 'Jazz', artist: 'Kai feat. Zoë Lumen' }),
     ]
 
-    expect([4, 3, 2].map(count => pick(songs.slice(0, count), history))).toEqual([
-      { song: songs[3], reason: { kind: 'artist', artist: 'Zoë Lumen' } },
-      { song: songs[2], reason: { kind: 'similar', artist: 'Zoë Lumen' } },
-      { song: songs[1], reason: { kind: 'genre', genre: 'Jazz' } },
+    expect([4, 3, 2].map(count => pick(candidates.slice(0, count), history))).toEqual([
+      { song: candidates[3], reason: { kind: 'likedArtist', artist: 'Zoë Lumen' } },
+      { song: candidates[2], reason: { kind: 'likedSimilar', artist: 'Zoë Lumen' } },
+      { song: candidates[1], reason: { kind: 'likedGenre', genre: 'Jazz' } },
     ])
+  })
+
+  it('follows a liked song to the artists that it names as similar', () => {
+    const history = { liked: [song(9, { similarArtists: ['Kai'] })] }
+    const byKai = song(2, { artist: 'Kai' })
+
+    expect(pick([song(1), byKai], history)).toEqual({ song: byKai, reason: { kind: 'likedSimilar' } })
   })
 
   it.each([
     ['genre', { genre: 'Rock' }, { genre: 'Rock' }],
     ['artist', { artist: 'Kai' }, { artist: 'Kai' }],
     ["artist's neighbour", { artist: 'Kai' }, { similarArtists: ['Kai'] }],
+    ["song's similar artist", { similarArtists: ['Kai'] }, { artist: 'Kai' }],
   ])('turns away from a skipped %s', (_name, skipped, fields) => {
     expect(pick([song(1, fields), song(2)], { skipped: several(3, skipped) }).song).toEqual(song(2))
   })
 
-  it('plays even a favourite twice running only when nobody else is left', () => {
-    const history = { liked: several(9, { artist: 'Kai' }) }
-    const duet = song(1, { artist: 'Mira & Kai' })
+  it('holds two skipped hits against a genre more than ten skipped obscure songs', () => {
+    const hits = several(2, { genre: 'Rock', popularity: 95 })
+    const skipped = [...hits, ...several(10, { genre: 'Jazz', popularity: 20 })]
+    const candidates = ['Rock', 'Jazz'].map((genre, n) => song(n, { genre, popularity: 80 }))
 
-    expect(pick([duet, song(2)], history, history.liked[0]).song).toEqual(song(2))
-    expect(pick([duet], history, history.liked[0]).song).toEqual(duet)
+    expect(pick(candidates, { skipped }).song.genre).toBe('Jazz')
   })
 
-  it('spends about one card in five on a new artist in the genre tried least', () => {
-    const tallies = talliesOf({ liked: several(20, { genre: 'Pop' }), skipped: [...several(9, { genre: 'Rock' }), song(3, { genre: 'Jazz' })] })
-    const candidates = atHead([song(1), song(2, { genre: 'Rock' }), song(3, { genre: 'Jazz' }), song(4, { genre: 'Jazz' })])
-    const { next: random } = createRandom(1)
+  it('puts a little-known genre that is all the listener likes ahead of the hits', () => {
+    const jazz = { genre: 'Jazz', popularity: 40 }
+    const history = { liked: several(20, jazz), skipped: several(20, jazz) }
+    const candidates = [song(1, { popularity: 95 }), song(2, { ...jazz, popularity: 60 })]
 
-    const explored = range(0, 2000).map(() => pickNext({ candidates, tallies, previous: undefined, random })).filter(({ reason }) => reason.kind === 'explore')
+    expect(pick(candidates, history).reason).toEqual({ kind: 'likedGenre', genre: 'Jazz' })
+  })
 
-    expect(explored.length / 2000).toBeCloseTo(0.2, 1)
-    expect(new Set(explored.map(card => card.song.id))).toEqual(new Set(['song-4']))
+  it('gives up on a genre after one lucky like, also in a catalog where every song is obscure', () => {
+    const [rock, jazz] = ['Rock', 'Jazz'].map(genre => ({ genre, popularity: 10 }))
+    const history = { liked: [...several(4, rock), ...several(3, jazz)], skipped: several(60, rock) }
+
+    expect(pick([song(1, rock), song(2, jazz)], history).song.genre).toBe('Jazz')
+  })
+
+  it('does not cite an artist for a duet once their own songs were skipped', () => {
+    const history = { liked: [song(9, { artist: 'Ada & Bo' })], skipped: several(3, { artist: 'Bo', popularity: 40 }) }
+    const reasonOf = fields => pick([song(1, { genre: 'Rock', ...fields })], history).reason
+
+    expect(reasonOf({ artist: 'Bo' })).toBeUndefined()
+    expect(reasonOf({ similarArtists: ['Bo'] })).toBeUndefined()
+    expect(reasonOf({ similarArtists: ['Bo', 'Ada'] })).toEqual({ kind: 'likedSimilar', artist: 'Ada' })
+  })
+
+  it('takes such a reason off a card that is already on screen, and leaves a true one alone', () => {
+    const liked = [song(9, { artist: 'Ada & Bo', genre: 'Rock' })]
+    const card = pick([song(1, { similarArtists: ['Bo'] })], { liked })
+    function afterSkips (count) {
+      const tallies = talliesOf({ liked, skipped: several(count, { artist: 'Bo' }) })
+      return withTrueReasons([card], { tallies, candidates: [card.song] })[0]
+    }
+
+    expect(card.reason).toEqual({ kind: 'likedSimilar', artist: 'Bo' })
+    expect(afterSkips(1)).toBe(card)
+    expect(afterSkips(2)).toEqual({ song: card.song, reason: undefined })
+  })
+
+  it("never quotes part of what may be a band's name", () => {
+    const history = { liked: [song(9, { artist: 'Salt & Cedar' })] }
+    const reasonOf = artist => pick([song(1, { artist })], history).reason
+
+    expect(reasonOf('Salt & Cedar')).toEqual({ kind: 'likedArtist', artist: 'Salt & Cedar' })
+    expect(reasonOf('Salt & Stone')).toEqual({ kind: 'likedArtist' })
+  })
+
+  it('spaces out even a favourite, as far as other artists are left', () => {
+    const history = { liked: several(9, { artist: 'Kai' }) }
+    const candidates = [...songs(1, 3, { artist: 'Mira & Kai' }), ...songs(4, 6)]
+
+    const cards = deal(candidates, history, { previous: history.liked, count: 9 })
+
+    expect(numbers(cards)).toEqual([4, 5, 1, 6, 2, 3])
+  })
+
+  it('deals one card for a recording that several feeds hold', () => {
+    expect(numbers(deal([song(1), song(1), { ...song(1), id: 'song-2' }], {}, { count: 3 }))).toEqual([1])
+  })
+
+  it('explores less as the evidence grows, and never stops', () => {
+    const candidates = [...songs(1, 100, { popularity: 80 }), ...songs(101, 120, { genre: 'Jazz', popularity: 40 })]
+    const explored = (likes, count) => deal(candidates, { liked: several(likes) }, { count })
+      .filter(card => card.reason.kind === 'explore')
+      .map(card => card.song.genre)
+
+    expect(explored(0, 60)).toEqual(['Jazz', 'Jazz', 'Jazz'])
+    expect(explored(500, 60)).toEqual(['Jazz'])
+  })
+
+  it('gives new releases a turn, however little known they are', () => {
+    const dated = ['2027-02-20', '2027-01-15', '2026', '2027-02-27']
+      .map((releaseDate, n) => song(101 + n, { releaseDate, popularity: 5 }))
+
+    const cards = deal([...songs(1, 100, { popularity: 80 }), ...dated], {}, { count: 50 })
+
+    expect(numbers(cards.filter(card => card.reason.kind === 'new'))).toEqual([101, 104])
+  })
+
+  it('takes the genres that a new listener chose in turn', () => {
+    const chosenGenres = ['Jazz', 'Rock'].map(genre => ({ genre, songs: several(2, { genre, popularity: 20 }) }))
+
+    const cards = deal([song(1, { popularity: 99 })], {}, { chosenGenres, count: 5 })
+
+    expect(cards.map(card => card.reason.genre)).toEqual(['Rock', 'Jazz', 'Rock', 'Jazz', undefined])
   })
 
   const name = fc.constantFrom('Kai', 'Mira', 'Noor', 'Otis', 'Tess')
   const anySongs = fc.array(fc.record({
     artist: fc.uniqueArray(name, { minLength: 1, maxLength: 2 }).map(names => names.join(' & ')),
     genre: fc.constantFrom('Pop', 'Jazz', 'Rock', undefined),
+    popularity: fc.option(fc.nat(100), { nil: undefined }),
     similarArtists: fc.option(fc.uniqueArray(name, { maxLength: 2 }), { nil: undefined }),
-  }), { maxLength: 4 }).map(list => list.map((fields, number) => song(number, fields)))
+  }), { maxLength: 6 }).map(list => list.map((fields, number) => song(number, fields)))
 
   it('gives only true reasons, and reads only the tallies that it names', () => {
-    fc.assert(fc.property(anySongs, anySongs, anySongs, fc.nat(), (songs, liked, skipped, seed) => {
-      fc.pre(songs.length > 0)
+    fc.assert(fc.property(anySongs, anySongs, anySongs, (candidates, liked, skipped) => {
       const tallies = talliesOf({ liked, skipped })
       const get = jest.fn(key => tallies.get(key))
-      const credits = list => list.flatMap(each => artistNames(each.artist))
+      const countBy = (list, artist) => list.filter(each => artistChoices(each).includes(artist)).length
+      const isLiked = artist => countBy(skipped, artist) < 2 * countBy(liked, artist)
+      const isNamedByLike = artist => liked.some(each => each.similarArtists?.includes(artist))
 
-      const { song: picked, reason } = pickNext({ candidates: atHead(songs), tallies: { get }, previous: undefined, random: createRandom(seed).next })
+      for (const { song: picked, reason } of deal(candidates, {}, { tallies: { get }, count: 6 })) {
+        const [own, similar] = [artistChoices(picked), picked.similarArtists ?? []]
+        const cites = names => names.some(artist => isLiked(artist) && artist === (reason.artist ?? artist))
+        const isTrue = {
+          likedArtist: () => cites(own),
+          likedSimilar: () => cites(similar) || (!reason.artist && own.some(isNamedByLike)),
+          likedGenre: () => liked.some(each => each.genre === reason.genre) && picked.genre === reason.genre,
+          explore: () => own.every(artist => countBy([...liked, ...skipped], artist) === 0),
+          popular: () => picked.popularity >= 65,
+          none: () => true,
+        }
+        expect(isTrue[reason?.kind ?? 'none']()).toBe(true)
+      }
+      expect(evidenceKeys(candidates)).toEqual(expect.arrayContaining(get.mock.calls.map(([key]) => key)))
+    }), { seed: 1, numRuns: 300 })
+  })
+})
 
-      expect({
-        artist: credits(liked).includes(reason.artist) && credits([picked]).includes(reason.artist),
-        similar: credits(liked).includes(reason.artist) && picked.similarArtists?.includes(reason.artist),
-        genre: liked.some(each => each.genre === reason.genre) && picked.genre === reason.genre,
-        explore: !credits([picked]).some(artist => credits([...liked, ...skipped]).includes(artist)),
-        popular: !credits([picked]).some(artist => credits(liked).includes(artist)),
-      }[reason.kind]).toBe(true)
-      expect(songs.flatMap(evidenceKeys)).toEqual(expect.arrayContaining(get.mock.calls.flat()))
-    }), { seed: 1, numRuns: 500 })
+describe('More like this', () => {
+  const seed = song(0, { artist: 'Kai', genre: 'Heavy Metal', similarArtists: ['Mira'] })
+  const dealLike = (candidates, similarArtists = []) =>
+    pickMoreLikeThis({ seed, similarArtists, candidates, tallies: new Map(), previous: [], count: 9, cardsSoFar: 0 })
+
+  it('mixes similar artists in both directions, its own artist and its genre, each with its reason', () => {
+    const candidates = [
+      seed,
+      song(1, { genre: 'Metal' }),
+      song(2, { artist: 'Otis feat. Kai' }),
+      song(3, { artist: 'Mira' }),
+      song(4, { artist: 'Noor' }),
+      song(5, { similarArtists: ['KAI'] }),
+      song(6, { genre: 'Rock' }),
+    ]
+    const similar = { kind: 'similarArtist', artist: 'Kai' }
+
+    const cards = dealLike(candidates, ['Noor'])
+
+    expect(numbers(cards)).toEqual([3, 2, 4, 1, 5, 6])
+    expect(cards.map(card => card.reason)).toEqual([
+      similar,
+      { kind: 'sameArtist', artist: 'Kai' },
+      similar,
+      { kind: 'sameGenre', genre: 'Metal' },
+      similar,
+      { kind: 'sameGenre', genre: 'Rock' },
+    ])
+  })
+
+  it('leaves out the song that it started from, under any id', () => {
+    expect(dealLike([{ ...seed, id: 'reissue', title: `${seed.title} - Remastered` }])).toEqual([])
   })
 })

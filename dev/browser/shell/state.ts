@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux'
 import type { OpenScreen } from '@/navigation/stage'
 import { isModal, ROUTES } from '@/screens/routes'
 import type { RootName, Route, ScreenName, TabName } from '@/types/navigation'
@@ -41,7 +42,9 @@ export function setRoot (root: RootName, tab: TabName): NavigationState {
 
 export function open (state: NavigationState, ...[name, routeProps]: Route): NavigationState {
   const { entries, tab } = state
-  if (stageOf(state).at(-1)?.name === name) return state
+  const top = stageOf(state).at(-1)
+  // A double tap opens nothing twice, but one artist's page may lead to another's.
+  if (top?.name === name && (isModal(name) || shallowEqual(top.routeProps, routeProps))) return state
   return isModal(name)
     ? { tab, entries: [...entries, createEntry(name, { routeProps })] }
     : { tab, entries: [...withoutModals(entries), createEntry(name, { routeProps, tab })] }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { Icon } from '@/components/common/Icon'
+import { Icon, type IconSize } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { HeartButton } from '@/components/song/HeartButton'
@@ -13,13 +13,13 @@ import { FAVOURITES_ID } from '@/types/mix'
 import type { Song } from '@/types/song'
 import { useLocalLibrary, useOpenGroup } from './useLocalLibrary'
 
-export function TrackHeart ({ song }: { song: Song }) {
+export function TrackHeart ({ song, size = 'lg' }: { song: Song, size?: IconSize }) {
   const dispatch = useDispatch()
   const status = useLocalLibrary()
   const isOn = useAreInMix(FAVOURITES_ID, [song])
   const { favourite, unfavourite } = t.localLibrary.mixes
   const toggle = () => status === 'ready' && dispatch(toggleFavourite(song))
-  return <HeartButton size='lg' isOn={isOn} label={isOn ? unfavourite : favourite} onPress={toggle} />
+  return <HeartButton size={size} isOn={isOn} label={isOn ? unfavourite : favourite} onPress={toggle} />
 }
 
 /** The name of a track's album, which opens that album. */

@@ -7,7 +7,7 @@ export interface ScreenHandle {
   /** Resolves once the page, sheet or dialog is gone. Calling it twice closes nothing else. */
   close: () => Promise<void>
   setTitle: (title: string) => void
-  /** What Android's Back does on a sheet or a dialog, in place of closing it at once. */
+  /** What Android's Back does, in place of leaving the screen at once. */
   setBackAction: (action: (() => void) | undefined) => void
 }
 

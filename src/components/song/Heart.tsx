@@ -1,32 +1,27 @@
-import { useEffect, useState } from 'react'
+import { useMemo } from 'react'
 import type { IconSize } from '@/components/common/Icon'
+import { TrackHeart } from '@/components/localLibrary/TrackControls'
 import { useDispatch } from '@/components/useDispatch'
-import { like, readIsLiked, unlike } from '@/core/reactions/react'
+import { like, unlike } from '@/core/reactions/react'
 import { t } from '@/lang'
-import { useReactionsRevision } from '@/store/reactions/hooks'
 import type { Song } from '@/types/song'
 import { HeartButton } from './HeartButton'
+import { useReactionKinds } from './useReactionKinds'
 
-/** The store holds no reactions, so this one is read, and read again after any has changed. */
-function useIsLiked (song: Song): boolean {
-  const dispatch = useDispatch()
-  const revision = useReactionsRevision()
-  const [likedId, setLikedId] = useState<string>()
-
-  useEffect(() => {
-    let isCurrent = true
-    void dispatch(readIsLiked(song)).catch(() => false).then(isLiked => {
-      if (isCurrent) setLikedId(isLiked ? song.id : undefined)
-    })
-    return () => { isCurrent = false }
-  }, [dispatch, song, revision])
-
-  return likedId === song.id
+interface HeartProps {
+  song: Song
+  size?: IconSize
 }
 
-export function Heart ({ song, size }: { song: Song, size?: IconSize }) {
+function LikeHeart ({ song, size }: HeartProps) {
   const dispatch = useDispatch()
-  return useIsLiked(song)
+  const isLiked = useReactionKinds(useMemo(() => [song], [song])).get(song.id) === 'like'
+  return isLiked
     ? <HeartButton isOn size={size} label={t.common.unlike} onPress={() => dispatch(unlike(song))} />
     : <HeartButton isOn={false} size={size} label={t.common.like} onPress={() => dispatch(like(song))} />
+}
+
+/** Likes a catalog song, or makes one of the listener's own files a favourite. */
+export function Heart (props: HeartProps) {
+  return props.song.source === 'local' ? <TrackHeart {...props} /> : <LikeHeart {...props} />
 }

@@ -8,15 +8,23 @@ import { PlayAllBar } from './PlayAllBar'
 
 const SONGS_FOR_COVER = 20
 
+type OverviewProps = ComponentProps<typeof PlayAllBar> & { caption?: string }
+
 /** A list's Play all and Shuffle. In the sidebar they stand under its cover and its count. */
-export function Overview ({ caption, children, ...bar }: ComponentProps<typeof PlayAllBar> & { caption?: string }) {
+export function Overview ({ caption, children, ...bar }: OverviewProps) {
   const { hasSidebar, isShort } = useLayout()
   if (!hasSidebar) return <PlayAllBar {...bar} style={styles.overview}>{children}</PlayAllBar>
 
   // An imported song's cover is a path, not an address.
-  const covers = bar.songs.slice(0, SONGS_FOR_COVER).filter(song => song.source === 'catalog').map(song => song.artworkUrl)
+  const covers = bar.songs.slice(0, SONGS_FOR_COVER)
+    .filter(song => song.source === 'catalog')
+    .map(song => song.artworkUrl)
   return (
-    <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.overview}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps='handled'
+      contentContainerStyle={styles.overview}
+    >
       {!isShort && <Mosaic urls={covers} seed={bar.origin.kind} size={sizes.sidebarCover} radius={radii.card} />}
       <View style={styles.heading}>
         <Text variant='card' style={styles.caption}>{caption}</Text>

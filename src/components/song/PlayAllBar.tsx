@@ -6,15 +6,12 @@ import { spacing } from '@/theme'
 import { type PlayableList, usePlayList } from './usePlayList'
 
 interface PlayAllBarProps extends PlayableList, PropsWithChildren {
-  /** Starts the list in place of the bar, for a list that isn't all there yet. */
-  onPlay?: (from: 0 | 'shuffle') => void
   style?: StyleProp<ViewStyle>
 }
 
 /** Play all and Shuffle, followed by any children. */
-export function PlayAllBar ({ onPlay, style, children, ...list }: PlayAllBarProps) {
-  const playWhole = usePlayList(list)
-  const play = onPlay ?? playWhole
+export function PlayAllBar ({ style, children, ...list }: PlayAllBarProps) {
+  const play = usePlayList(list)
   const shared = { isDisabled: list.songs.length === 0, style: styles.button }
   return (
     <View style={[styles.bar, style]}>

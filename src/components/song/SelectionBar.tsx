@@ -1,16 +1,15 @@
-import { useEffect } from 'react'
-import { BackHandler, Platform, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { ActionButton } from '@/components/common/ActionButton'
 import { Appear } from '@/components/common/Appear'
 import { IconButton } from '@/components/common/IconButton'
 import { Text } from '@/components/common/Text'
 import { TextButton } from '@/components/common/TextButton'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
-import { useScreen } from '@/components/screen/ScreenContext'
+import { useBackButton } from '@/components/screen/useBackButton'
 import { useDispatch } from '@/components/useDispatch'
 import { playList } from '@/core/playback/list'
+import { addToQueue } from '@/core/playback/queue'
 import { t } from '@/lang'
-import { useIsShown } from '@/store/app/hooks'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { IconName } from '@/types/icon'
 import type { ListOrigin } from '@/types/playback'
@@ -33,27 +32,20 @@ interface SelectionBarProps {
   actions: SelectionAction[]
 }
 
-/** Android's Back ends the selection before it leaves the screen. */
-function useEndOnBack (end: () => void) {
-  const isShown = useIsShown(useScreen().name)
-  useEffect(() => {
-    if (!isShown || Platform.OS !== 'android') return
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      end()
-      return true
-    })
-    return () => subscription.remove()
-  }, [isShown, end])
-}
-
 function OpenBar ({ selection: { songs, hasAll, toggleAll, end }, origin, actions }: SelectionBarProps) {
   const dispatch = useDispatch()
   const count = t.songs.selectedCount(songs.length)
   useAnnouncement(count)
-  useEndOnBack(end)
+  useBackButton(end)
 
   const all: SelectionAction[] = [
     { icon: 'play-outline', label: t.songs.play, onPress: () => dispatch(playList(origin, songs, 0)) },
+    {
+      icon: 'list-outline',
+      label: t.player.addToQueue,
+      shortLabel: t.songs.queue,
+      onPress: () => dispatch(addToQueue(songs)),
+    },
     ...actions,
   ]
 

@@ -7,9 +7,13 @@ import { t } from '@/lang'
 import { useIsCurrent } from '@/store/player/hooks'
 import { colors, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
+import { Heart } from './Heart'
 
 export interface SongRowProps extends Omit<RowProps, 'title'> {
   song: Song
+  /** A word ahead of the artist, such as "Skipped". */
+  status?: string
+  hasHeart?: boolean
   /** In a list that holds a song more than once, this keeps all but one of its rows from showing as playing. */
   isDuplicate?: boolean
   /** Adds the "more" button, and answers a long press. */
@@ -26,7 +30,9 @@ function CheckMark ({ isChecked }: { isChecked: boolean }) {
   )
 }
 
-export function SongRow ({ song, isDuplicate, onMore, checkbox, accessory, trailing, ...rest }: SongRowProps) {
+export function SongRow (props: SongRowProps) {
+  const { song, status, hasHeart, isDuplicate, onMore, checkbox, accessory, trailing, ...rest } = props
+  const shownStatus = song.isRemoved ? t.songs.removed : status
   const isCurrent = useIsCurrent(song.id) && !isDuplicate
   const more = { icon: 'ellipsis-horizontal', label: t.common.moreFor(song.title), onPress: onMore } as const
 
@@ -45,7 +51,7 @@ export function SongRow ({ song, isDuplicate, onMore, checkbox, accessory, trail
       testID='song-row'
       titleTestID='song-title'
       title={song.title}
-      subtitle={song.isRemoved ? t.songs.removed(song.artist) : song.artist}
+      subtitle={shownStatus ? t.songs.withStatus(shownStatus, song.artist) : song.artist}
       isHighlighted={isCurrent}
       isSelected={isCurrent || undefined}
       onLongPress={onMore}
@@ -59,6 +65,7 @@ export function SongRow ({ song, isDuplicate, onMore, checkbox, accessory, trail
       }
       trailing={
         <>
+          {hasHeart && <Heart song={song} size='md' />}
           {onMore && <IconButton size='sm' tone='secondary' {...more} />}
           {trailing}
         </>

@@ -6,10 +6,11 @@ import { backoffMs } from '@/utils/time'
 import type { Thunk } from '../context'
 import { refreshFeedList } from '../feeds/feedList'
 import { fillFeed } from '../feeds/fillFeed'
-import { dealIfShort, fillForYou } from '../feeds/forYou'
+import { dealIfShort } from '../recommendations/deal'
+import { fillPicks } from '../recommendations/fillPicks'
 
 const fillSources = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-  if (isMix(selectActiveFeed(getState()))) await dispatch(fillForYou())
+  if (isMix(selectActiveFeed(getState()))) await dispatch(fillPicks())
   else await Promise.all(selectSources(getState()).map(feed => dispatch(fillFeed(feed))))
   // A mix may be on screen by now, and waiting for these very songs.
   await dispatch(dealIfShort())

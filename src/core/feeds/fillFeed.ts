@@ -6,6 +6,7 @@ import { selectIsOffline } from '@/store/network/selectors'
 import { selectModeFor } from '@/store/player/selectors'
 import type { RootState } from '@/store/reducer'
 import { type FeedDefinition, TOP_OF_FEED } from '@/types/feed'
+import { isSameRecording } from '../../../common/matching/recordings'
 import type { Thunk } from '../context'
 import { isRefreshDue, needsTopUp, unexhausted, withPassedQueued, withSongOnTop } from './cursor'
 import { queueable } from './filter'
@@ -27,8 +28,11 @@ function selectDueRequest (state: RootState, feed: FeedDefinition, options: Fill
   if (!cursor || options.isStoredOnly || selectIsOffline(state)) return undefined
 
   const { minQueued = selectIsSettledIn(state) ? QUEUED_ONCE_SETTLED_IN : TOP_UP_BELOW } = options
+  // More like this never offers the song that it started from.
+  const { seed } = state.feeds
+  const onOffer = selectQueue(state, feed.id).filter(song => !seed || !isSameRecording(song, seed))
   // Reading from the top replaces the queue.
-  const queued = cursor.offset === TOP_OF_FEED ? 0 : selectQueue(state, feed.id).length
+  const queued = cursor.offset === TOP_OF_FEED ? 0 : onOffer.length
   const isRefresh = isRefreshDue(feed, cursor)
   if (!isRefresh && !needsTopUp(cursor, queued, minQueued)) return undefined
   return { feed, offset: cursor.offset, shortfall: minQueued - queued, isRefresh }

@@ -2,7 +2,7 @@ import { allLikes, likedReactions, newestLikes, selectLikedPages } from '@/store
 import { likesRead } from '@/store/reactions/slice'
 import type { Reaction } from '@/types/reaction'
 import type { Song } from '@/types/song'
-import { songSearch } from '../../../common/matching/search'
+import { prepareEntries } from '../arrangeSongs'
 import type { Thunk } from '../context'
 
 /** The first read fills a screen. The later ones are short enough to leave it responsive. */
@@ -19,7 +19,7 @@ export const loadLikes = (count = Infinity): Thunk<Promise<void>> => async (disp
   while (!hasEnough()) {
     const part = await reactions.readLiked(next === undefined ? FIRST_PAGES : LATER_PAGES, next)
     if (generation === getState().reactions.generation) {
-      songSearch.prepare(part.likes.map(like => like.snapshot))
+      prepareEntries(part.likes)
       dispatch(likesRead({ ...part, isLast: part.next === undefined }))
       next = part.next
     } else {

@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { parseISO } from 'date-fns/parseISO'
-import type { PickReason } from '@/types/feed'
 
 const DAYS_IN = { week: 7, month: 30, year: 365 }
 
@@ -43,13 +42,4 @@ export const discover = {
   timeoutHint: 'The catalog took too long to answer.',
   offline: 'New songs need a connection',
   offlineHint: "They'll load as soon as you're back online.",
-  reason (reason: PickReason): string {
-    switch (reason.kind) {
-      case 'artist':
-      case 'similar': return `Because you liked ${reason.artist}`
-      case 'genre': return `Because you liked ${reason.genre}`
-      case 'explore': return 'Something different'
-      case 'popular': return 'New or popular right now'
-    }
-  },
 }

@@ -7,6 +7,7 @@ export const navigation = {
     Settings: 'Settings',
     HiddenArtists: 'Hidden artists',
     Search: 'Search',
+    Artist: 'Artist',
     Playlist: 'Playlist',
     LocalAlbum: 'Album',
     LocalArtist: 'Artist',

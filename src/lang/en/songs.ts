@@ -2,7 +2,8 @@ import { formatNumber } from '@/utils/format'
 
 /** A song's row and menu, and the selection of several rows. */
 export const songs = {
-  removed: (artist: string) => `No longer available · ${artist}`,
+  removed: 'No longer available',
+  withStatus: (status: string, artist: string) => `${status} · ${artist}`,
   moreLikeThis: 'More like this',
   goToArtist: 'Go to artist',
   share: 'Share',

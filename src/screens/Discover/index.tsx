@@ -4,6 +4,9 @@ import { Room } from '@/components/common/Room'
 import { Toast } from '@/components/common/Toast'
 import { useLayout } from '@/components/common/useLayout'
 import { useIsShown } from '@/store/app/hooks'
+import { DeckHeading } from '@/components/recommendations/DeckHeading'
+import { GenreStarter } from '@/components/recommendations/GenreStarter'
+import { useSeed } from '@/store/feeds/hooks'
 import { useIsOffline } from '@/store/network/hooks'
 import { sizes, spacing } from '@/theme'
 import { Deck } from './deck/Deck'
@@ -21,16 +24,20 @@ function FeedsToast () {
 export function DiscoverScreen () {
   const { width, height, isWide, isShort, hasSidebar } = useLayout()
   const isOffline = useIsOffline()
+  const seed = useSeed()
   const hasLikesBeside = width >= ROOM_FOR_LIKES
   return (
     <View style={[styles.screen, hasSidebar && styles.columns]}>
       <View style={hasSidebar && styles.sidebar}>
         {/* A short window has no height to spare above the deck. */}
         {isShort && <OfflineBanner />}
-        <FeedPicker isSidebar={hasSidebar} />
+        {seed && <DeckHeading seed={seed} />}
+        {(!seed || hasSidebar) && <FeedPicker isSidebar={hasSidebar} />}
+        {isShort && <GenreStarter />}
         <FeedsToast />
       </View>
       <View style={styles.deck}>
+        {!isShort && <GenreStarter />}
         {isOffline && !isShort && <View style={!hasSidebar && styles.belowChips}><OfflineBanner /></View>}
         <Room>{room => <Deck width={room.width} height={room.height} />}</Room>
         {isWide && !hasLikesBeside && height >= ROOM_FOR_LIKES && <JustLiked style={styles.likesBelow} />}

@@ -2,24 +2,35 @@ import { useState } from 'react'
 import { SegmentedPanes } from '@/components/common/SegmentedPanes'
 import { useLayout } from '@/components/common/useLayout'
 import { t } from '@/lang'
-import { LikesList } from './likes/LikesList'
-import { LikesOverview } from './likes/LikesOverview'
-import { useLikes } from './likes/useLikes'
-import { RecentList } from './recent/RecentList'
-import { RecentOverview } from './recent/RecentOverview'
+import { useQueueOrigin } from '@/store/queue/hooks'
+import { LikesList } from './LikesList'
+import { LikesOverview } from './LikesOverview'
+import { RecentList, RecentOverview } from './RecentList'
+import { useLikes } from './useLikes'
+import { useRecent } from './useRecent'
 
 const SEGMENTS = [{ value: 'liked', label: t.liked.liked }, { value: 'recent', label: t.liked.recent }] as const
 
 export function LikedScreen () {
-  const [segment, setSegment] = useState<'liked' | 'recent'>('liked')
+  // After a relaunch, the tab opens on the list that was playing.
+  const wasPlayingRecent = useQueueOrigin()?.kind === 'recent'
+  const [segment, setSegment] = useState<'liked' | 'recent'>(wasPlayingRecent ? 'recent' : 'liked')
   const { hasSidebar } = useLayout()
   const likes = useLikes()
+  const recent = useRecent(segment === 'recent')
 
-  const overview = segment === 'liked' ? <LikesOverview likes={likes} /> : <RecentOverview />
+  function changeSegment (next: typeof segment) {
+    likes.selection.end()
+    setSegment(next)
+  }
+
+  const overview = segment === 'liked' ? <LikesOverview likes={likes} /> : <RecentOverview recent={recent} />
   const header = hasSidebar ? null : overview
   return (
-    <SegmentedPanes options={SEGMENTS} value={segment} onChange={setSegment} sidebar={hasSidebar && overview}>
-      {segment === 'liked' ? <LikesList likes={likes} header={header} /> : <RecentList header={header} />}
+    <SegmentedPanes options={SEGMENTS} value={segment} onChange={changeSegment} sidebar={hasSidebar && overview}>
+      {segment === 'liked'
+        ? <LikesList likes={likes} header={header} />
+        : <RecentList recent={recent} header={header} />}
     </SegmentedPanes>
   )
 }

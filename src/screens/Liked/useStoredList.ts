@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react'
 import { useDispatch } from '@/components/useDispatch'
 import type { Thunk } from '@/core/context'
+import { logError } from '@/core/log'
 import { t } from '@/lang'
 
 /** Reads from storage whenever that is needed. After a failure it returns the Retry button's props. */
@@ -9,7 +10,11 @@ export function useStoredList (read: () => Thunk<Promise<unknown>>, isNeeded: bo
   const [hasFailed, setHasFailed] = useState(false)
 
   useEffect(() => {
-    if (isNeeded && !hasFailed) dispatch(read()).catch(() => setHasFailed(true))
+    if (!isNeeded || hasFailed) return
+    dispatch(read()).catch((error: unknown) => {
+      dispatch(logError('reading Liked or Recent', error))
+      setHasFailed(true)
+    })
   }, [dispatch, read, isNeeded, hasFailed])
 
   return isNeeded && hasFailed ? { label: t.common.retry, onPress: () => setHasFailed(false) } : undefined

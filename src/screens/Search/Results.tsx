@@ -2,7 +2,6 @@ import { SkeletonRows } from '@/components/common/Skeleton'
 import { StateView } from '@/components/common/StateView'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
 import type { RemoteList } from '@/components/library/useRemoteList'
-import { Heart } from '@/components/song/Heart'
 import { SongList } from '@/components/song/SongList'
 import { SongRow, type SongRowProps } from '@/components/song/SongRow'
 import { t } from '@/lang'
@@ -10,7 +9,7 @@ import type { Song } from '@/types/song'
 
 const SEARCH = { kind: 'search' } as const
 
-const renderRow = (row: SongRowProps) => <SongRow {...row} trailing={<Heart song={row.song} size='md' />} />
+const renderRow = (row: SongRowProps) => <SongRow {...row} hasHeart />
 
 export function Results ({ list, isSearching }: { list: RemoteList<Song>, isSearching: boolean }) {
   const { items, failure, retry } = list

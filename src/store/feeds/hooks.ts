@@ -4,6 +4,7 @@ import {
   selectActiveFeed,
   selectCards,
   selectCatalogFeeds,
+  selectChosenFeed,
   selectDeckStatus,
   selectFeeds,
   selectIsNew,
@@ -14,6 +15,7 @@ import {
 export const useCatalogFeeds = () => useSelector(selectCatalogFeeds)
 export const useFeeds = () => useSelector(selectFeeds)
 export const useActiveFeed = () => useSelector(selectActiveFeed)
+export const useChosenFeed = () => useSelector(selectChosenFeed)
 export const useSeed = () => useSelector(selectSeed)
 export const useCards = () => useSelector(selectCards, shallowEqual)
 export const useDeckStatus = () => useSelector(selectDeckStatus)

@@ -30,7 +30,7 @@ export const selectFeeds = createSelector([selectCatalogFeeds], feeds =>
 export const selectSeed = (state: RootState) => state.feeds.seed
 
 /** The chosen feed, or if the catalog has no such feed, the first of its kind. An id starts with its kind. */
-const selectChosenFeed = createSelector(
+export const selectChosenFeed = createSelector(
   [selectFeeds, (state: RootState) => state.preferences.feedId],
   (feeds, feedId): FeedDefinition => {
     const kind = feedKindSchema.options.find(option => feedId.startsWith(option)) ?? FIRST_FEED.kind

@@ -2,14 +2,9 @@ import { useMemo } from 'react'
 import type { ScreenName } from '@/types/navigation'
 import { useWhileShown } from '../app/hooks'
 import { useSelector } from '../useSelector'
-import { allLikes, likedReactions, newestLikes, selectLastSwipe, selectLikedPages } from './selectors'
+import { likedReactions, newestLikes, selectLastSwipe, selectLikedPages } from './selectors'
 
 /** The likes read so far, newest first. */
-export function useLikedSongs () {
-  const pages = useWhileShown('Liked', selectLikedPages)
-  return pages && allLikes(pages)
-}
-
 export function useLikedReactions () {
   const pages = useWhileShown('Liked', selectLikedPages)
   return pages && likedReactions(pages)
@@ -22,7 +17,6 @@ export function useNewestLikes (count: number) {
 
 export const useHasAllLikes = () => useSelector(state => state.reactions.hasAllLikes)
 export const useReactionTotals = () => useSelector(state => state.reactions.totals)
-export const useReactionsRevision = () => useSelector(state => state.reactions.revision)
 export const useReactionsRevisionOn = (screen: ScreenName) => useWhileShown(screen, state => state.reactions.revision)
 
 /** The kind of the swipe that can still be undone. */

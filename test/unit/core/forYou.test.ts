@@ -6,28 +6,26 @@ import { undoSwipe } from '@/core/deck/undo'
 import { hideArtist } from '@/core/hiddenArtists'
 import { clearSkips } from '@/core/reactions/bulk'
 import { like, unlike } from '@/core/reactions/react'
+import { toggleStartingGenre } from '@/core/recommendations/deal'
 import { selectCards, selectDeckStatus } from '@/store/feeds/selectors'
+import { selectStartingGenres } from '@/store/recommendations/selectors'
 import { delay } from '@/utils/time'
 import { createWorld, settle, song, songs, titles } from '../../support/core'
 
-const POP = songs(1, 12)
-const JAZZ = songs(21, 32, { genre: 'Jazz' })
+const rankedFrom = (top, list) => list.map((each, place) => ({ ...each, popularity: top - 2 * place }))
+
+const POP = rankedFrom(90, songs(1, 12))
+const JAZZ = rankedFrom(89, songs(21, 32, { genre: 'Jazz' }))
 const OLD_JAZZ = song(99, { genre: 'Jazz' })
-const NO_EXPLORING = 0.5
 
 let world
 
 const genres = app => app.cards().map(card => card.genre)
 const reasons = app => selectCards(app.state()).map(card => card.reason.kind)
 
-/** Visits Jazz on the way, since the first cards are dealt from the feeds at hand. */
 async function openForYou (prepare = async _app => {}) {
-  // The store draws its listeners' ids from Math.random, so luck is fixed only once it exists.
-  jest.restoreAllMocks()
   const app = await world.launch()
-  jest.spyOn(Math, 'random').mockReturnValue(NO_EXPLORING)
   await prepare(app)
-  await app.run(chooseFeed('genre-jazz'))
   await app.run(chooseFeed(FOR_YOU.id))
   return app
 }
@@ -50,10 +48,8 @@ beforeEach(() => {
   world.music.feeds = { [FIRST_FEED.id]: POP, 'genre-pop': POP, 'genre-jazz': JAZZ }
 })
 
-afterEach(() => jest.restoreAllMocks())
-
 describe('For You', () => {
-  it('starts with the heads of the feeds, and plays', async () => {
+  it('starts with the most popular songs of all its feeds, and plays', async () => {
     const app = await openForYou()
 
     expect(titles(app.cards())).toEqual(['Song 1', 'Song 21', 'Song 2'])
@@ -65,7 +61,8 @@ describe('For You', () => {
 
     const app = await openForYou()
 
-    expect(selectCards(app.state())).toEqual(JAZZ.slice(0, 3).map(each => ({ song: each, reason: { kind: 'genre', genre: 'Jazz' } })))
+    const reason = { kind: 'likedGenre', genre: 'Jazz' }
+    expect(selectCards(app.state())).toEqual(JAZZ.slice(0, 3).map(each => ({ song: each, reason })))
   })
 
   it('shows each song once, never changes the cards on screen, and ends when the feeds do', async () => {
@@ -99,12 +96,12 @@ describe('For You', () => {
   it('keeps an artist from coming twice running, even when swipes outrun it', async () => {
     world.music.feeds['genre-jazz'] = songs(21, 32, { genre: 'Jazz', artist: OLD_JAZZ.artist })
     const app = await openForYou(app => app.run(like(OLD_JAZZ)))
-    expect(genres(app)).toEqual(['Jazz', 'Pop', 'Jazz'])
+    expect(genres(app)).toEqual(['Jazz', 'Pop', 'Pop'])
 
     app.cards().forEach(({ id }) => app.dispatch(swipe(id, 'like')))
     await settle()
 
-    expect(genres(app)).toEqual(['Pop', 'Jazz', 'Pop'])
+    expect(genres(app)).toEqual(['Jazz', 'Pop', 'Pop'])
   })
 
   it("replaces a hidden artist's card", async () => {
@@ -117,7 +114,6 @@ describe('For You', () => {
   })
 
   it('deals from a page that the feed before it had asked for', async () => {
-    jest.restoreAllMocks()
     Object.assign(world.music, { songs: [], feeds: { 'fresh-all': songs(1, 20) } })
     world.music.beforeAnswer = async (_, feed) => feed.id === 'fresh-all' && delay(1000)
     const app = await world.launch()
@@ -125,6 +121,62 @@ describe('For You', () => {
     await jest.advanceTimersByTimeAsync(1000)
 
     expect([selectDeckStatus(app.state()), app.cards().length]).toEqual(['ready', 3])
+  })
+
+  it("doesn't wait for a source that hangs", async () => {
+    world.music.beforeAnswer = (_method, feed) => feed.id === 'genre-rock' && new Promise(() => {})
+    const app = await openForYou()
+
+    await jest.advanceTimersByTimeAsync(500)
+    expect(app.heard()).toBe('Song 1')
+
+    await app.swipe('skip', 5)
+    expect(app.cards()).toHaveLength(3)
+  })
+
+  it('shows stored cards at once after a relaunch, while every source is being refreshed', async () => {
+    await (await openForYou()).swipe('skip')
+    jest.setSystemTime(Date.now() + 25 * 3_600_000)
+    world.music.beforeAnswer = () => new Promise(() => {})
+
+    expect((await world.launch()).cards()).toHaveLength(3)
+  })
+
+  it('leaves a song in the other feeds after Skip and Undo', async () => {
+    const app = await openForYou()
+
+    await app.swipe('skip')
+    await app.run(undoSwipe())
+    await app.run(chooseFeed(FIRST_FEED.id))
+
+    expect(await swipeAll(app)).toEqual(POP)
+  })
+
+  it('chooses from a hundred songs of a genre, which take one request', async () => {
+    const deepCut = song(300, { genre: 'Rock', artist: OLD_JAZZ.artist })
+    world.music.feeds['genre-rock'] = [...songs(201, 299, { genre: 'Rock' }), deepCut, ...songs(301, 400)]
+
+    const app = await openForYou(app => app.run(like(OLD_JAZZ)))
+
+    expect(app.heard()).toBe(deepCut.title)
+    expect(world.music.callsTo('fetchFeed').filter(([feed]) => feed.id === 'genre-rock')).toHaveLength(1)
+  })
+
+  it('plays 15 cards through a tunnel, however the swipes change its mind', async () => {
+    world.music.feeds['genre-rock'] = songs(201, 260, { genre: 'Rock', popularity: 70 })
+    const app = await openForYou()
+    await app.swipe('skip', 3)
+    await jest.advanceTimersByTimeAsync(5000)
+
+    world.music.failure = 'unreachable'
+    world.sources.isBroken = url => url.startsWith('https:')
+    app.device.setConnected(false)
+    await jest.advanceTimersByTimeAsync(3000)
+
+    for (let card = 0; card < 15; card++) {
+      await app.swipe('skip')
+      expect(app.heard()).toBe(app.cards()[0].title)
+    }
   })
 
   it('deals from the feeds that answer, and offers Retry when none does', async () => {
@@ -140,12 +192,39 @@ describe('For You', () => {
   })
 })
 
+describe('its starting genres', () => {
+  const offered = app => selectStartingGenres(app.state()).map(genre => genre.label)
+
+  it('are offered until the first like', async () => {
+    const app = await openForYou()
+    expect(offered(app)).toContain('Jazz')
+
+    await app.swipe('like')
+
+    expect(offered(app)).toEqual([])
+  })
+
+  it('steer the cards behind the one that is playing, until there are five likes', async () => {
+    const app = await openForYou()
+    const requests = world.music.calls.length
+
+    await app.run(toggleStartingGenre('genre-jazz'))
+    expect([app.heard(), ...genres(app)]).toEqual(['Song 1', 'Pop', 'Jazz', 'Jazz'])
+    expect(world.music.calls).toHaveLength(requests)
+
+    await app.swipe('like', 5)
+    expect(offered(app)).toEqual([])
+    await app.swipe('like', 3)
+    expect(reasons(app)).not.toContain('chosenGenre')
+  })
+})
+
 describe('its evidence is taken back', () => {
   it('by Undo', async () => {
     const app = await openForYou()
     const before = selectCards(app.state())
     await app.swipe('like')
-    expect(selectCards(app.state())[2].reason).toEqual({ kind: 'genre', genre: 'Pop' })
+    expect(selectCards(app.state())[2].reason).toEqual({ kind: 'likedGenre', genre: 'Pop' })
 
     await app.run(undoSwipe())
     expect(selectCards(app.state())).toEqual(before)

@@ -10,7 +10,7 @@ export interface CardNote {
 }
 
 function noteFor ({ song: { chartRank, releaseDate }, reason }: Card, kind: FeedKind): CardNote | undefined {
-  if (reason) return { icon: 'sparkles', text: t.discover.reason(reason), testID: 'card-reason' }
+  if (reason) return { icon: 'sparkles', text: t.recommendations.reason(reason), testID: 'card-reason' }
   if (kind === 'chart' && chartRank) {
     return { icon: 'stats-chart', text: t.discover.rank(chartRank), testID: 'card-rank' }
   }

@@ -1,0 +1,119 @@
+import { type ReactElement, useCallback } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useNavigator } from '@/components/AppProviders'
+import { IconButton } from '@/components/common/IconButton'
+import { SearchField } from '@/components/common/SearchField'
+import { SkeletonRows } from '@/components/common/Skeleton'
+import { StateMessage, StateView } from '@/components/common/StateView'
+import { type SelectionAction, SelectionBar } from '@/components/song/SelectionBar'
+import { SongList } from '@/components/song/SongList'
+import type { SongRowProps } from '@/components/song/SongRow'
+import { useDispatch } from '@/components/useDispatch'
+import { SONG_ORDERS, type SongOrder } from '@/core/arrangeSongs'
+import { unlike, unlikeAll } from '@/core/reactions/react'
+import { shareSongs } from '@/core/sharing'
+import { t } from '@/lang'
+import { useAccess } from '@/store/auth/hooks'
+import { spacing } from '@/theme'
+import type { IconName } from '@/types/icon'
+import { DateHeading, FilterChips, NothingYet } from './parts'
+import { SwipeRow } from './SwipeRow'
+import type { Likes } from './useLikes'
+
+const UNLIKE = { icon: 'heart-dislike-outline', label: t.common.unlike } as const
+const UNREADABLE = { icon: 'alert-circle-outline', isError: true, ...t.liked.likesUnreadable } as const
+
+const ORDER_ICONS: Record<SongOrder, IconName> = {
+  newest: 'calendar-outline',
+  oldest: 'hourglass-outline',
+  title: 'text-outline',
+  artist: 'person-outline',
+  album: 'disc-outline',
+}
+
+function SortButton ({ order: current, onChange }: Likes['sort']) {
+  const navigator = useNavigator()
+  const openMenu = () => navigator.open('Menu', {
+    title: t.liked.sortBy,
+    items: SONG_ORDERS.map(order => ({
+      icon: ORDER_ICONS[order],
+      label: t.liked.orders[order],
+      isSelected: order === current,
+      onPress: () => onChange(order),
+    })),
+  })
+  const tone = current === 'newest' ? 'text' : 'cyan'
+  return <IconButton isFilled icon='swap-vertical' size='sm' tone={tone} label={t.liked.sort} onPress={openMenu} />
+}
+
+function useSelectionActions (): SelectionAction[] {
+  const dispatch = useDispatch()
+  const navigator = useNavigator()
+  const isSubscriber = useAccess() === 'subscriber'
+
+  const addToPlaylist: SelectionAction = {
+    icon: 'add-circle-outline',
+    label: t.common.addToPlaylist,
+    shortLabel: t.songs.playlist,
+    onPress: songs => navigator.open('AddToPlaylist', { songs }),
+  }
+  return [
+    { icon: 'share-outline', label: t.songs.share, onPress: songs => dispatch(shareSongs(songs)) },
+    ...isSubscriber ? [addToPlaylist] : [],
+    { ...UNLIKE, isDestructive: true, onPress: songs => dispatch(unlikeAll(songs)) },
+  ]
+}
+
+export function LikesList ({ likes, header }: { likes: Likes, header: ReactElement | null }) {
+  const { list, entries, selection, isComplete, retry, sort } = likes
+  const dispatch = useDispatch()
+  const actions = useSelectionActions()
+  const isByDate = sort.order === 'newest' || sort.order === 'oldest'
+
+  const renderRow = useCallback((row: SongRowProps, index: number) => (
+    <>
+      {isByDate && <DateHeading at={entries[index]?.at} above={entries[index - 1]?.at} />}
+      <SwipeRow {...row} entryKey={row.song.id} removal={UNLIKE} onRemove={() => dispatch(unlike(row.song))} />
+    </>
+  ), [dispatch, entries, isByDate])
+
+  if (!likes.hasAny) {
+    if (retry) return <StateView {...UNREADABLE} action={retry} />
+    return isComplete ? <NothingYet icon='heart' {...t.liked.noLikes} /> : <SkeletonRows />
+  }
+
+  return (
+    <>
+      <SongList
+        {...list}
+        selection={selection}
+        renderRow={renderRow}
+        ListHeaderComponent={
+          <>
+            <View style={styles.tools}>
+              <SearchField {...likes.search} placeholder={t.liked.search(likes.total)} style={styles.search} />
+              <SortButton {...sort} />
+            </View>
+            <FilterChips {...likes.genreFilter} label={t.liked.genreFilter} />
+            {entries.length > 0 && header}
+            {retry && <StateMessage {...UNREADABLE} action={retry} />}
+          </>
+        }
+        ListEmptyComponent={isComplete ? <StateMessage icon='search' {...t.liked.noMatches} /> : null}
+        ListFooterComponent={isComplete || retry ? null : <SkeletonRows count={2} />}
+      />
+      <SelectionBar selection={selection} origin={list.origin} actions={actions} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+  },
+  search: { flex: 1 },
+})

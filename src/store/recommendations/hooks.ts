@@ -1,0 +1,4 @@
+import { useSelector } from '../useSelector'
+import { selectStartingGenres } from './selectors'
+
+export const useStartingGenres = () => useSelector(selectStartingGenres)
