@@ -1,4 +1,5 @@
 import { createWriteStream } from 'node:fs'
+import { rename, rm } from 'node:fs/promises'
 import { resolve } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 import { removeSongs } from './changes/remove'
@@ -17,17 +18,29 @@ import { readSettings, type Settings } from './settings'
 // npm runs scripts in the project's root, and keeps the caller's folder in INIT_CWD.
 const callersPath = (path: string): string => resolve(process.env.INIT_CWD ?? '', path)
 
-/** A reader such as `head` closes the pipe once it has seen enough. */
-function allowClosedPipe (error: NodeJS.ErrnoException): void {
-  if (error.code !== 'EPIPE') throw error
+function writeToOutput (text: AsyncIterable<string>): Promise<void> {
+  return pipeline(text, process.stdout).catch((error: NodeJS.ErrnoException) => {
+    // A reader such as `head` closes the pipe once it has seen enough.
+    if (error.code !== 'EPIPE') throw error
+  })
+}
+
+/** A failure leaves any earlier file as it was. */
+async function writeToFile (text: AsyncIterable<string>, path: string): Promise<void> {
+  const partial = `${path}.partial`
+  try {
+    await pipeline(text, createWriteStream(partial))
+    await rename(partial, path)
+  } finally {
+    await rm(partial, { force: true })
+  }
 }
 
 /** Writes text about the catalog as it is at one moment, to a file or else to standard output. */
 function print (settings: Settings, describe: (db: Database) => AsyncIterable<string>, path?: string): Promise<void> {
   return withMigratedDatabase(settings.databaseUrl, database => database.transaction()
     .setIsolationLevel('repeatable read')
-    .execute(db => pipeline(describe(db), path ? createWriteStream(callersPath(path)) : process.stdout))
-    .catch(allowClosedPipe))
+    .execute(db => path ? writeToFile(describe(db), callersPath(path)) : writeToOutput(describe(db))))
 }
 
 async function runRemove (settings: Settings, ids: string[]): Promise<void> {

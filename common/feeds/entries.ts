@@ -2,6 +2,7 @@ import type { Feed } from '@/types/feed'
 import { type GenreId, isMainGenre } from './genres'
 
 // A song's place in a feed follows from the song alone, so adding or removing one never moves another.
+// The server stores these places. A change to these rules, or to `genresOf`, needs a migration that makes them again.
 
 /** Counted in UTC from 1 January 1970. */
 export type Day = number
@@ -69,7 +70,7 @@ export function popularityOf ({ popularity, charts }: Pick<SongFacts, 'popularit
 function selectingStorefronts (song: SongFacts): string[] {
   return Object.entries(HOME_MUSIC).flatMap(([storefront, home]) => {
     const isPicked = song.picks?.includes(storefront)
-    const isCharting = Object.keys(song.charts ?? {}).some(chart => chart.split('-')[0] === storefront.toLowerCase())
+    const isCharting = song.charts?.[storefront.toLowerCase()] !== undefined
     const isTagged = song.tags?.includes(home.tag)
     const isRegistered = song.isrc?.startsWith(storefront)
     const hasHomeGenre = home.genreIds.some(id => song.genreIds.includes(id))

@@ -4,7 +4,7 @@ import type { Version } from '../../common/feeds/offset'
 import { lookupHashesOf } from '../catalog/lookups'
 import { searchColumns } from '../catalog/searchKeys'
 import { cachedGenresOf } from '../catalog/songs'
-import type { Database, StoredSong } from '../database/tables'
+import { type Database, STORED_COLUMN_LIST, type StoredSong } from '../database/tables'
 import type { MediaBatch } from '../media/batch'
 
 /** A change to the catalog that is under way. */
@@ -57,18 +57,19 @@ function derivedRows (songs: StoredSong[], from: Day) {
   }
 }
 
-function toSongRow (song: StoredSong): object {
-  const search = searchColumns(song)
-  return Object.assign({}, song, search, { search_keys: arrayOf(search.search_keys) })
-}
-
 /** One statement that adds songs to the catalog. It passes over those whose id is taken, and returns their keys. */
 export function insertSongs (db: Database, songs: StoredSong[], version: Version): CompiledQuery<{ key: number }> {
-  const rows = JSON.stringify(songs.map(toSongRow))
+  const searchValues = songs.map(searchColumns).map(columns =>
+    ({ title_words: columns.search_title, artist_words: columns.search_artist, keys: arrayOf(columns.search_keys) }))
   const { entries, lookups } = derivedRows(songs, version.day)
   return sql<{ key: number }>`
     with added as (
-      insert into songs select * from json_populate_recordset(null::songs, ${rows})
+      insert into songs (${STORED_COLUMN_LIST}, search_title, search_artist, search_keys)
+      select ${STORED_COLUMN_LIST}, title_words, artist_words, keys
+      from rows from (
+        json_populate_recordset(null::songs, ${JSON.stringify(songs)}),
+        json_to_recordset(${JSON.stringify(searchValues)}) as (title_words text, artist_words text, keys integer[])
+      )
       on conflict (id) do nothing
       returning key
     ), passed_over as (

@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely'
+import { type Kysely, sql } from 'kysely'
 import type { Entry, SongFacts } from '../../common/feeds/entries'
 
 /** All else that is stored about a song is worked out from this. */
@@ -100,3 +100,5 @@ export const BLANK_SONG: Omit<StoredSong, 'key' | 'id'> = {
 }
 
 export const STORED_COLUMNS = ['key', 'id', ...Object.keys(BLANK_SONG)] as Array<keyof StoredSong>
+
+export const STORED_COLUMN_LIST = sql.raw(STORED_COLUMNS.join())

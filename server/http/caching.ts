@@ -35,8 +35,10 @@ export function createAnswerCache (seconds: number) {
     fetchMethod: (_url, _stale, { context }) => render(context),
   })
 
-  return async function send (reply: FastifyReply, cacheControl: string, read: Read): Promise<void> {
+  return async <Answer extends object>(reply: FastifyReply, cacheControl: string, read: () => Promise<Answer>) => {
     const { body, etag } = await (seconds > 0 ? answers.forceFetch(reply.request.url, { context: read }) : render(read))
-    await reply.headers({ 'cache-control': cacheControl, etag }).type('application/json; charset=utf-8').send(body)
+    reply.headers({ 'cache-control': cacheControl, 'content-type': 'application/json; charset=utf-8', etag })
+    // Fastify sends bytes as they are. The type has the route check the answer that they hold.
+    return body as Answer
   }
 }

@@ -25,7 +25,7 @@ interface Options {
 export const catalogRoutes: FastifyPluginAsyncZod<Options> = async (app, { reader, settings }) => {
   // Here and not for media, which is compressed already and is read by range.
   await app.register(compress, { encodings: ['br', 'gzip'] })
-  const sendCached = createAnswerCache(settings.feedCacheSeconds)
+  const cached = createAnswerCache(settings.feedCacheSeconds)
 
   app.get(`/${PATHS.feeds}`, {
     schema: {
@@ -33,7 +33,7 @@ export const catalogRoutes: FastifyPluginAsyncZod<Options> = async (app, { reade
       querystring: regionQuerySchema,
       response: { 200: ANSWERS.feeds, ...FAILURES },
     },
-  }, ({ query: { storefront } }, reply) => sendCached(reply, SHARED_CACHES, async () => {
+  }, ({ query: { storefront } }, reply) => cached(reply, SHARED_CACHES, async () => {
     const feeds = await listFeeds(reader)
     return { feeds: feeds.map(feed => ({ ...feed, storefront })) }
   }))
@@ -46,7 +46,7 @@ export const catalogRoutes: FastifyPluginAsyncZod<Options> = async (app, { reade
       response: { 200: ANSWERS.feedPage, ...FAILURES },
     },
   }, ({ params, query: { storefront, offset, size } }, reply) =>
-    sendCached(reply, ANY_CACHE, () => readFeed(reader, { ...params, storefront }, offset, size)))
+    cached(reply, ANY_CACHE, () => readFeed(reader, { ...params, storefront }, offset, size)))
 
   app.get(`/${PATHS.feedsByCount}/:kind/:query`, {
     schema: {
@@ -55,7 +55,7 @@ export const catalogRoutes: FastifyPluginAsyncZod<Options> = async (app, { reade
       querystring: countedQuerySchema,
       response: { 200: ANSWERS.songs, ...FAILURES },
     },
-  }, ({ params, query: { storefront, offset } }, reply) => sendCached(reply, ANY_CACHE, async () => {
+  }, ({ params, query: { storefront, offset } }, reply) => cached(reply, ANY_CACHE, async () => {
     return { songs: await readFeedByCount(reader, { ...params, storefront }, offset) }
   }))
 
@@ -66,7 +66,7 @@ export const catalogRoutes: FastifyPluginAsyncZod<Options> = async (app, { reade
       response: { 200: ANSWERS.artist, ...FAILURES },
     },
   }, ({ query: { name, storefront, offset } }, reply) =>
-    sendCached(reply, ANY_CACHE, () => readArtistPage(openArtistStore(reader, storefront), name, offset)))
+    cached(reply, ANY_CACHE, () => readArtistPage(openArtistStore(reader, storefront), name, offset)))
 
   app.get(`/${PATHS.search}`, {
     schema: {

@@ -20,41 +20,47 @@ export const isChartLine = (row: ImportRow): boolean => Boolean(row.isIdDerived 
 const differ = (given: string | undefined, stored: string | null): boolean =>
   Boolean(given && stored && textKey(given) !== textKey(stored))
 
-function describes (row: ImportRow, song: Candidate): boolean {
-  if (isChartLine(row)) return isSameRecording(row, toRecording(song))
-  if (song.is_claimed) return false
-  if (row.audioHash === song.audio_hash) return true
-  const isOtherEdition = differ(row.album, song.album) || differ(row.isrc, song.isrc) ||
-    differ(row.preview, song.preview) || differ(row.audioHash, song.audio_hash)
-  return !isOtherEdition && isSameRecording(row, toRecording(song))
+const regionsOf = (storefronts: string[] = []): string => [...storefronts].sort().join()
+
+const isOtherEdition = (row: ImportRow, song: StoredSong): boolean =>
+  differ(row.album, song.album) ||
+  differ(row.isrc, song.isrc) ||
+  differ(row.preview, song.preview) ||
+  differ(regionsOf(row.storefronts), regionsOf(song.storefronts))
+
+/** Audio that several songs share doesn't say by itself which of them is meant. */
+function songByAudio (row: ImportRow, songs: Candidate[]): Candidate | undefined {
+  const unclaimed = songs.filter(song => !song.is_claimed)
+  return unclaimed.length === 1 ? unclaimed[0] : unclaimed.find(song => song.title === row.title)
 }
 
 /** Each sign outweighs all those after it. */
-function likeness (row: ImportRow, song: Candidate): number {
-  const signs = [
-    row.audioHash === song.audio_hash,
-    song.removed_in === null,
-    song.preview !== null,
-    row.isrc === song.isrc,
-    row.title === song.title,
-  ]
+function likeness (row: ImportRow, song: StoredSong): number {
+  const signs = [song.removed_in === null, song.preview !== null, row.isrc === song.isrc, row.title === song.title]
   return signs.reduce((score, sign) => 2 * score + Number(sign), 0)
 }
 
+const songByName = (row: ImportRow, songs: Candidate[]): Candidate | undefined => songs
+  .filter(song => isSameRecording(row, toRecording(song)))
+  .filter(song => isChartLine(row) || !(song.is_claimed || isOtherEdition(row, song)))
+  .sort((a, b) => likeness(row, b) - likeness(row, a) || a.key - b.key)
+  .at(0)
+
 /** The stored songs that these rows may describe, under their audio's hash and each of their recording's keys. */
-async function readCandidates (db: Database, rows: ImportRow[]): Promise<Map<string, Candidate[]>> {
+async function readCandidates (db: Database, rows: ImportRow[]): Promise<(key?: string) => Candidate[]> {
   const songs = await db.selectFrom('songs')
     .select(STORED_COLUMNS)
     .select(sql<boolean>`exists (select from staged where staged.id = songs.id)`.as('is_claimed'))
     .where(sql<boolean>`${mayBeEditionOf(rows)} or audio_hash = any (${rows.flatMap(row => row.audioHash ?? [])})`)
     .execute()
   const byKey = new Map<string, Candidate[]>()
-  for (const song of songs.sort((a, b) => a.key - b.key)) {
+  for (const song of songs) {
     for (const key of recordingKeys(toRecording(song)).concat(song.audio_hash ?? [])) {
-      byKey.set(key, [...byKey.get(key) ?? [], song])
+      if (!byKey.has(key)) byKey.set(key, [])
+      byKey.get(key)?.push(song)
     }
   }
-  return byKey
+  return (key = '') => byKey.get(key) ?? []
 }
 
 /** Gives each staged row that describes a stored song that song's id. */
@@ -70,13 +76,11 @@ export async function matchStagedRows (db: Database): Promise<void> {
   `
   for await (const batch of inBatches(db, unknown)) {
     const rows = batch.map(({ given }) => given)
-    const candidates = await readCandidates(db, rows)
+    const songsUnder = await readCandidates(db, rows)
     const matches = []
     for (const row of rows) {
-      const [song] = recordingKeys(row).concat(row.audioHash ?? [])
-        .flatMap(key => candidates.get(key) ?? [])
-        .filter(candidate => describes(row, candidate))
-        .sort((a, b) => likeness(row, b) - likeness(row, a))
+      const song = songByAudio(row, songsUnder(row.audioHash)) ??
+        songByName(row, recordingKeys(row).flatMap(songsUnder))
       if (!song) continue
       song.is_claimed = true
       matches.push({ derived_id: row.id, stored_id: song.id })

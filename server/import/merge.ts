@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util'
 import { sql } from 'kysely'
 import { type Change, saveSongs, type SongEdit } from '../changes/saveSongs'
 import { inBatches } from '../database/batches'
-import { STORED_COLUMNS, type StoredSong } from '../database/tables'
+import { STORED_COLUMN_LIST, type StoredSong } from '../database/tables'
 import { STAGED_CHARTS, stageReplacedCharts } from './charts'
 import { applyRow, joined } from './details'
 import { isChartLine } from './matching'
@@ -34,7 +34,7 @@ export interface MergeCounts {
 
 const STAGED_SONGS = sql<StagedSong>`
   select id, coalesce(rows, '[]') as rows, charts, (
-    select to_json(song) from (select ${sql.raw(STORED_COLUMNS.join())} from songs where songs.id = grouped.id) song
+    select to_json(song) from (select ${STORED_COLUMN_LIST} from songs where songs.id = grouped.id) song
   ) as stored
   from (
     select id, min(place) as place, json_agg(given order by place) filter (where given is not null) as rows

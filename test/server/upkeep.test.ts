@@ -75,6 +75,13 @@ describe('a row with no id of its own', () => {
     expect(idsOf(await catalog.feed())).toEqual(['first', 'copy'])
   })
 
+  test('is a new song if its audio is a clip that several songs share', async () => {
+    await catalog.load([file('a'), file('b')])
+    await catalog.load([file('c')])
+    await catalog.load([file('retagged', { title: 'Song b', artist: 'Kai' })])
+    expect(await catalog.feed()).toMatchObject([{ title: 'Song a' }, { id: 'b', artist: 'Kai' }, { title: 'Song c' }])
+  })
+
   test("in a chart finds the song however it is written, and leaves the song's names alone", async () => {
     await catalog.load([
       row('silent', { title: 'Café Nights', artist: 'Kai & Juno' }),
@@ -90,11 +97,12 @@ describe('a row with no id of its own', () => {
     expect(await catalog.importCsv(lines, { chart: 'au' })).toMatchObject({ added: 0, updated: 0 })
   })
 
-  test('adds to the same recording, unless its album or preview shows another edition', async () => {
-    await catalog.load([row('a', { title: 'Tide', album: 'Tides', preview })])
+  test('adds to the same recording, unless its album or regions show another edition', async () => {
+    await catalog.load([row('a', { title: 'Tide', album: 'Tides', storefronts: ['IN'], preview })])
     expect(await catalog.importCsv(['title,artist,genre', 'Tide,Mira Vale,Folk'])).toMatchObject({ added: 0 })
     expect(await catalog.feed()).toMatchObject([{ id: 'a', genre: 'Folk' }])
-    expect(await catalog.importCsv(['title,artist,album', 'Tide,Mira Vale,Hits'])).toMatchObject({ added: 1 })
+    const editions = ['title,artist,album,storefronts', 'Tide,Mira Vale,Hits,IN', 'Tide,Mira Vale,Tides,AU']
+    expect(await catalog.importCsv(editions)).toMatchObject({ added: 2 })
   })
 })
 
