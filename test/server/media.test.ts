@@ -78,6 +78,13 @@ describe('a folder', () => {
     expect(await catalog.feed()).toMatchObject([{ id, previewUrl, ...tags }])
   })
 
+  test('leaves a song the genre that its file has no tag for', async () => {
+    await writeClip('a.mp3')
+    await catalog.importCsv(['title,artist,genre,preview', 'Harbour,Kai,Jazz,a.mp3'])
+    await importFolder()
+    expect(await catalog.feed()).toMatchObject([{ genre: 'Jazz' }])
+  })
+
   test('keeps untagged files of one name apart, and adds none twice after a move', async () => {
     const path = await writeClip('one/track.wav')
     await writeClip('two/track.wav')
