@@ -1,20 +1,31 @@
-import { expect, expectAccessible, goBack, openApp, openSettings, openTab, passOnboarding, pressDevControl, screen, swipe, test, topCard } from './support'
+import {
+  expect, expectAccessible, goBack, openApp, openSettings, openTab, passOnboarding, pressDevControl, screen, swipe,
+  test, topCard,
+} from './support'
 import { rowTitles } from './support/rows'
 import { downloadFrom, restoreButton, restoreFile } from './support/transfer'
 
-const temporaryFiles = page => page.evaluate(async () => {
-  const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('transfer')
+const filesIn = (page, name) => page.evaluate(async name => {
+  const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(name)
   return Array.fromAsync(folder.keys())
-})
+}, name)
+
+const backUpButton = page => screen(page).getByRole('button', { name: /^Back up to a file/ })
 
 test('a backup brings likes and skips to a new install, where bad files change nothing', async ({ page }) => {
   await openApp(page)
   const reacted = [await swipe(page, 'like'), await swipe(page, 'skip'), await swipe(page, 'like')]
   await openSettings(page)
-  const { name, text } = await downloadFrom(screen(page).getByRole('button', { name: /^Back up to a file/ }))
+  await expect(backUpButton(page)).toContainText('No backup yet of 2 likes')
+  const { name, text } = await downloadFrom(backUpButton(page))
   expect(name).toMatch(/^riffdeck-backup-.*\.json$/)
   await expect(screen(page).getByText(/^Backed up 2 likes/)).toBeVisible()
-  expect(await temporaryFiles(page)).toEqual([])
+  expect(await filesIn(page, 'transfer')).toEqual([])
+
+  await goBack(page)
+  await swipe(page, 'like')
+  await openSettings(page)
+  await expect(backUpButton(page)).toContainText(/Last made (today|yesterday)\. 1 like since\./)
 
   await pressDevControl(page, 'Reinstall')
   await passOnboarding(page)
@@ -34,7 +45,7 @@ test('a backup brings likes and skips to a new install, where bad files change n
 
   await restoreFile(page, text)
   await expect(restoreButton(page)).toContainText(/Added 2 likes(,| and) 1 skip/)
-  expect(await temporaryFiles(page)).toEqual([])
+  expect(await filesIn(page, 'restore')).toEqual([])
 
   await goBack(page)
   await expect(rowTitles(page)).toHaveText([reacted[2], reacted[0]])
