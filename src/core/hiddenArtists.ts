@@ -11,8 +11,8 @@ import type { Thunk } from './context'
 import { fillDeck } from './deck/fillDeck'
 import { offerable } from './feeds/filter'
 import { returnCard, withdrawSongs } from './feeds/queues'
-import { rereadFeeds } from './feeds/storedCursors'
 import { notify } from './notices'
+import { restartFeeds } from './reactions/bulk'
 
 /** Keeps these artists out of every feed, and returns those that were not hidden yet. */
 export const hideArtists = (names: readonly string[]): Thunk<string[]> => (dispatch, getState) => {
@@ -43,12 +43,10 @@ export const hideArtist = (song: Song): Thunk => (dispatch, _, { navigator }) =>
   else items[0]?.onPress()
 }
 
-const unhideArtists = (names: readonly string[]): Thunk<Promise<void>> => async (dispatch, getState, { log }) => {
+const unhideArtists = (names: readonly string[]): Thunk<Promise<void>> => async (dispatch, getState) => {
   const keys = names.map(artistKey)
   dispatch(hiddenArtistsChanged(selectHiddenArtists(getState()).filter(name => !keys.includes(artistKey(name)))))
-  // If storage can't be read now, the artist still returns in new pages.
-  await dispatch(rereadFeeds()).catch(error => log.error('restarting the feeds', error))
-  await dispatch(fillDeck())
+  await dispatch(restartFeeds())
 }
 
 export const unhideArtist = (name: string): Thunk<Promise<void>> => dispatch => {

@@ -21,22 +21,23 @@ function Bubble ({ message, removed }: Notice) {
   )
 }
 
-/** Shows the current notice at the foot of its parent. */
-export function Toast () {
+/** Shows the current notice at an edge of its parent. */
+export function Toast ({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }) {
   const notice = useNotice()
-  return <View role='status' style={styles.host}>{notice && <Bubble key={notice.id} {...notice} />}</View>
+  return <View role='status' style={[styles.host, styles[edge]]}>{notice && <Bubble key={notice.id} {...notice} />}</View>
 }
 
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
     right: spacing.lg,
-    bottom: spacing.md,
     left: spacing.lg,
     flexDirection: 'row',
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
+  top: { top: 0 },
+  bottom: { bottom: spacing.md },
   bubble: {
     flexShrink: 1,
     maxWidth: sizes.dialog,

@@ -24,6 +24,7 @@ const readShortLists = (): Thunk<Promise<Omit<Backup, 'reactions'>>> => async (d
 
 /** Writes the items of a JSON array, one to a line. */
 async function writeReactions (store: ReactionStore, file: OutgoingFile, report: ReportProgress): Promise<Tally> {
+  const { likes, skips } = await store.readTotals()
   const written = { like: 0, skip: 0 }
   let separator = ''
   await store.scan(async reactions => {
@@ -35,7 +36,7 @@ async function writeReactions (store: ReactionStore, file: OutgoingFile, report:
       written[reaction.kind]++
     }
     await file.write(lines)
-    report(t.backup.writing(written.like + written.skip))
+    report(t.backup.writing((written.like + written.skip) / Math.max(1, likes + skips)))
   })
   return { likes: written.like, skips: written.skip }
 }
@@ -67,7 +68,7 @@ export interface BackupStatus {
 
 export const readBackupStatus = (): Thunk<Promise<BackupStatus>> => async (_dispatch, _getState, context) => {
   const madeAt = await context.storage.read(records.lastBackupAt)
-  if (!madeAt) return { madeAt, newerLikes: (await context.reactions.readLiked(0)).totals.likes }
+  if (!madeAt) return { madeAt, newerLikes: (await context.reactions.readTotals()).likes }
 
   let newerLikes = 0
   let from: number | undefined

@@ -29,17 +29,31 @@ const time = z.union([
   z.string().transform(text => parseISO(text.trim().toUpperCase()).toJSON()).pipe(z.iso.datetime()),
 ])
 
-const { feedId, order } = reactionSchema.shape
+/** One of a fixed set of words, in any case and with any spaces around it. */
+const word = <Word extends string>(words: z.ZodType<Word, Word>) => z.string().trim().toLowerCase().pipe(words)
+
+const snapshot = songSchema.extend({
+  source: word(songSchema.shape.source),
+  durationMs: z.coerce.number().positive().optional().catch(undefined),
+})
+
+/** A reaction that lacks its feed or its order is still worth having. */
+const reaction = reactionSchema.extend({
+  kind: word(reactionSchema.shape.kind),
+  at: time,
+  feedId: reactionSchema.shape.feedId.catch(''),
+  snapshot,
+  order: z.coerce.number().catch(0).default(0),
+})
 
 /** What one entry of each list must be. */
 export const ENTRY_SCHEMAS = {
   hiddenArtists: songSchema.shape.artist,
-  history: playEventSchema.extend({ at: time }).refine(isPortable),
+  history: playEventSchema.extend({ at: time, mode: word(playEventSchema.shape.mode), snapshot }).refine(isPortable),
   playlistOrders: z.object({ playlistId: songSchema.shape.id, songIds: z.array(songSchema.shape.id) })
     .refine(fitsOneValue),
   mixes: mixSchema.extend({ createdAt: time }).refine(fitsOneValue),
-  reactions: reactionSchema.extend({ at: time, feedId: feedId.catch(''), order: order.catch(0).default(0) })
-    .refine(isPortable),
+  reactions: reaction.refine(isPortable),
 }
 
 export type BackupList = keyof typeof ENTRY_SCHEMAS

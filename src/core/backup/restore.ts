@@ -5,6 +5,7 @@ import type { Thunk } from '../context'
 import { hideArtists } from '../hiddenArtists'
 import { mergeHistory } from '../history'
 import { mergeMixes } from '../localLibrary/mixes'
+import { restartFeeds } from '../reactions/bulk'
 import { drop, put } from '../storage'
 import { StorageError } from '../storage/errors'
 import { type ReportProgress, runTransfer, TransferError } from '../transfer/run'
@@ -76,8 +77,9 @@ export const resumeLongJobs = (): Thunk<Promise<void>> => async (dispatch, _, { 
   try {
     const attempt = await storage.read(records.restoreAttempt)
     await dispatch(attempt ? runTransfer('restore', report => restoreCopy(report, attempt + 1)) : removeCopy())
+    // Until the migration ended, feeds may have taken a namesake for a song with a reaction.
+    if ((await reactions.resume()).hasRebuilt) await dispatch(restartFeeds())
   } catch (error) {
-    log.error('resuming a restore', error)
+    log.error('resuming long jobs', error)
   }
-  await reactions.resume()
 }

@@ -12,7 +12,7 @@ import { type Entry, HashIndex } from './hashIndex'
 const RECORDING_BUCKETS = 2048
 const TASTE_BUCKETS = 1024
 
-const PAGES_PER_STEP = 12
+const PAGES_PER_STEP = 32
 
 const PAGES = { like: records.likes, skip: records.skips }
 
@@ -101,9 +101,7 @@ export class Collection {
   add (reaction: Reaction): void {
     const { order, snapshot } = reaction
     this.pages.set(pageOf(order), [...this.pages.get(pageOf(order)) ?? [], reaction])
-    for (const key of recordingKeys(snapshot)) {
-      this.recordings.update(key, entries => [...entries, [order, snapshot.durationMs ?? 0]])
-    }
+    for (const key of recordingKeys(snapshot)) this.recordings.add(key, [order, snapshot.durationMs ?? 0])
     this.count(snapshot, 1)
     this.head.nextOrder = Math.max(this.head.nextOrder, order + 1)
   }

@@ -11,7 +11,7 @@ import { isTallied } from './format1Tallies'
 // Format 1 has a row for each reaction, pages that list the likes, and tallies that say which recordings have one.
 
 const LIKES_PER_PAGE = 32
-const ROWS_PER_STEP = 200
+const ROWS_PER_STEP = 400
 
 /** The head for a device in format 1, or nothing if it has no reactions in that format. */
 export async function readFormat1Head (storage: Storage): Promise<ReactionsHead | undefined> {

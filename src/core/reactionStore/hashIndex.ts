@@ -34,7 +34,7 @@ export class HashIndex {
 
   constructor (private readonly options: Options) {}
 
-  /** A key must be loaded before it is read or updated. */
+  /** A key must be loaded before it is read or changed. */
   async load (keys: readonly string[]): Promise<void> {
     const { recordOf, read } = this.options
     const missing = [...new Set(keys.map(key => this.bucketOf(key)))].filter(bucket => !this.buckets.has(bucket))
@@ -50,6 +50,11 @@ export class HashIndex {
     return text ? entriesIn(text, startOf(key)) : []
   }
 
+  add (key: string, entry: Entry): void {
+    const bucket = this.bucketOf(key)
+    this.set(bucket, (this.buckets.get(bucket) ?? '') + textOf(startOf(key), entry))
+  }
+
   update (key: string, change: (entries: Entry[]) => Entry[]): void {
     const bucket = this.bucketOf(key)
     const start = startOf(key)
@@ -57,8 +62,7 @@ export class HashIndex {
     const before = entriesIn(text, start)
     for (const entry of before) text = text.replace(textOf(start, entry), '')
     for (const entry of change(before)) text += textOf(start, entry)
-    this.buckets.set(bucket, text)
-    this.changed.add(bucket)
+    this.set(bucket, text)
   }
 
   * takeChanges (): Generator<Change> {
@@ -68,6 +72,11 @@ export class HashIndex {
       yield text ? put(record, text) : drop(record)
     }
     this.changed.clear()
+  }
+
+  private set (bucket: number, text: string): void {
+    this.buckets.set(bucket, text)
+    this.changed.add(bucket)
   }
 
   private bucketOf (key: string): number {

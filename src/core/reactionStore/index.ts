@@ -47,9 +47,9 @@ export function createReactionStore (storage: Storage, log: Log, observers: Obse
 
   const database = new Database(storage, () => {
     database.needs.needsRebuild = true
-    repair = rebuildIfNeeded()
+    repair = rebuildOnce()
   })
-  const { jobs, rebuildIfNeeded, tidyIfNeeded } = createJobs(database, log, () => {
+  const { jobs, rebuildOnce, tidyIfNeeded } = createJobs(database, log, () => {
     rebuilds++
     forgetAllTallies()
     observers.onRebuilt()

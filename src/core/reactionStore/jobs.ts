@@ -10,8 +10,8 @@ export interface Jobs {
   scan: (visit: (reactions: Reaction[]) => Promise<void>) => Promise<void>
   /** Adds all of these that are new, or none. It removes no like, and resolves to how many it added. */
   merge: (reactions: readonly Reaction[]) => Promise<Tally>
-  /** Takes up a migration, a repair or the tidying after one. A failure is logged, and the next launch tries again. */
-  resume: () => Promise<void>
+  /** Takes up a migration, a repair or the tidying after one. If that fails, the next launch tries again. */
+  resume: () => Promise<{ hasRebuilt: boolean }>
 }
 
 export function createJobs (database: Database, log: Log, onRebuilt: () => void) {
@@ -30,9 +30,9 @@ export function createJobs (database: Database, log: Log, onRebuilt: () => void)
     }
   }
 
-  function rebuildIfNeeded (): Promise<void> {
+  /** Joins a rebuild that is under way. One that failed isn't run again, since it may have filled the disk. */
+  function rebuildOnce (): Promise<void> {
     rebuilding ??= inOrder(async () => {
-      await database.open()
       if (database.needs.needsRebuild) await rebuildWith([])
       rebuilding = undefined
     }).catch(error => log.error('rebuilding the reactions', error))
@@ -42,7 +42,13 @@ export function createJobs (database: Database, log: Log, onRebuilt: () => void)
   const jobs: Jobs = {
     scan: visit => inOrder(async () => scanAll(database, await database.read(async current => current), visit)),
     merge: reactions => inOrder(() => rebuildWith(reactions)),
-    resume: () => rebuildIfNeeded().then(tidyIfNeeded),
+    async resume () {
+      await database.open()
+      const { needsRebuild } = database.needs
+      if (needsRebuild) await rebuildOnce()
+      void tidyIfNeeded()
+      return { hasRebuilt: needsRebuild && !database.needs.needsRebuild }
+    },
   }
-  return { jobs, rebuildIfNeeded, tidyIfNeeded }
+  return { jobs, rebuildOnce, tidyIfNeeded }
 }

@@ -19,6 +19,7 @@ export interface Queries {
   withoutReacted: (songs: readonly Song[]) => Promise<Song[]>
   /** Keys that were asked for before come from memory. Use the map at once, since the next reaction changes it. */
   readTallies: (keys: readonly string[]) => Promise<ReadonlyMap<string, TasteTally>>
+  readTotals: () => Promise<Tally>
   /** The likes on `pageCount` pages, from the newest or from an earlier part's `next`. */
   readLiked: (pageCount: number, from?: number) => Promise<LikedPart>
 }
@@ -55,6 +56,8 @@ export function createQueries (read: Database['read']) {
       for (const [key, tally] of await readUnknownTallies(keys)) tallies.set(key, tally)
       return tallies
     },
+
+    readTotals: () => read(async collections => totalsOf(collections)),
 
     readLiked: (pageCount, from) => read(async collections => {
       const { like } = collections

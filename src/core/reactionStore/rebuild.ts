@@ -1,5 +1,6 @@
+import { records } from '@/config/records'
 import { type Reaction, REACTION_KINDS, type ReactionChange, type Tally } from '@/types/reaction'
-import { chunk } from '@/utils/lists'
+import { msSince } from '@/utils/time'
 import type { Change } from '../storage'
 import { type Collection, type Collections, prefixesOf } from './collection'
 import type { Database } from './database'
@@ -13,8 +14,8 @@ import { type ForEachInSteps, mergeLists, type ReactionLists } from './merge'
 // 3. Repeat on the next generation the edits that were made meanwhile.
 // 4. Switch to it with one write. Until then, a kill or a full disk leaves the current generation whole.
 
-const REACTIONS_PER_STEP = 200
-const VALUES_PER_STEP = 24
+/** A step computes for about a frame, or writes about as much as a few swipes do. */
+const STEP = { ms: 16, values: 100, characters: 200_000 }
 
 const oldestFirst = (a: Reaction, b: Reaction) => a.order - b.order
 
@@ -24,9 +25,14 @@ const toLists = (reactions: readonly Reaction[]): ReactionLists => ({
 })
 
 const inSteps = (database: Database): ForEachInSteps => async (reactions, visit) => {
-  for (const step of chunk(reactions, REACTIONS_PER_STEP)) {
-    step.forEach(visit)
+  let startedAt = Date.now()
+  for (const reaction of reactions) {
+    visit(reaction)
+    if (msSince(startedAt) < STEP.ms) continue
+    // A tiny read lets touches in. A timer would too, but Android stops timers in the background.
+    await database.storage.read(records.format)
     await database.pause()
+    startedAt = Date.now()
   }
 }
 
@@ -57,8 +63,13 @@ async function writeCollection (database: Database, collection: Collection, stor
   }
 
   const waiting: Change[] = []
+  let characters = 0
   for (const change of collection.takeChanges()) {
-    if (waiting.push(change) === VALUES_PER_STEP) await write(waiting.splice(0))
+    waiting.push(change)
+    characters += change[1].length
+    if (waiting.length < STEP.values && characters < STEP.characters) continue
+    await write(waiting.splice(0))
+    characters = 0
   }
   await write(waiting)
   await storage.discard([...leftOver])

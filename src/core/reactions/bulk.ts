@@ -2,7 +2,7 @@ import type { Thunk } from '../context'
 import { reopenFeeds } from '../deck/feeds'
 import { fillDeck } from '../deck/fillDeck'
 import { withdrawReacted } from '../feeds/queues'
-import { forgetFeeds } from '../feeds/storedCursors'
+import { forgetFeeds, rereadFeeds } from '../feeds/storedCursors'
 
 /** Forgets every skip and starts each feed from its top. Likes stay. It rejects if that can't be stored. */
 export const clearSkips = (): Thunk<Promise<void>> => async (dispatch, _, { reactions }) => {
@@ -16,5 +16,11 @@ export const clearSkips = (): Thunk<Promise<void>> => async (dispatch, _, { reac
 /** After reactions have arrived other than through a swipe or a heart. */
 export const dropReactedCards = (): Thunk<Promise<void>> => async (dispatch, _, { log }) => {
   await dispatch(withdrawReacted()).catch(error => log.error('filtering the open feeds', error))
+  await dispatch(fillDeck())
+}
+
+/** For songs that were filtered out and may now show. If storage can't be read, they still come in new pages. */
+export const restartFeeds = (): Thunk<Promise<void>> => async (dispatch, _, { log }) => {
+  await dispatch(rereadFeeds()).catch(error => log.error('restarting the feeds', error))
   await dispatch(fillDeck())
 }

@@ -1,4 +1,4 @@
-import { type RecordFamily, records, type StoredRecord } from '@/config/records'
+import type { RecordFamily, StoredRecord } from '@/config/records'
 import type { KeyValueStore } from '@/types/device'
 import type { Log } from '@/types/log'
 import { chunk } from '@/utils/lists'
@@ -35,7 +35,7 @@ export interface Storage {
   withNextWrite: (action: () => void) => void
   /** Waits for no next write. */
   flush: () => void
-  /** Resolves after a pause in which the app can handle a touch, and once no write is under way. */
+  /** Resolves once no write is under way. */
   idle: () => Promise<void>
 }
 
@@ -57,9 +57,9 @@ export function createStorage (keyValueStore: KeyValueStore, log: Log, onTrouble
     return texts
   }
 
-  const readMany: Storage['readMany'] = async (wanted, onDamaged) => {
-    const texts = await readTexts(wanted.map(record => record.key))
-    return wanted.map(({ key, schema }, index) => {
+  const readMany: Storage['readMany'] = async (records, onDamaged) => {
+    const texts = await readTexts(records.map(record => record.key))
+    return records.map(({ key, schema }, index) => {
       const text = texts.get(key)
       if (!text) return undefined
       try {
@@ -77,6 +77,7 @@ export function createStorage (keyValueStore: KeyValueStore, log: Log, onTrouble
     write,
     readMany,
     flush: queue.flushAll,
+    idle: queue.idle,
     read: async record => (await readMany([record]))[0],
 
     async listIds ({ prefix }) {
@@ -110,12 +111,6 @@ export function createStorage (keyValueStore: KeyValueStore, log: Log, onTrouble
       } finally {
         canWait = false
       }
-    },
-
-    async idle () {
-      // A tiny read makes the pause. A timer would take a whole frame, and Android stops timers in the background.
-      await store.getMany([records.format.key])
-      await queue.idle()
     },
   }
 }

@@ -26,6 +26,8 @@ function day (time: string): string {
   return isYesterday(time) ? 'yesterday' : `on ${new Date(time).toLocaleDateString('en-AU', { dateStyle: 'medium' })}`
 }
 
+const percent = (share: number) => `${Math.min(100, Math.floor(share * 100))}%`
+
 const refusal = (cause: string) => `${cause} Nothing was changed.`
 
 export const backup = {
@@ -41,8 +43,8 @@ export const backup = {
     'mixes to a new device. Imported music and purchases are not in it.',
 
   starting: 'Getting ready…',
-  writing: (songs: number) => `Writing… ${formatCount(songs, 'song')}`,
-  checking: (share: number) => `Checking the file… ${Math.floor(share * 100)}%`,
+  writing: (share: number) => `Writing… ${percent(share)}`,
+  checking: (share: number) => `Checking the file… ${percent(share)}`,
   merging: 'Adding to this device…',
   saved: (counts: Counts) => list(counts) ? `Backed up ${list(counts)}` : 'Saved an empty backup',
   restored: (counts: Counts) => list(counts) ? `Added ${list(counts)}` : 'This backup had nothing new to add',

@@ -18,7 +18,7 @@ const ROOM_FOR_LIKES = sizes.sidebar * 2 + sizes.dialog
 
 /** It lies over the feeds, where it covers neither the card nor its buttons. */
 function FeedsToast () {
-  return useIsShown('Discover') && <Toast />
+  return useIsShown('Discover') && <Toast edge='top' />
 }
 
 export function DiscoverScreen () {

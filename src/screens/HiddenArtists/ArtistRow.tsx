@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native'
 import { Cover } from '@/components/common/Artwork'
 import { Button } from '@/components/common/Button'
 import { Text } from '@/components/common/Text'
-import { useIsSeen } from '@/components/common/useIsSeen'
 import { useDispatch } from '@/components/useDispatch'
 import { unhideArtist } from '@/core/hiddenArtists'
 import { t } from '@/lang'
@@ -10,15 +9,9 @@ import { radii, sizes, spacing } from '@/theme'
 
 const words = t.settings.hiddenArtists
 
-export function ArtistRow ({ name, place }: { name: string, place: number }) {
+export function ArtistRow ({ name }: { name: string }) {
   const dispatch = useDispatch()
-  // The second tap of a double tap would land on the row that has moved up.
-  const isSeen = useIsSeen(`${place} ${name}`)
-
-  function unhide () {
-    if (isSeen) void dispatch(unhideArtist(name))
-  }
-
+  const unhide = () => dispatch(unhideArtist(name))
   return (
     <View style={styles.row}>
       <Cover url={undefined} seed={name} size={sizes.rowArtwork} radius={radii.pill} />
@@ -29,6 +22,13 @@ export function ArtistRow ({ name, place }: { name: string, place: number }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.xl, paddingRight: spacing.sm },
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+  },
   name: { flex: 1 },
 })

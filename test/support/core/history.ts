@@ -23,12 +23,14 @@ export const pastReactions = (count, fields = {}) => range(0, count).map(index =
 /** Adds reactions as a restore does, with no file. */
 export const mergeReactions = arriving => (_dispatch, _getState, { reactions }) => reactions.merge(arriving)
 
+const reactionValues = (disk): Record<string, string> =>
+  Object.fromEntries([...disk.values].filter(([key]) => /^(reactions|likes:|skips:|recordings:|taste:)/.test(key)))
+
 /** What is on the disk of a listener with this many reactions, as the app itself writes it. */
 export async function storedPast (count, fields = {}): Promise<Record<string, string>> {
   const world = createWorld()
   await (await world.launch({ onboarding: false })).run(mergeReactions(pastReactions(count, fields)))
-  const isOfReactions = ([key]) => /^(reactions|likes:|skips:|recordings:|taste:)/.test(key)
-  return Object.fromEntries([...world.disk.values].filter(isOfReactions))
+  return reactionValues(world.disk)
 }
 
 const readHead = disk => JSON.parse(disk.values.get('reactions') ?? 'null')
@@ -60,8 +62,8 @@ const readIndex = disk => ['like', 'skip'].map(kind => {
 
 /** The index on a disk, and the one that its reactions give when it is rebuilt. They must be equal. */
 export async function indexAndRebuilt (disk) {
-  const copy = createDisk(Object.fromEntries(disk.values))
+  const copy = createDisk(reactionValues(disk))
   if (readHead(disk)) copy.values.set('reactions', JSON.stringify({ ...readHead(disk), needsRebuild: true }))
-  await createWorld({ disk: copy }).launch()
+  await createWorld({ disk: copy }).launch({ onboarding: false })
   return [readIndex(disk), readIndex(copy)]
 }

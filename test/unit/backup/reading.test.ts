@@ -38,6 +38,8 @@ describe('a backup that an editor saved', () => {
     ['with microseconds', TEXT.replaceAll('.000Z', '.000000+0000')],
     ['with a space in its times, and no seconds', TEXT.replace(/T(\d\d:\d\d):00\.000Z/g, ' $1z')],
     ["with India's times", TEXT.replace(/[\d-]+T[\d:.]+Z/g, inIndia)],
+    ['with capitals in its fixed words', TEXT.replace(/"(like|preview|catalog)"/g, word => word.toUpperCase())],
+    ['with its numbers as text', TEXT.replace(/": ?(\d+)/g, '":"$1"')],
   ])('%s reads the same', async (_, text) => {
     expect(await read(sourceOf(text))).toMatchObject({ backup: LISTS, leftOut: { counts: {} } })
   })

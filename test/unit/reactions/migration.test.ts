@@ -15,13 +15,16 @@ const rowsOf = kind => Object.entries(FORMAT_1)
   .filter(([key]) => key.startsWith(`${kind}:`))
   .map(([, text]) => JSON.parse(text))
 
+const SWIPED = [...rowsOf('like'), ...rowsOf('skip')].map(row => row.snapshot)
+const CATALOG = songs(1, 200).map(listed => SWIPED.find(({ id }) => id === listed.id) ?? listed)
+
 let world
 
 const oldKeys = () => [...world.disk.values.keys()].filter(key => /^(like:|skip:|tallies:|likedPage:|ledger)/.test(key))
 
 function openDevice (changes = {}) {
   world = createWorld({ disk: createDisk({ ...FORMAT_1, ...changes }) })
-  world.music.songs = songs(1, 200)
+  world.music.songs = CATALOG
 }
 
 /** Stops the migration where it lists the old rows, and returns what lets it go on. */
@@ -51,7 +54,6 @@ beforeEach(() => {
 })
 
 it('moves every reaction with its time, feed and song, and leaves no old key', async () => {
-  world.music.songs = []
   await expectMigrated(await world.launch(), LIKED, 36)
 
   for (const kind of ['like', 'skip']) {
@@ -120,6 +122,16 @@ describe('while the migration runs', () => {
     await finish()
     expect([app.heard(), app.notices]).toEqual(['Song 74', []])
     await expectMigrated(app, LIKED, 37)
+  })
+
+  it("the feeds go by format 1's rule for recordings, and by today's once it ends", async () => {
+    const namesake = song(301, { title: 'Song 2 Ft. Under', artist: 'Artist 2' })
+    const reissue = song(302, { title: 'Song 4 (From "Baarish")', artist: 'Artist 4' })
+    world.music.feeds['genre-pop'] = [namesake, reissue]
+    await app.run(chooseFeed('genre-pop'))
+
+    await finish()
+    expect(app.cards()).toEqual([namesake])
   })
 
   it('Liked and hearts work, and what is done to them lasts', async () => {
