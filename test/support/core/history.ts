@@ -64,6 +64,9 @@ const readIndex = disk => ['like', 'skip'].map(kind => {
 export async function indexAndRebuilt (disk) {
   const copy = createDisk(reactionValues(disk))
   if (readHead(disk)) copy.values.set('reactions', JSON.stringify({ ...readHead(disk), needsRebuild: true }))
-  await createWorld({ disk: copy }).launch({ onboarding: false })
+  const world = createWorld({ disk: copy })
+  // A catalog would correct the copy's songs.
+  world.music.songs = []
+  await world.launch({ onboarding: false })
   return [readIndex(disk), readIndex(copy)]
 }

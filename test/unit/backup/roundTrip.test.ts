@@ -57,6 +57,15 @@ describe('a backup', () => {
     expect(JSON.parse(await saveBackup(app))).toMatchObject({ ...original, createdAt: expect.any(String), reactions })
   })
 
+  it('with mixes and all of a song\'s details is restored with nothing lost', async () => {
+    const text = readFileSync('test/fixtures/backup-v1-mixes.json', 'utf8')
+    world.music.songs = []
+    const app = await world.launch({ onboarding: false })
+
+    expect(await restore(app, text)).toMatch(/^Added 2 likes, 4 skips, .* and 1 mix$/)
+    expect(JSON.parse(await saveBackup(app))).toEqual({ ...JSON.parse(text), createdAt: expect.any(String) })
+  })
+
   it('of 100,000 reactions comes in and goes out whole', async () => {
     const fields = { album: 'बारिश की रात 🌧' }
     world.music.songs = songs(1, 100, fields)
