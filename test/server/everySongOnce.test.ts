@@ -9,8 +9,9 @@ import { selectLastSwipe } from '@/store/reactions/selectors'
 import { range } from '@/utils/lists'
 import { createRandom } from '../../dev/catalog/random'
 import { createDisk, createWorld, settle, titles } from '../support/core'
-import { DAY_MS, statusOf } from '../support/core/feeds'
-import { daysFromNow, setUpCatalog } from './support/catalog'
+import { DAY_MS, statusOf, swipeToTheEnd, untilFetched } from '../support/core/feeds'
+import { daysFromNow, row as plainRow, setUpCatalog } from './support/catalog'
+import { startDatabaseProxy } from './support/databaseProxy'
 
 const catalog = setUpCatalog()
 
@@ -40,11 +41,6 @@ async function save (run, rows) {
   if (rows.length > 0) await catalog.load(rows)
 }
 
-async function untilIdle ({ app }) {
-  do await settle()
-  while (Object.values(app.state().feeds.fetching).includes(true))
-}
-
 /** Here a title names a recording. */
 function unreactedIn (run, feedId) {
   const isOnOffer = row => FEEDS[feedId](row, run) && row.releaseDate <= daysFromNow(0) && !run.reacted.has(row.title)
@@ -53,7 +49,7 @@ function unreactedIn (run, feedId) {
 
 /** Waits for the app to catch up with what the listener did, and checks what it then shows. */
 async function look (run) {
-  await untilIdle(run)
+  await untilFetched(run.app)
   const cards = titles(run.app.cards())
   expect(cards.filter(title => run.reacted.has(title))).toEqual([])
   expect(new Set(cards).size).toBe(cards.length)
@@ -71,7 +67,7 @@ async function swipe (run, count) {
 
 async function close (run) {
   run.app.device.setForeground(false)
-  await untilIdle(run)
+  await untilFetched(run.app)
 }
 
 const steps = {
@@ -140,6 +136,9 @@ async function expectEverySongOffered (run) {
   }
 }
 
+const stopClock = () =>
+  jest.useFakeTimers({ now: Date.UTC(2027, 0, 7), doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
+
 afterEach(() => jest.useRealTimers())
 
 it('offers every song of a feed, brings back none with a reaction, and never falsely says it has no more', async () => {
@@ -147,7 +146,7 @@ it('offers every song of a feed, brings back none with a reaction, and never fal
   const script = fc.array(step, { maxLength: 40, size: 'max' })
 
   await fc.assert(fc.asyncProperty(fc.noShrink(fc.nat()), script, async (seed, names) => {
-    jest.useFakeTimers({ now: Date.UTC(2027, 0, 7), doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
+    stopClock()
     await catalog.empty()
     const world = createWorld({ music: catalog.client })
     const run = { world, random: createRandom(seed), rows: new Map(), chart: [], reacted: new Set(), serial: 0 }
@@ -158,4 +157,26 @@ it('offers every song of a feed, brings back none with a reaction, and never fal
     for (const name of names) await steps[name](run)
     await expectEverySongOffered(run)
   }), { seed: Number(process.env.SEED ?? 2027), numRuns: Number(process.env.RUNS ?? 12) })
+})
+
+it('goes on by itself once PostgreSQL is back, and never blames the connection', async () => {
+  await catalog.load(range(0, 40).map(serial => plainRow(`song-${serial}`, { preview: `v1/media/${serial}.m4a` })))
+  const proxy = await startDatabaseProxy(catalog.env.DATABASE_URL)
+  try {
+    const { client } = await catalog.serve({ DATABASE_URL: proxy.url })
+    stopClock()
+    const app = await createWorld({ music: client }).launch()
+    await untilFetched(app)
+
+    proxy.goDown()
+    expect(await swipeToTheEnd(app)).toHaveLength(25)
+    expect(statusOf(app)).toBe('failed')
+
+    proxy.comeBack()
+    jest.advanceTimersByTime(30_000)
+    await untilFetched(app)
+    expect(await swipeToTheEnd(app)).toHaveLength(15)
+  } finally {
+    proxy.close()
+  }
 })

@@ -1,8 +1,15 @@
 import { selectDeckStatus } from '@/store/feeds/selectors'
+import { settle } from '.'
 
 export const DAY_MS = 24 * 3_600_000
 
 export const statusOf = app => selectDeckStatus(app.state())
+
+/** For a real server, whose answers take real time. */
+export async function untilFetched (app) {
+  do await settle()
+  while (Object.values(app.state().feeds.fetching).includes(true))
+}
 
 /** Skips every card, and resolves to their titles. */
 export async function swipeToTheEnd (app) {
@@ -10,6 +17,7 @@ export async function swipeToTheEnd (app) {
   while (app.cards().length > 0) {
     seen.push(app.cards()[0].title)
     await app.swipe('skip')
+    await untilFetched(app)
   }
   return seen
 }
