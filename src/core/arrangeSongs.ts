@@ -1,4 +1,3 @@
-import { lruMemoize } from '@reduxjs/toolkit'
 import type { Song } from '@/types/song'
 import { compareText, sortKey } from '@/utils/sorting'
 import { type Genre, genresOf } from '../../common/feeds/genres'
@@ -15,6 +14,9 @@ interface Entry {
 export const SONG_ORDERS = ['newest', 'oldest', 'title', 'artist', 'album'] as const
 
 export type SongOrder = typeof SONG_ORDERS[number]
+
+/** No more than the first read of Liked brings. */
+const LATEST_ENTRIES = 40
 
 /** Sorts after any text, for a song with no album. */
 const LAST = '\uffff'
@@ -35,30 +37,30 @@ export function sortEntries<Item extends Entry> (entries: readonly Item[], order
     .map(({ entry }) => entry)
 }
 
-/** How many songs have each of the catalog's names for a genre. There are far fewer names than songs. */
-const countGenreNames = lruMemoize((entries: readonly Entry[]): Map<string, number> => {
-  const counts = new Map<string, number>()
+/** The catalog's names for these songs' genres. There are far fewer names than songs. */
+function genreNames (entries: readonly Entry[]): string[] {
+  const names = new Set<string>()
   for (const { snapshot: { genre } } of entries) {
-    if (genre) counts.set(genre, (counts.get(genre) ?? 0) + 1)
+    if (genre) names.add(genre)
   }
-  return counts
-})
+  return [...names]
+}
 
-/** The genres of these songs as Discover names them, the commonest first. "Indie Rock" is both Indie and Rock. */
+/**
+ * The genres of these songs as Discover names them, so "Indie Rock" is both Indie and Rock. Those liked most of late
+ * come first, which also keeps the order still while older songs are being read.
+ */
 export function listGenres (entries: readonly Entry[]): Genre[] {
-  const genres = new Map<string, Genre & { count: number }>()
-  for (const [name, count] of countGenreNames(entries)) {
-    for (const genre of genresOf(name)) {
-      genres.set(genre.id, { ...genre, count: count + (genres.get(genre.id)?.count ?? 0) })
-    }
-  }
-  return [...genres.values()].sort((a, b) => b.count - a.count || compareText(a.id, b.id))
+  const lately = entries.slice(0, LATEST_ENTRIES).flatMap(({ snapshot }) => genresOf(snapshot.genre ?? ''))
+  const countLately = ({ id }: Genre) => lately.filter(genre => genre.id === id).length
+  const genres = new Map(genreNames(entries).flatMap(genresOf).map(genre => [genre.id, genre]))
+  return [...genres.values()].sort((a, b) => countLately(b) - countLately(a))
 }
 
 export function filterByGenre<Item extends Entry> (entries: readonly Item[], genreId?: string): readonly Item[] {
   if (genreId === undefined) return entries
   const isOfGenre = (name: string) => genresOf(name).some(genre => genre.id === genreId)
-  const names = new Set<string | undefined>([...countGenreNames(entries).keys()].filter(isOfGenre))
+  const names = new Set<string | undefined>(genreNames(entries).filter(isOfGenre))
   return entries.filter(entry => names.has(entry.snapshot.genre))
 }
 

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { Chip } from '@/components/common/Chip'
 import { Text } from '@/components/common/Text'
 import { useDispatch } from '@/components/useDispatch'
@@ -6,7 +6,7 @@ import { toggleStartingGenre } from '@/core/recommendations/deal'
 import { t } from '@/lang'
 import { useIsOffline } from '@/store/network/hooks'
 import { useStartingGenres } from '@/store/recommendations/hooks'
-import { spacing } from '@/theme'
+import { colors, radii, spacing } from '@/theme'
 
 /** Offers For You's first genres to a listener with no likes. It gives up its room to the offline banner. */
 export function GenreStarter () {
@@ -15,30 +15,36 @@ export function GenreStarter () {
   if (useIsOffline() || genres.length === 0) return null
 
   return (
-    <ScrollView
-      horizontal
-      role='group'
-      aria-label={t.recommendations.startingGenres}
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.chips}
-    >
+    <View role='group' aria-label={t.recommendations.startingGenres} style={styles.bar}>
       <Text variant='note' weight='semibold' tone='cyan' isTight>{t.recommendations.startWith}</Text>
-      {genres.map(({ id, label, isChosen }) => (
-        <Chip
-          key={id}
-          label={label}
-          aria-label={t.recommendations.startWithGenre(label)}
-          icon={isChosen ? 'checkmark' : 'add'}
-          isSelected={isChosen}
-          onPress={() => dispatch(toggleStartingGenre(id))}
-        />
-      ))}
-    </ScrollView>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+        {genres.map(({ id, label, isChosen }) => (
+          <Chip
+            key={id}
+            label={label}
+            aria-label={t.recommendations.startWithGenre(label)}
+            icon={isChosen ? 'checkmark' : 'add'}
+            isSelected={isChosen}
+            onPress={() => dispatch(toggleStartingGenre(id))}
+          />
+        ))}
+      </ScrollView>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
-  chips: { alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.xl, paddingRight: spacing.lg },
+  // Its own ground sets it apart from the feeds' chips above it.
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.xs,
+    paddingLeft: spacing.lg,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.cyanTint,
+  },
+  chips: { gap: spacing.xs, paddingRight: spacing.xs },
 })

@@ -54,7 +54,7 @@ function NoSongs ({ list: { isLoading, failure, retry } }: { list: RemoteList<So
 
 export function ArtistScreen (props: RouteProps['Artist']) {
   const { name, similar, list, loadMore } = useArtist(props.name)
-  const { hasSidebar } = useLayout()
+  const { hasSidebar, isWide } = useLayout()
   const { setTitle } = useScreen()
   const [isScrolled, setIsScrolled] = useState(false)
   const origin = useMemo(() => ({ kind: 'artist', id: artistKey(name), name }) as const, [name])
@@ -64,11 +64,13 @@ export function ArtistScreen (props: RouteProps['Artist']) {
   const title = isScrolled && !hasSidebar ? name : t.navigation.titles.Artist
   useEffect(() => { setTitle(title) }, [setTitle, title])
 
+  // The page already names the artist, and a wide one has a column for the album.
+  const albumLine = ({ artist, album }: Song) => !isWide && artist === name && album ? { subtitle: album } : {}
   const lastTopSong = similar.length > 0 ? Math.min(TOP_SONGS, songs.length) - 1 : undefined
   const renderRow = (row: SongRowProps, index: number) => (
     <>
       {index - 1 === lastTopSong && <SectionTitle>{t.artist.moreSongs}</SectionTitle>}
-      <SongRow {...row} hasHeart accessory={<SongColumns song={row.song} />} />
+      <SongRow {...row} {...albumLine(row.song)} hasHeart accessory={<SongColumns song={row.song} />} />
       {index === lastTopSong && <SimilarArtists artists={similar} />}
     </>
   )
