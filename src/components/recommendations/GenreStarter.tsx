@@ -16,7 +16,9 @@ export function GenreStarter () {
 
   return (
     <View role='group' aria-label={t.recommendations.startingGenres} style={styles.bar}>
-      <Text variant='note' weight='semibold' tone='cyan' isTight>{t.recommendations.startWith}</Text>
+      <Text variant='note' weight='semibold' tone='cyan' isTight style={styles.label}>
+        {t.recommendations.startWith}
+      </Text>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
         {genres.map(({ id, label, isChosen }) => (
           <Chip
@@ -46,5 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.cyanTint,
   },
+  label: { flexShrink: 0 },
   chips: { gap: spacing.xs, paddingRight: spacing.xs },
 })

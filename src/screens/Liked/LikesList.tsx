@@ -5,15 +5,12 @@ import { IconButton } from '@/components/common/IconButton'
 import { SearchField } from '@/components/common/SearchField'
 import { SkeletonRows } from '@/components/common/Skeleton'
 import { StateMessage, StateView } from '@/components/common/StateView'
-import { type SelectionAction, SelectionBar } from '@/components/song/SelectionBar'
 import { SongList } from '@/components/song/SongList'
 import type { SongRowProps } from '@/components/song/SongRow'
 import { useDispatch } from '@/components/useDispatch'
 import { SONG_ORDERS, type SongOrder } from '@/core/arrangeSongs'
-import { unlike, unlikeAll } from '@/core/reactions/react'
-import { shareSongs } from '@/core/sharing'
+import { unlike } from '@/core/reactions/react'
 import { t } from '@/lang'
-import { useAccess } from '@/store/auth/hooks'
 import { spacing } from '@/theme'
 import type { IconName } from '@/types/icon'
 import { DateHeading, FilterChips, NothingYet } from './parts'
@@ -46,28 +43,9 @@ function SortButton ({ order: current, onChange }: Likes['sort']) {
   return <IconButton isFilled icon='swap-vertical' size='sm' tone={tone} label={t.liked.sort} onPress={openMenu} />
 }
 
-function useSelectionActions (): SelectionAction[] {
-  const dispatch = useDispatch()
-  const navigator = useNavigator()
-  const isSubscriber = useAccess() === 'subscriber'
-
-  const addToPlaylist: SelectionAction = {
-    icon: 'add-circle-outline',
-    label: t.common.addToPlaylist,
-    shortLabel: t.songs.playlist,
-    onPress: songs => navigator.open('AddToPlaylist', { songs }),
-  }
-  return [
-    { icon: 'share-outline', label: t.songs.share, onPress: songs => dispatch(shareSongs(songs)) },
-    ...isSubscriber ? [addToPlaylist] : [],
-    { ...UNLIKE, isDestructive: true, onPress: songs => dispatch(unlikeAll(songs)) },
-  ]
-}
-
 export function LikesList ({ likes, header }: { likes: Likes, header: ReactElement | null }) {
   const { list, entries, selection, isComplete, retry, sort } = likes
   const dispatch = useDispatch()
-  const actions = useSelectionActions()
   const isByDate = sort.order === 'newest' || sort.order === 'oldest'
 
   const renderRow = useCallback((row: SongRowProps, index: number) => (
@@ -83,27 +61,24 @@ export function LikesList ({ likes, header }: { likes: Likes, header: ReactEleme
   }
 
   return (
-    <>
-      <SongList
-        {...list}
-        selection={selection}
-        renderRow={renderRow}
-        ListHeaderComponent={
-          <>
-            <View style={styles.tools}>
-              <SearchField {...likes.search} placeholder={t.liked.search(likes.total)} style={styles.search} />
-              <SortButton {...sort} />
-            </View>
-            <FilterChips {...likes.genreFilter} label={t.liked.genreFilter} />
-            {entries.length > 0 && header}
-            {retry && <StateMessage {...UNREADABLE} action={retry} />}
-          </>
-        }
-        ListEmptyComponent={isComplete ? <StateMessage icon='search' {...t.liked.noMatches} /> : null}
-        ListFooterComponent={isComplete || retry ? null : <SkeletonRows count={2} />}
-      />
-      <SelectionBar selection={selection} origin={list.origin} actions={actions} />
-    </>
+    <SongList
+      {...list}
+      selection={selection}
+      renderRow={renderRow}
+      ListHeaderComponent={
+        <>
+          <View style={styles.tools}>
+            <SearchField {...likes.search} placeholder={t.liked.search(likes.total)} style={styles.search} />
+            <SortButton {...sort} />
+          </View>
+          <FilterChips {...likes.genreFilter} label={t.liked.genreFilter} />
+          {entries.length > 0 && header}
+          {retry && <StateMessage {...UNREADABLE} action={retry} />}
+        </>
+      }
+      ListEmptyComponent={isComplete ? <StateMessage icon='search' {...t.liked.noMatches} /> : null}
+      ListFooterComponent={isComplete || retry ? null : <SkeletonRows count={2} />}
+    />
   )
 }
 
