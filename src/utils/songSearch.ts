@@ -1,1 +1,0 @@
-export { songSearch } from '../../common/matching/search'
