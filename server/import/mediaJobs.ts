@@ -12,7 +12,8 @@ export async function mapOnEveryCore<Item, Result> (
   { progress }: SourceTools,
   job: (item: Item) => Promise<Result | undefined>,
 ): Promise<Map<Item, Result>> {
-  const concurrency = availableParallelism()
+  // The spare job fills a core while another waits for the disk or the database.
+  const concurrency = availableParallelism() + 1
   let done = 0
   let spentMs = 0
 

@@ -14,8 +14,9 @@ const PHRASE = framesIn(8)
 const MIN_REPEAT_DISTANCE = framesIn(20)
 const VOICE_WEIGHT = 0.4
 const LEAD_IN_WEIGHT = 0.15
-/** As a share of the song's mean power. */
+/** Both are shares of the song's mean power. */
 const SILENCE = 0.001
+const NOISE_FLOOR = 0.0001
 
 const sum = (values: Float32Array): number => values.reduce((total, value) => total + value, 0)
 const mean = (values: Float32Array): number => sum(values) / values.length
@@ -86,7 +87,7 @@ export function findHook (frames: Frame[], previewSeconds: number): number {
   const starts = frames.length - framesIn(previewSeconds)
   if (starts <= 0 || meanPower === 0) return 0
 
-  const changes = spectralChanges(frames, meanPower * SILENCE / BANDS / 10)
+  const changes = spectralChanges(frames, meanPower * NOISE_FLOOR / BANDS)
   const movements = Float32Array.from(changes, change => Math.sqrt(dot(change, change)))
   const directions = changes.map((change, at) => change.map(value => value / (movements[at] || 1)))
   const levels = powers.map(power => Math.log(power + meanPower * SILENCE))
