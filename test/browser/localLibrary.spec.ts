@@ -1,4 +1,4 @@
-import { COVER, mp3, PDF, userFrame, wav } from '../support/audioFiles'
+import { alac, COVER, mp3, PDF, userFrame, wav } from '../support/audioFiles'
 import { expect, expectAccessible, expectSilence, expectSound, openApp, openTab, screen, test } from './support'
 import { importFiles } from './support/localLibrary'
 
@@ -202,4 +202,12 @@ test('selected tracks make a mix, in which one is edited and another is moved', 
 
   await titlesFromTop(page).toEqual(['C', 'A'])
   await expect(rows(page).filter({ hasText: 'June' })).toBeVisible()
+})
+
+test('a track in a codec that the browser lacks names that codec', async ({ page }) => {
+  await openOfflineLibrary(page)
+  await importFiles(page, { 'lossless.m4a': alac() })
+  await expectSound(page)
+  await titles(page).click()
+  await expect(page.getByTestId('mini-player')).toContainText("This device can't play ALAC audio")
 })

@@ -131,3 +131,6 @@ export function m4a (options: Options & { brand?: string, trackMeta?: boolean } 
   const silence = Buffer.alloc(frames * SILENT_AAC.length, bytes(SILENT_AAC))
   return bytes(fileType, box('mdat', silence), box('moov', header, track, userData))
 }
+
+/** An M4A that says it holds Apple Lossless. */
+export const alac = () => bytes(m4a().toString('latin1').replace('mp4a', 'alac').replace('esds', 'free'))

@@ -2,6 +2,7 @@ import { MAX_IMPORT_BYTES } from '@/config/imports'
 import { formatCount, formatFileSize, formatNumber } from '@/utils/format'
 
 const MINUTE_MS = 60_000
+const NO_BREAK_SPACE = '\u00a0'
 
 const tracks = (count: number) => formatCount(count, 'track')
 
@@ -62,7 +63,8 @@ export const localLibrary = {
   facts: (...facts: Array<string | undefined>) => facts.filter(Boolean).join(' · '),
   playingTime (ms: number) {
     const minutes = Math.max(1, Math.round(ms / MINUTE_MS))
-    return minutes < 60 ? `${minutes} min` : `${formatNumber(Math.floor(minutes / 60))} hr ${minutes % 60} min`
+    const hours = minutes < 60 ? '' : `${formatNumber(Math.floor(minutes / 60))} hr `
+    return `${hours}${minutes % 60} min`.replace(/ /g, NO_BREAK_SPACE)
   },
   disc: (number: number) => `Disc ${number}`,
   untitled: 'Untitled',

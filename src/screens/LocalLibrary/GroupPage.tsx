@@ -1,7 +1,8 @@
 import { useMemo } from 'react'
-import { FlatList, StyleSheet } from 'react-native'
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native'
 import { SectionTitle } from '@/components/common/SectionTitle'
 import { StateMessage, StateView } from '@/components/common/StateView'
+import { Text } from '@/components/common/Text'
 import { useLayout } from '@/components/common/useLayout'
 import { ListHeading } from '@/components/library/ListHeading'
 import { useScreen } from '@/components/screen/ScreenContext'
@@ -63,38 +64,61 @@ function MixAdvice ({ mix }: { mix: TrackGroup }) {
     : <StateMessage icon='musical-notes' {...words.mixes.empty} />
 }
 
+function Heading ({ group }: { group: TrackGroup }) {
+  const { kind, id, name } = group
+  const { isWide, isShort } = useLayout()
+  const menuButton = kind === 'mix' && id !== FAVOURITES_ID && <MixMenuButton mix={group} />
+  const renderCover = (size: number) => <GroupCover group={group} size={size} />
+
+  if (!isWide || isShort) {
+    return (
+      <ListHeading id={id} name={name} summary={summaryOf(group)} renderCover={renderCover} isCompact={isShort}>
+        {menuButton}
+      </ListHeading>
+    )
+  }
+  return (
+    <View style={styles.largeHeading}>
+      {renderCover(sizes.sidebarCover)}
+      <View style={styles.titleLine}>
+        <View style={styles.fill}>
+          <Text role='heading' variant='title' numberOfLines={3}>{name}</Text>
+          <Text variant='note' tone='secondary'>{summaryOf(group)}</Text>
+        </View>
+        {menuButton}
+      </View>
+    </View>
+  )
+}
+
 function GroupDetail ({ group }: { group: TrackGroup }) {
   const { kind, id, name, tracks } = group
-  const { isShort } = useLayout()
+  const { hasSidebar } = useLayout()
   const songs = useMemo(() => tracks.map(songOf), [tracks])
   const origin = useMemo(() => ({ kind, id, name }), [kind, id, name])
-  const isEmpty = tracks.length === 0
-  const menuButton = kind === 'mix' && id !== FAVOURITES_ID && <MixMenuButton mix={group} />
+  const albums = kind === 'localArtist' && <ArtistAlbums artist={group} />
 
-  const header = (
+  const overview = (
     <>
-      <ListHeading
-        id={id}
-        name={name}
-        summary={summaryOf(group)}
-        renderCover={size => <GroupCover group={group} size={size} />}
-        isCompact={isShort || isEmpty}
-      >
-        {isEmpty && menuButton}
-      </ListHeading>
-      {!isEmpty && <PlayAllBar songs={songs} origin={origin} style={styles.bar}>{menuButton}</PlayAllBar>}
-      {kind === 'localArtist' && <ArtistAlbums artist={group} />}
+      <Heading group={group} />
+      {songs.length > 0 && <PlayAllBar songs={songs} origin={origin} style={styles.bar} />}
     </>
   )
+
   return (
-    <TrackList
-      group={group}
-      tracks={tracks}
-      songs={songs}
-      origin={origin}
-      ListHeaderComponent={header}
-      ListFooterComponent={kind === 'mix' ? <MixAdvice mix={group} /> : null}
-    />
+    <View style={styles.page}>
+      {hasSidebar && <ScrollView alwaysBounceVertical={false} style={styles.sidebar}>{overview}</ScrollView>}
+      <View style={styles.fill}>
+        <TrackList
+          group={group}
+          tracks={tracks}
+          songs={songs}
+          origin={origin}
+          ListHeaderComponent={<>{!hasSidebar && overview}{albums}</>}
+          ListFooterComponent={kind === 'mix' ? <MixAdvice mix={group} /> : null}
+        />
+      </View>
+    </View>
   )
 }
 
@@ -113,6 +137,11 @@ export const LocalArtistScreen = ({ id }: { id: string }) => <GroupPage kind='lo
 export const MixScreen = ({ id }: { id: string }) => <GroupPage kind='mix' id={id} />
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { flex: 1, flexDirection: 'row' },
+  sidebar: { flexGrow: 0, flexShrink: 0, width: sizes.sidebar },
+  largeHeading: { gap: spacing.md, margin: spacing.lg, marginTop: spacing.sm },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   bar: { maxWidth: sizes.dialog, marginHorizontal: spacing.lg, marginBottom: spacing.md },
   albums: { paddingHorizontal: spacing.md },
 })

@@ -18,7 +18,7 @@ import { discOf } from '@/store/localLibrary/order'
 import type { LocalTrack } from '@/types/localTrack'
 import type { MenuItem } from '@/types/navigation'
 import type { Song } from '@/types/song'
-import { trackRowProps } from './trackRows'
+import { groupRow, libraryRow } from './trackRows'
 
 interface TrackListProps extends ComponentProps<typeof SongList> {
   /** One for each song. */
@@ -40,7 +40,7 @@ function useRowProps (tracks: readonly LocalTrack[], group?: TrackGroup) {
   return useCallback((song: Song, index: number): Partial<SongRowProps> => {
     const track = tracks[index]
     if (!track) return {}
-    const row = trackRowProps(track, isWide, group)
+    const row = group ? groupRow(track, isWide, group) : libraryRow(track, isWide)
     if (!missing[track.id]) return row
 
     const offerRemoval = () => navigator.open('Confirm', {

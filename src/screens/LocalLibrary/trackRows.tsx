@@ -53,19 +53,30 @@ function FavouriteMark ({ track }: { track: LocalTrack }) {
   return useIsFavourite(track) && <Icon name='heart' size='xs' tone='pink' />
 }
 
-/** What a track's row shows, in the list of all tracks or on the page of a group, which it doesn't repeat. */
-export function trackRowProps (track: LocalTrack, isWide: boolean, group?: TrackGroup): Partial<SongRowProps> {
+/** A row in the list of all tracks. A tablet has its facts in columns. */
+export function libraryRow (track: LocalTrack, isWide: boolean): Partial<SongRowProps> {
   const cells = cellsOf(track)
-  const isAlbum = group?.kind === 'localAlbum'
-  const subtitle = group?.kind === 'localArtist' && !isWide ? track.album : track.artist
+  return {
+    subtitle: track.artist,
+    detail: isWide ? undefined : t.localLibrary.facts(cells.time, cells.size, cells.format),
+    accessory: <><FavouriteMark track={track} />{isWide && <Columns cells={cells} />}</>,
+  }
+}
+
+/** A row on the page of an album, an artist or a mix. It leaves out what the page's heading says. */
+export function groupRow (track: LocalTrack, isWide: boolean, group: TrackGroup): Partial<SongRowProps> {
+  const { kind, id, name, artist } = group
+  // On a phone, a mix needs the room for its handles.
+  const showsTime = isWide || kind !== 'mix'
+  const isAlbum = kind === 'localAlbum'
+  const pageArtist = kind === 'localArtist' ? name : artist
+  const facts = [track.artist === pageArtist ? undefined : track.artist, isAlbum ? undefined : track.album]
   const row = {
-    subtitle: subtitle === group?.artist ? undefined : subtitle,
-    detail: isWide || group ? undefined : t.localLibrary.facts(cells.time, cells.size, cells.format),
+    subtitle: t.localLibrary.facts(...facts) || undefined,
     accessory: (
       <>
-        {group?.id !== FAVOURITES_ID && <FavouriteMark track={track} />}
-        {isWide && <Columns cells={isAlbum ? { ...cells, album: undefined } : cells} />}
-        {!isWide && group && <Text variant='note' tone='secondary'>{cells.time}</Text>}
+        {id !== FAVOURITES_ID && <FavouriteMark track={track} />}
+        {showsTime && <Text variant='note' tone='secondary'>{cellsOf(track).time}</Text>}
       </>
     ),
   }

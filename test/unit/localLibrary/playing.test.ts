@@ -3,7 +3,7 @@ import { playList } from '@/core/playback/list'
 import { queueNext } from '@/core/playback/queue'
 import { playNext } from '@/core/playback/transport'
 import { lineAt, parseLyrics } from '@/utils/lyrics'
-import { describedFrame, m4a, timedLyricsFrame, userFrame } from '../../support/audioFiles'
+import { alac, describedFrame, timedLyricsFrame, userFrame } from '../../support/audioFiles'
 import { pickable } from '../../support/files'
 import { createUnlockedWorld, openLibrary, tagged } from '../../support/localLibrary'
 
@@ -55,8 +55,7 @@ describe('loudness', () => {
 })
 
 test('a track that fails names a codec that the device may lack, or its missing file', async () => {
-  const alac = Buffer.from(m4a({ title: 'A' }).toString('latin1').replace('mp4a', 'alac'), 'latin1')
-  await app.import(pickable('A.m4a', alac))
+  await app.import(pickable('A.m4a', alac()))
   world.sources.isBroken = () => true
   await app.play('A')
   expect(app.notices.at(-1)).toContain("can't play ALAC")
