@@ -51,34 +51,45 @@ function totalOf (tracks: readonly LocalTrack[]): string {
   return words.facts(words.tracks.count(tracks.length), formatFileSize(bytes))
 }
 
-export function AllTracks ({ query }: { query: string }) {
+function useMatchingTracks (query: string) {
   const dispatch = useDispatch()
-  const { width, isWide } = useLayout()
   const isLoading = useLocalLibraryStatus() === 'loading'
-  const order = useTrackOrder()
   const library = useTracks()
   const tracks = useMemo(() => trackSearch.filter(library, query), [library, query])
   const songs = useMemo(() => tracks.map(songOf), [tracks])
 
-  const list = useRef<FlashListRef<Song>>(null)
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [order, query])
-
   const loadAll = useCallback(async () => {
     return trackSearch.filter(await dispatch(readAllTracks()), query).map(songOf)
   }, [dispatch, query])
-  const playable = { songs, origin: ORIGIN, loadAll: isLoading ? loadAll : undefined }
+  return { tracks, isLoading, playable: { songs, origin: ORIGIN, loadAll: isLoading ? loadAll : undefined } }
+}
+
+/** The count and size of the tracks that match, and the buttons that play and sort them. */
+export function TracksOverview ({ query, isOneLine }: { query: string, isOneLine?: boolean }) {
+  const { tracks, isLoading, playable } = useMatchingTracks(query)
+  return (
+    <View style={[styles.header, isOneLine && styles.line]}>
+      <Text variant={isOneLine ? 'card' : 'note'} tone={isOneLine ? 'text' : 'secondary'} style={styles.total}>
+        {isLoading ? words.counting : totalOf(tracks)}
+      </Text>
+      <PlayAllBar {...playable} style={isOneLine && styles.buttons}><SortButton /></PlayAllBar>
+    </View>
+  )
+}
+
+export function AllTracks ({ query, hasOverview }: { query: string, hasOverview: boolean }) {
+  const { isWide } = useLayout()
+  const { tracks, isLoading, playable } = useMatchingTracks(query)
+  const order = useTrackOrder()
+
+  const list = useRef<FlashListRef<Song>>(null)
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [order, query])
 
   if (tracks.length === 0 && !isLoading) return <StateView icon='search' {...words.tracks.noMatches} />
 
-  const isOneLine = width >= sizes.column
   const header = (
     <>
-      <View style={[styles.header, isOneLine && styles.line]}>
-        <Text variant={isOneLine ? 'card' : 'note'} tone={isOneLine ? 'text' : 'secondary'} style={styles.total}>
-          {isLoading ? words.counting : totalOf(tracks)}
-        </Text>
-        <PlayAllBar {...playable} style={isOneLine && styles.buttons}><SortButton /></PlayAllBar>
-      </View>
+      {hasOverview && <TracksOverview query={query} isOneLine={isWide} />}
       {isWide && <ColumnTitles />}
     </>
   )
