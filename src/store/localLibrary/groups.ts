@@ -1,9 +1,10 @@
 import { t } from '@/lang'
 import type { LocalTrack } from '@/types/localTrack'
+import { compareText, sortKey } from '@/utils/sorting'
 import { artistKey, wholeArtists } from '../../../common/matching/artists'
 import { oncePerItem } from '../../../common/matching/oncePerItem'
 import { textKey } from '../../../common/matching/text'
-import { compareText, discOf, sortKey } from './order'
+import { discOf } from './order'
 
 /** An album, an artist or a mix. Without its tracks, it is the origin of a queue. */
 export interface TrackGroup {

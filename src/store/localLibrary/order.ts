@@ -1,20 +1,11 @@
 import type { LocalTrack } from '@/types/localTrack'
 import type { Preferences } from '@/types/preferences'
+import { compareText, sortKey } from '@/utils/sorting'
 import { oncePerItem } from '../../../common/matching/oncePerItem'
-import { foldWords } from '../../../common/matching/text'
 
 export type TrackOrder = Preferences['offlineSort']
 
 type Comparison<Item> = (a: Item, b: Item) => number
-
-export const compareText: Comparison<string> = (a, b) => Number(a > b) - Number(a < b)
-
-/**
- * Sets case and accents aside, and puts "Part 2" before "Part 10".
- * On Hermes, `Intl.Collator` makes a native call for each pair.
- */
-export const sortKey = (text: string): string =>
-  foldWords(text).join(' ').replace(/\d+/g, digits => digits.padStart(16, '0'))
 
 function alphabetically (textOf: (track: LocalTrack) => string): Comparison<LocalTrack> {
   const keyOf = oncePerItem((track: LocalTrack) => sortKey(textOf(track)))

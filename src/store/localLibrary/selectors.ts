@@ -5,12 +5,13 @@ import { FAVOURITES_ID, type Mix } from '@/types/mix'
 import type { Song } from '@/types/song'
 import { isPresent } from '@/utils/lists'
 import { fileKeyOf, trackIdOf } from '@/utils/localSongs'
+import { compareText } from '@/utils/sorting'
 import { oncePerItem } from '../../../common/matching/oncePerItem'
 import { selectCurrentSong } from '../player/selectors'
 import { selectOwns } from '../purchases/selectors'
 import type { RootState } from '../reducer'
 import { groupAlbums, groupArtists, type TrackGroup } from './groups'
-import { byAlbum, byDiscAndTrack, compareText } from './order'
+import { byAlbum, byDiscAndTrack } from './order'
 
 export const selectLocalLibraryStatus = (state: RootState) => state.localLibrary.status
 export const selectTracks = (state: RootState) => state.localLibrary.tracks
