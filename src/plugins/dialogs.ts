@@ -1,5 +1,7 @@
-import { unlink } from '@dr.pogodin/react-native-fs'
-import { type DocumentPickerOptions, errorCodes, isErrorWithCode, pick, saveDocuments, types } from '@react-native-documents/picker'
+import { exists, unlink } from '@dr.pogodin/react-native-fs'
+import {
+  type DocumentPickerOptions, errorCodes, isErrorWithCode, pick, saveDocuments, types,
+} from '@react-native-documents/picker'
 import type { FileDialogs, PickedFile } from '@/types/files'
 import { documentUrl, pickedPath, picksAreCopies } from './paths'
 
@@ -25,13 +27,16 @@ export const dialogs: FileDialogs = {
   pickDocument: async () => (await pickFiles({ type: types.allFiles }))[0],
 
   async release (file) {
-    // This rejects once the copy has been moved in. Any other that stays is in a folder that iOS empties by itself.
-    if (picksAreCopies()) await unlink(pickedPath(file)).catch(() => {})
+    if (!picksAreCopies()) return
+    const copy = pickedPath(file)
+    // A copy that was imported has been moved away.
+    if (await exists(copy)) await unlink(copy)
   },
 
   async save (path, mimeType) {
     const fileName = path.slice(path.lastIndexOf('/') + 1)
-    const [saved] = await unlessCancelled(saveDocuments({ sourceUris: [documentUrl(path)], fileName, mimeType, copy: true }))
+    const dialog = saveDocuments({ sourceUris: [documentUrl(path)], fileName, mimeType, copy: true })
+    const [saved] = await unlessCancelled(dialog)
     if (saved?.error) throw new Error(saved.error)
     return saved !== undefined
   },

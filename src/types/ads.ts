@@ -10,6 +10,6 @@ export type AdState = z.infer<typeof adStateSchema>
 
 export interface Ads {
   Banner: ComponentType
-  /** Calls `onShown` when the ad covers the screen, and resolves when it is closed. Rejects if there is none to show. */
+  /** Calls `onShown` once the ad covers the screen, and resolves when it closes. Rejects if there is none to show. */
   showInterstitial: (onShown: () => void) => Promise<void>
 }

@@ -19,11 +19,13 @@ export function formatFileSize (bytes: number): string {
     amount /= 1024
     unit += 1
   }
-  return `${Number(amount.toFixed(amount < 100 ? 1 : 0))} ${SIZE_UNITS[unit]}`
+  const decimals = amount < 100 ? 1 : 0
+  return `${Number(amount.toFixed(decimals))} ${SIZE_UNITS[unit]}`
 }
 
 /** "25,000" */
 export const formatNumber = (value: number): string => value.toLocaleString('en')
 
 /** "1 song" or "25,000 songs". For the English catalogs. */
-export const formatCount = (count: number, one: string, many = `${one}s`): string => `${formatNumber(count)} ${count === 1 ? one : many}`
+export const formatCount = (count: number, one: string, many = `${one}s`): string =>
+  `${formatNumber(count)} ${count === 1 ? one : many}`

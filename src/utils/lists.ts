@@ -1,9 +1,13 @@
-export function chunk<Item> (items: readonly Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) => items.slice(index * size, (index + 1) * size))
+/** The whole numbers from `start` up to, but not including, `end`. */
+export function range (start: number, end: number): number[] {
+  const length = Math.max(0, end - start)
+  return Array.from({ length }, (_, index) => start + index)
 }
 
-/** The whole numbers from `start` up to, but not including, `end`. */
-export const range = (start: number, end: number): number[] => Array.from({ length: Math.max(0, end - start) }, (_, index) => start + index)
+export function chunk<Item> (items: readonly Item[], size: number): Item[][] {
+  const count = Math.ceil(items.length / size)
+  return range(0, count).map(index => items.slice(index * size, (index + 1) * size))
+}
 
 export const isPresent = <Item>(item: Item | null | undefined): item is Item => item !== null && item !== undefined
 

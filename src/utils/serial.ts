@@ -4,8 +4,9 @@ export type Serial = <Result>(task: () => Promise<Result>) => Promise<Result>
 export function createSerial (): Serial {
   let last: Promise<unknown> = Promise.resolve()
   return task => {
-    const result = last.then(task)
-    last = result.catch(() => {})
+    const result = last.then(() => task())
+    // A failure goes to the task's caller, and the next task runs either way.
+    last = Promise.allSettled([result])
     return result
   }
 }

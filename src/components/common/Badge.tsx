@@ -16,7 +16,12 @@ export function Badge ({ label, tone = 'cyan' }: BadgeProps) {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: spacing.sm, paddingVertical: sizes.border, borderRadius: radii.pill, borderWidth: sizes.border },
+  badge: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: sizes.border,
+    borderRadius: radii.pill,
+    borderWidth: sizes.border,
+  },
   cyan: { borderColor: colors.cyanLine },
   // Pink needs a dark ground to be read over a cover.
   pink: { borderColor: colors.pink, backgroundColor: colors.overArt },

@@ -19,7 +19,13 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
 export function Button ({ label, variant = 'primary', icon, isBusy, onPress, style, ...rest }: ButtonProps) {
   const tone = TONES[variant]
   return (
-    <Touchable aria-label={label} aria-busy={isBusy} onPress={isBusy ? undefined : onPress} style={[styles.button, styles[variant], style]} {...rest}>
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
+      style={[styles.button, styles[variant], style]}
+      {...rest}
+    >
       {isBusy ? <Spinner tone={tone} /> : icon && <Icon name={icon} size='sm' tone={tone} />}
       <Text weight='semibold' tone={tone} isTight isCentered style={styles.label}>{label}</Text>
     </Touchable>

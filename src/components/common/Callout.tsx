@@ -14,10 +14,11 @@ interface CalloutProps extends PropsWithChildren {
   testID?: string
 }
 
-/** A strip above a screen's content that says what is amiss. Its children are `TextButton`s. */
+/** A strip above a screen's content that says what is wrong. Its children are `TextButton`s. */
 export function Callout ({ icon, message, testID, children }: CalloutProps) {
+  const isShown = useIsShown(useScreen().name)
   // Tabs out of sight hold the offline banner too, and it should be heard once.
-  useAnnouncement(useIsShown(useScreen().name) ? message : undefined)
+  useAnnouncement(isShown ? message : undefined)
   return (
     <View testID={testID} aria-live='polite' style={styles.strip}>
       <Icon name={icon} size='sm' tone='pink' />

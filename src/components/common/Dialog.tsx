@@ -27,9 +27,20 @@ export function Dialog ({ title, action, hasDraft, onCancel, children }: DialogP
   return (
     <Appear style={styles.fill}>
       <Scrim onPress={hasDraft ? undefined : onCancel} />
-      <KeyboardAvoidingView behavior='padding' style={styles.stage}>
-        <View role='dialog' aria-modal aria-label={title} collapsable={false} onAccessibilityEscape={onCancel} style={[styles.dialog, { marginTop: insets.top + spacing.sm }]}>
-          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+      <KeyboardAvoidingView behavior='padding' style={styles.container}>
+        <View
+          role='dialog'
+          aria-modal
+          aria-label={title}
+          collapsable={false}
+          onAccessibilityEscape={onCancel}
+          style={[styles.dialog, { marginTop: insets.top + spacing.sm }]}
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps='handled'
+            contentContainerStyle={styles.content}
+          >
             <Text role='heading' variant='card'>{title}</Text>
             {children}
             <View style={styles.buttons}>
@@ -45,7 +56,13 @@ export function Dialog ({ title, action, hasDraft, onCancel, children }: DialogP
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xl, pointerEvents: 'box-none' },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    pointerEvents: 'box-none',
+  },
   dialog: {
     flexShrink: 1,
     width: '100%',

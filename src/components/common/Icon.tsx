@@ -13,5 +13,6 @@ interface IconProps {
 
 /** Decoration only: the control or the text beside it carries the name. */
 export const Icon = memo(function Icon ({ name, size = 'md', tone = 'text' }: IconProps) {
-  return <Ionicons aria-hidden name={name} size={typeof size === 'number' ? size : sizes.icon[size]} color={colors[tone]} />
+  const points = typeof size === 'number' ? size : sizes.icon[size]
+  return <Ionicons aria-hidden name={name} size={points} color={colors[tone]} />
 })

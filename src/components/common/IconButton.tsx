@@ -22,6 +22,12 @@ export function IconButton ({ icon, label, size, tone, isFilled, style, ...rest 
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  button: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
   filled: { backgroundColor: colors.fill },
 })

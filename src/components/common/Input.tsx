@@ -7,14 +7,14 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'onFocus' | '
   style?: StyleProp<ViewStyle>
 }
 
-interface Trimmings {
+interface InputBoxProps extends InputProps {
   isInvalid?: boolean
   leading?: ReactNode
   trailing?: ReactNode
 }
 
 /** The box that `TextField` and `SearchField` share. */
-export function Input ({ isInvalid, leading, trailing, style, ...rest }: InputProps & Trimmings) {
+export function Input ({ isInvalid, leading, trailing, style, ...rest }: InputBoxProps) {
   const [isFocused, setIsFocused] = useState(false)
   return (
     <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid, style]}>

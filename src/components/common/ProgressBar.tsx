@@ -14,7 +14,15 @@ export function ProgressBar ({ label, done, style }: ProgressBarProps) {
   const { Gradient } = useHost()
   const percent = Math.floor(100 * done)
   return (
-    <View accessible role='progressbar' aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.track, style]}>
+    <View
+      accessible
+      role='progressbar'
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, style]}
+    >
       <Gradient colors={gradients.neon} {...across} style={{ width: `${percent}%` }} />
     </View>
   )

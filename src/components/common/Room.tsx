@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react'
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { type LayoutChangeEvent, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
 export interface Size {
   width: number
@@ -14,9 +14,14 @@ interface RoomProps {
 /** Takes the room that is left, and centres in it content that sizes itself to fit. */
 export function Room ({ style, children }: RoomProps) {
   const [room, setRoom] = useState<Size>()
-  return (
+
+  function measure ({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A hidden screen measures as nothing, and keeps the size that it had.
-    <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)} style={[styles.room, style]}>
+    if (layout.width > 0) setRoom(layout)
+  }
+
+  return (
+    <View onLayout={measure} style={[styles.room, style]}>
       <View style={[StyleSheet.absoluteFill, styles.content]}>{room && children(room)}</View>
     </View>
   )

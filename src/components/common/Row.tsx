@@ -20,15 +20,31 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
 }
 
 /** A pressable line of a list. */
-export function Row ({ title, titleTestID, subtitle, detail, detailTone = 'secondary', isHighlighted, leading, accessory, trailing, testID, style, ...rest }: RowProps) {
+export function Row ({
+  title,
+  titleTestID,
+  subtitle,
+  detail,
+  detailTone = 'secondary',
+  isHighlighted,
+  leading,
+  accessory,
+  trailing,
+  testID,
+  style,
+  ...rest
+}: RowProps) {
+  const titleTone = isHighlighted ? 'cyan' : 'text'
   return (
     <View testID={testID} style={[styles.row, style]}>
       <Touchable style={styles.main} {...rest}>
         {leading}
         <View style={styles.lines}>
-          <Text testID={titleTestID} weight='medium' tone={isHighlighted ? 'cyan' : 'text'} numberOfLines={1}>{title}</Text>
+          <Text testID={titleTestID} weight='medium' tone={titleTone} numberOfLines={1}>{title}</Text>
           {subtitle !== undefined && <Text variant='note' tone='secondary' numberOfLines={1}>{subtitle}</Text>}
-          {detail !== undefined && <Text variant='label' weight='regular' tone={detailTone} numberOfLines={1}>{detail}</Text>}
+          {detail !== undefined && (
+            <Text variant='label' weight='regular' tone={detailTone} numberOfLines={1}>{detail}</Text>
+          )}
         </View>
         {accessory}
       </Touchable>
@@ -39,6 +55,15 @@ export function Row ({ title, titleTestID, subtitle, detail, detailTone = 'secon
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
-  main: { flex: 1, minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm, paddingLeft: spacing.xl, paddingRight: spacing.xs },
+  main: {
+    flex: 1,
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.xs,
+  },
   lines: { flex: 1 },
 })

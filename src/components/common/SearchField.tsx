@@ -16,6 +16,8 @@ interface SearchFieldProps extends InputProps {
 
 export function SearchField ({ isBusy, ...props }: SearchFieldProps) {
   const { placeholder, value, onChangeText } = props
+  const clear = () => onChangeText('')
+  const icon = isBusy ? <Spinner /> : <Icon name='search' size='sm' tone='secondary' />
   return (
     <Input
       role='searchbox'
@@ -23,13 +25,15 @@ export function SearchField ({ isBusy, ...props }: SearchFieldProps) {
       autoCapitalize='none'
       autoCorrect={false}
       returnKeyType='search'
-      leading={<View style={styles.mark}>{isBusy ? <Spinner /> : <Icon name='search' size='sm' tone='secondary' />}</View>}
-      trailing={value !== '' && <IconButton icon='close-circle' size='sm' tone='secondary' label={t.common.clearSearch} onPress={() => onChangeText('')} />}
+      leading={<View style={styles.icon}>{icon}</View>}
+      trailing={value !== '' && (
+        <IconButton icon='close-circle' size='sm' tone='secondary' label={t.common.clearSearch} onPress={clear} />
+      )}
       {...props}
     />
   )
 }
 
 const styles = StyleSheet.create({
-  mark: { width: spacing.xl, alignItems: 'center' },
+  icon: { width: spacing.xl, alignItems: 'center' },
 })

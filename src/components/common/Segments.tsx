@@ -10,19 +10,23 @@ interface SegmentsProps<Value> {
   style?: StyleProp<ViewStyle>
 }
 
-export function Segments<Value extends string> ({ options, value, onChange, style }: SegmentsProps<Value>) {
+function Segment ({ label, isSelected, onPress }: { label: string, isSelected: boolean, onPress: () => void }) {
+  const tone = isSelected ? 'cyan' : 'secondary'
+  return (
+    <Touchable isSelected={isSelected} onPress={onPress} style={styles.target}>
+      <View style={[styles.pill, isSelected && styles.selected]}>
+        <Text variant='note' weight='semibold' tone={tone} isTight numberOfLines={1}>{label}</Text>
+      </View>
+    </Touchable>
+  )
+}
+
+export function Segments<Value extends string> ({ options, value: selected, onChange, style }: SegmentsProps<Value>) {
   return (
     <View style={[styles.track, style]}>
-      {options.map(option => {
-        const isSelected = option.value === value
-        return (
-          <Touchable key={option.value} isSelected={isSelected} onPress={() => onChange(option.value)} style={styles.target}>
-            <View style={[styles.pill, isSelected && styles.selected]}>
-              <Text variant='note' weight='semibold' tone={isSelected ? 'cyan' : 'secondary'} isTight numberOfLines={1}>{option.label}</Text>
-            </View>
-          </Touchable>
-        )
-      })}
+      {options.map(({ value, label }) => (
+        <Segment key={value} label={label} isSelected={value === selected} onPress={() => onChange(value)} />
+      ))}
     </View>
   )
 }
@@ -31,6 +35,12 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surface },
   // A longer label takes a larger share, so that none is cut short.
   target: { flexGrow: 1, flexShrink: 1, height: sizes.touch, padding: spacing.xs },
-  pill: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm, borderRadius: radii.pill },
+  pill: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+  },
   selected: { backgroundColor: colors.cyanFill },
 })

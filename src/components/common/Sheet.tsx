@@ -7,7 +7,7 @@ import { colors, radii, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
 import { Artwork } from './Artwork'
 import { IconButton } from './IconButton'
-import { SheetBase, type SheetWork, useDismissSheet } from './SheetBase'
+import { type DismissOptions, SheetBase, useDismissSheet } from './SheetBase'
 import { Text } from './Text'
 import { useLayout } from './useLayout'
 
@@ -18,8 +18,8 @@ interface Heading {
   song?: Song
 }
 
-function Grip () {
-  return <View style={styles.grip} />
+function Handle () {
+  return <View style={styles.handle} />
 }
 
 function Header ({ title, subtitle, song }: Heading) {
@@ -37,23 +37,24 @@ function Header ({ title, subtitle, song }: Heading) {
 }
 
 /** A titled sheet as tall as its content, which scrolls once it fills the window. */
-export function Sheet ({ title, subtitle, song, children, ...work }: PropsWithChildren<Heading & SheetWork>) {
+export function Sheet ({ title, subtitle, song, children, ...rest }: PropsWithChildren<Heading & DismissOptions>) {
   const insets = useSafeAreaInsets()
   const { width, height } = useLayout()
   const [room, setRoom] = useState(height)
   const marginHorizontal = Math.max(insets.left, insets.right, (width - sizes.column) / 2)
+  const paddingBottom = insets.bottom + spacing.md
   return (
     <SheetBase
-      {...work}
+      {...rest}
       label={title}
       topInset={insets.top}
       // When the keyboard shrinks its room, the library moves a sheet anywhere but to the very top.
       maxDynamicContentSize={room - insets.top - spacing.lg}
       onRoomLayout={event => setRoom(event.nativeEvent.layout.height)}
-      handleComponent={Grip}
+      handleComponent={Handle}
       style={[styles.sheet, { marginHorizontal }]}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={{ paddingBottom: insets.bottom + spacing.md }}>
+      <BottomSheetScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={{ paddingBottom }}>
         <Header title={title} subtitle={subtitle} song={song} />
         {children}
       </BottomSheetScrollView>
@@ -63,7 +64,14 @@ export function Sheet ({ title, subtitle, song, children, ...work }: PropsWithCh
 
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card, backgroundColor: colors.surface },
-  grip: { alignSelf: 'center', width: sizes.chip, height: spacing.xs, marginVertical: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.track },
+  handle: {
+    alignSelf: 'center',
+    width: sizes.chip,
+    height: spacing.xs,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.track,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

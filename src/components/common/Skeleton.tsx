@@ -13,7 +13,11 @@ export function Skeleton ({ style, children }: PropsWithChildren<{ style?: Style
   }, [level])
   const pulse = useAnimatedStyle(() => ({ opacity: level.get() }))
 
-  return <Animated.View accessible role='progressbar' aria-label={t.common.loading} style={[style, pulse]}>{children}</Animated.View>
+  return (
+    <Animated.View accessible role='progressbar' aria-label={t.common.loading} style={[style, pulse]}>
+      {children}
+    </Animated.View>
+  )
 }
 
 interface BoneProps {
@@ -45,6 +49,12 @@ export function SkeletonRows ({ count = 8 }: { count?: number }) {
 const styles = StyleSheet.create({
   bone: { backgroundColor: colors.fill },
   rows: { flexShrink: 1, overflow: 'hidden' },
-  row: { height: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xl },
+  row: {
+    height: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
   lines: { flex: 1, gap: spacing.sm },
 })

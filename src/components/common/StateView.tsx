@@ -25,7 +25,7 @@ export function StateMessage ({ icon, title, message, isError, action, children 
   return (
     <View style={[styles.message, isShort && styles.short]}>
       {!isShort && <Emblem icon={icon} accent={isError ? 'pink' : 'cyan'} />}
-      <View role={isError ? 'alert' : undefined} style={styles.words}>
+      <View role={isError ? 'alert' : undefined} style={styles.text}>
         <Text variant='card' isCentered>{title}</Text>
         {message !== undefined && <Text tone='secondary' isCentered>{message}</Text>}
       </View>
@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   short: { maxWidth: sizes.column, gap: spacing.sm, paddingVertical: spacing.sm },
-  words: { alignSelf: 'stretch', gap: spacing.xs },
+  text: { alignSelf: 'stretch', gap: spacing.xs },
   action: { paddingHorizontal: spacing.xxxl },
 })

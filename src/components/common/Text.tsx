@@ -14,7 +14,14 @@ export function Text ({ variant = 'body', tone = 'text', weight, isCentered, isT
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale[isTight ? 'control' : variant]}
-      style={[styles.base, styles[variant], { color: colors[tone] }, weight && { fontFamily: fonts[weight] }, isCentered && styles.centered, style]}
+      style={[
+        styles.base,
+        styles[variant],
+        { color: colors[tone] },
+        weight && { fontFamily: fonts[weight] },
+        isCentered && styles.centered,
+        style,
+      ]}
       {...rest}
     />
   )

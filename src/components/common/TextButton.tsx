@@ -20,5 +20,11 @@ export function TextButton ({ label, isBusy, onPress }: TextButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: sizes.touch, minHeight: sizes.touch, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm },
+  button: {
+    minWidth: sizes.touch,
+    minHeight: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
 })

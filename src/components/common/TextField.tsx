@@ -18,7 +18,14 @@ export function TextField ({ label, error, action, style, ...rest }: TextFieldPr
     <View style={[styles.field, style]}>
       <Text aria-hidden variant='note' weight='medium' tone='secondary'>{label}</Text>
       <View style={styles.line}>
-        <Input aria-label={label} isInvalid={Boolean(error)} returnKeyType='done' submitBehavior='submit' style={styles.input} {...rest} />
+        <Input
+          aria-label={label}
+          isInvalid={Boolean(error)}
+          returnKeyType='done'
+          submitBehavior='submit'
+          style={styles.input}
+          {...rest}
+        />
         {action}
       </View>
       {Boolean(error) && <Text role='alert' variant='note' tone='pink'>{error}</Text>}

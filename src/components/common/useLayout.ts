@@ -2,11 +2,13 @@ import { useWindowDimensions } from 'react-native'
 import { useHost } from '@/components/AppProviders'
 import { breakpoints } from '@/theme'
 
-/** The window picks the arrangement (`isWide`, `isShort`, `isTall`, `hasSidebar`), and the device picks the sizes (`isTablet`). */
+/** The window's size picks a screen's arrangement, and the device (`isTablet`) picks the sizes within it. */
 export function useLayout () {
   const { width, height, fontScale } = useWindowDimensions()
   const { isTablet } = useHost()
   const isWide = width >= breakpoints.wide
   const isShort = height < breakpoints.short
-  return { width, height, fontScale, isTablet, isWide, isShort, isTall: height >= breakpoints.tall, hasSidebar: isWide || isShort }
+  const isTall = height >= breakpoints.tall
+  const hasSidebar = isWide || isShort
+  return { width, height, fontScale, isTablet, isWide, isShort, isTall, hasSidebar }
 }

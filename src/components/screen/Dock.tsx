@@ -16,7 +16,7 @@ function Ad () {
   )
 }
 
-/** What lies between a screen and the tabs. While hidden it only holds its room, so that the screen isn't laid out anew. */
+/** What lies between a screen and the tabs. It keeps its height while hidden, so the screen isn't laid out again. */
 export function Dock ({ hasAds, isHidden }: { hasAds: boolean, isHidden?: boolean }) {
   const [height, setHeight] = useState(0)
   return (

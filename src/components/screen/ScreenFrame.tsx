@@ -4,9 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { initialWindowMetrics, SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Toast } from '@/components/common/Toast'
 import { colors } from '@/theme'
-import { Crashed } from './Crashed'
 import { Dock } from './Dock'
-import { ErrorBoundary } from './ErrorBoundary'
+import { CrashedScreen, ErrorBoundary } from './ErrorBoundary'
 import { ScreenContext, type ScreenHandle } from './ScreenContext'
 
 /** What a shell knows about a screen that it draws. */
@@ -19,7 +18,7 @@ export interface Placement {
 }
 
 interface ScreenFrameProps extends Placement, PropsWithChildren {
-  /** A `docked` screen lies between the header and the mini player. The others take the window and mind its insets themselves. */
+  /** A `docked` screen lies between the header and the mini player. The others fill the window, insets and all. */
   layout: 'docked' | 'window' | 'modal'
   hasAds: boolean
   hasOwnToast: boolean
@@ -30,11 +29,13 @@ const NO_INSETS = { insets: { top: 0, right: 0, bottom: 0, left: 0 }, frame: { x
 const WINDOW_INSETS = initialWindowMetrics ?? NO_INSETS
 
 function WindowToast () {
-  return <View style={[styles.overlay, useSafeAreaInsets()]}><Toast /></View>
+  const insets = useSafeAreaInsets()
+  return <View style={[styles.overlay, insets]}><Toast /></View>
 }
 
 export function ScreenFrame ({ handle, isInFront, isHidden, layout, hasAds, hasOwnToast, children }: ScreenFrameProps) {
-  const crashed = (retry: () => void) => <Crashed onRetry={retry} onClose={layout === 'modal' ? handle.close : undefined} />
+  const closeModal = layout === 'modal' ? handle.close : undefined
+  const crashed = (retry: () => void) => <CrashedScreen onRetry={retry} onClose={closeModal} />
 
   const content = layout === 'docked'
     ? (

@@ -1,15 +1,17 @@
-import { useEffect } from 'react'
+import { useCallback } from 'react'
 import { useNavigator } from '@/components/AppProviders'
 import { t } from '@/lang'
-import { useScreen } from './ScreenContext'
+import { useBackButton } from './useBackButton'
 
-/** Has Android's Back leave a sheet or a dialog. With a draft it asks first, since people also press Back to put the keyboard away. */
+/**
+ * Has Android's Back leave a sheet or a dialog.
+ * With a draft it asks first, since people also press Back to put the keyboard away.
+ */
 export function useLeaveOnBack (leave: () => void, hasDraft = false): void {
   const navigator = useNavigator()
-  const { setBackAction } = useScreen()
+  const askFirst = useCallback(() => {
+    navigator.open('Confirm', { ...t.navigation.discard, onConfirm: leave })
+  }, [navigator, leave])
 
-  useEffect(() => {
-    setBackAction(hasDraft ? () => navigator.open('Confirm', { ...t.navigation.discard, onConfirm: leave }) : leave)
-    return () => setBackAction(undefined)
-  }, [navigator, setBackAction, leave, hasDraft])
+  useBackButton(hasDraft ? askFirst : leave)
 }

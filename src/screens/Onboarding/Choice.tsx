@@ -17,7 +17,9 @@ export function Choice () {
 
   return (
     <View style={styles.choice}>
-      <Text variant='note' tone='secondary' isCentered style={styles.why}>{canAllow ? t.onboarding.permission : t.onboarding.previewsOnly}</Text>
+      <Text variant='note' tone='secondary' isCentered style={styles.explanation}>
+        {canAllow ? t.onboarding.permission : t.onboarding.previewsOnly}
+      </Text>
       {canAllow && <Button label={t.onboarding.allow} isBusy={isAsking} onPress={allow} />}
       <Button
         variant={canAllow ? 'plain' : 'primary'}
@@ -30,5 +32,5 @@ export function Choice () {
 
 const styles = StyleSheet.create({
   choice: { gap: spacing.xs },
-  why: { marginBottom: spacing.sm },
+  explanation: { marginBottom: spacing.sm },
 })

@@ -19,10 +19,13 @@ function SideCard ({ kind, width }: { kind: keyof typeof SIDES, width: number })
   useEffect(() => {
     spread.set(withDelay(motion.normal, withSpring(direction, motion.spring)))
   }, [spread, direction])
-  const fan = useAnimatedStyle(() => ({ transform: [{ translateX: spread.get() * width * 0.42 }, { rotate: `${spread.get() * 11}deg` }] }))
+  const fan = useAnimatedStyle(() => ({
+    transform: [{ translateX: spread.get() * width * 0.42 }, { rotate: `${spread.get() * 11}deg` }],
+  }))
+  const shape = { width: width * 0.84, height: width * 1.06, padding: width * 0.06, borderRadius: width * 0.12 }
 
   return (
-    <Animated.View style={[styles.side, style, { width: width * 0.84, height: width * 1.06, padding: width * 0.06, borderRadius: width * 0.12 }, fan]}>
+    <Animated.View style={[styles.side, style, shape, fan]}>
       <Gradient colors={gradients[kind]} {...diagonal} style={StyleSheet.absoluteFill} />
       <Icon name={icon} size={Math.round(width * 0.22)} />
     </Animated.View>

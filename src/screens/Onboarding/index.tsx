@@ -14,9 +14,14 @@ export function OnboardingScreen () {
   const gap = isTall ? spacing.xxxl : spacing.lg
   return (
     <SafeAreaView style={styles.fill}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.page, { gap }, isShort && styles.sideBySide]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.page, { gap }, isShort && styles.sideBySide]}
+      >
         <View style={[styles.part, styles.intro, isShort && styles.tall]}>
-          <Room style={styles.picture}>{room => <DeckPicture cardWidth={Math.min(room.width / 2, room.height / 1.5)} />}</Room>
+          <Room style={styles.picture}>
+            {room => <DeckPicture cardWidth={Math.min(room.width / 2, room.height / 1.5)} />}
+          </Room>
           <Text role='heading' variant='card' tone='cyan' isCentered>{t.onboarding.brand}</Text>
           <Text variant='title' isCentered>{t.onboarding.title}</Text>
         </View>
@@ -31,7 +36,13 @@ export function OnboardingScreen () {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
+  page: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.md,
+  },
   sideBySide: { flexDirection: 'row', gap: spacing.xxxl },
   part: { flexShrink: 1, width: '100%', maxWidth: sizes.dialog },
   intro: { flexGrow: 1, maxHeight: sizes.dialog + spacing.xxxl },

@@ -21,11 +21,12 @@ export interface LineProps {
 }
 
 /** A fact, or with `onPress` an action. Unlike a list's row, it wraps its text. */
-export function Line ({ icon, accent = 'cyan', title, note, noteTone = 'secondary', accessory, isBusy, isDisabled, onPress }: LineProps) {
+export function Line (props: LineProps) {
+  const { icon, accent = 'cyan', title, note, noteTone = 'secondary', accessory, isBusy, isDisabled, onPress } = props
   const content = (
     <>
       <View style={[styles.disc, styles[accent]]}><Icon name={icon} size='sm' tone={accent} /></View>
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text weight='medium'>{title}</Text>
         {note !== undefined && <Text variant='note' tone={noteTone}>{note}</Text>}
       </View>
@@ -34,13 +35,29 @@ export function Line ({ icon, accent = 'cyan', title, note, noteTone = 'secondar
   )
 
   if (!onPress) return <View accessible style={styles.line}>{content}</View>
-  return <Touchable aria-busy={isBusy} isDisabled={isDisabled} onPress={isBusy ? undefined : onPress} style={styles.line}>{content}</Touchable>
+  return (
+    <Touchable aria-busy={isBusy} isDisabled={isDisabled} onPress={isBusy ? undefined : onPress} style={styles.line}>
+      {content}
+    </Touchable>
+  )
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: sizes.touch + spacing.md, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
-  disc: { width: sizes.chip, height: sizes.chip, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  line: {
+    minHeight: sizes.touch + spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  disc: {
+    width: sizes.chip,
+    height: sizes.chip,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
   cyan: { backgroundColor: colors.cyanTint },
   pink: { backgroundColor: colors.pinkTint },
-  words: { flex: 1 },
+  text: { flex: 1 },
 })
