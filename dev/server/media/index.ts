@@ -8,17 +8,23 @@ import { drawCover } from './covers'
 
 const CACHE_BYTES = 96 * 1024 * 1024
 
+// What range-parser answers in place of a list.
+const UNSATISFIABLE = -1
+const MALFORMED = -2
+
 const seed = z.coerce.number().int().min(0).max(999_999)
 const clipParams = z.object({ genre: z.enum(GENRE_IDS), seed, seconds: z.coerce.number().int().min(1).max(300) })
 
 function sendBytes (request: FastifyRequest, reply: FastifyReply, bytes: Buffer): FastifyReply {
   const ranges = parseRange(bytes.length, request.headers.range ?? '')
-  if (ranges === -1) return reply.code(416).header('content-range', `bytes */${bytes.length}`).send()
+  if (ranges === UNSATISFIABLE) return reply.code(416).header('content-range', `bytes */${bytes.length}`).send()
 
   reply.headers({ 'accept-ranges': 'bytes', 'cache-control': 'public, max-age=31536000, immutable' })
-  const range = ranges !== -2 && ranges.length === 1 ? ranges[0] : undefined
+  const range = ranges !== MALFORMED && ranges.length === 1 ? ranges[0] : undefined
   if (!range) return reply.send(bytes)
-  return reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${bytes.length}`).send(bytes.subarray(range.start, range.end + 1))
+
+  reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${bytes.length}`)
+  return reply.send(bytes.subarray(range.start, range.end + 1))
 }
 
 /** The sample catalog's covers and clips, each made from the seed in its address when first asked for. */
@@ -31,7 +37,12 @@ export async function sampleMedia (app: FastifyInstance): Promise<void> {
     fetchMethod: async (_key, _stale, { context: make }) => await make(),
   })
 
-  function serve<Params> (route: string, type: string, schema: z.ZodType<Params>, make: (params: Params) => Promise<Buffer>): void {
+  function serve<Params> (
+    route: string,
+    type: string,
+    schema: z.ZodType<Params>,
+    make: (params: Params) => Promise<Buffer>,
+  ): void {
     app.get(route, async (request, reply) => {
       const { success, data } = schema.safeParse(request.params)
       if (!success) return await reply.code(404).send()

@@ -24,20 +24,41 @@ export const INSTRUMENTS = {
 }
 
 export const DRUMS = {
-  kick: strike({ skin: { from: 170, to: 50, decay: 0.1, level: 1 }, rattle: { low: 800, high: 4000, decay: 0.005, level: 0.5 } }),
-  snare: strike({ skin: { from: 260, to: 180, decay: 0.045, level: 0.45 }, rattle: { low: 900, high: 6000, decay: 0.07, level: 1 } }),
+  kick: strike({
+    skin: { from: 170, to: 50, decay: 0.1, level: 1 },
+    rattle: { low: 800, high: 4000, decay: 0.005, level: 0.5 },
+  }),
+  snare: strike({
+    skin: { from: 260, to: 180, decay: 0.045, level: 0.45 },
+    rattle: { low: 900, high: 6000, decay: 0.07, level: 1 },
+  }),
   clap: strike({ rattle: { low: 800, high: 2200, decay: 0.055, level: 1.7 } }),
-  rim: strike({ skin: { from: 1100, to: 820, decay: 0.012, level: 0.5 }, rattle: { low: 1500, high: 5000, decay: 0.012, level: 0.6 } }),
+  rim: strike({
+    skin: { from: 1100, to: 820, decay: 0.012, level: 0.5 },
+    rattle: { low: 1500, high: 5000, decay: 0.012, level: 0.6 },
+  }),
   brush: strike({ rattle: { low: 1200, high: 4000, decay: 0.08, level: 0.55 } }),
   hat: strike({ rattle: { low: 6000, high: 12000, decay: 0.02, level: 1.2 } }),
   openHat: strike({ rattle: { low: 6000, high: 12000, decay: 0.08, level: 0.9 } }),
-  ride: strike({ skin: { from: 5200, to: 5200, decay: 0.1, level: 0.02 }, rattle: { low: 5500, high: 12000, decay: 0.18, level: 0.5 } }),
+  ride: strike({
+    skin: { from: 5200, to: 5200, decay: 0.1, level: 0.02 },
+    rattle: { low: 5500, high: 12000, decay: 0.18, level: 0.5 },
+  }),
   shaker: strike({ rattle: { low: 4500, high: 9000, decay: 0.03, level: 0.5 } }),
   conga: strike({ skin: { from: 290, to: 235, decay: 0.06, level: 0.4 } }),
-  dholBass: strike({ skin: { from: 140, to: 66, decay: 0.15, level: 0.95 }, rattle: { low: 200, high: 1200, decay: 0.02, level: 0.9 } }),
-  dholTreble: strike({ skin: { from: 620, to: 470, decay: 0.028, level: 0.4 }, rattle: { low: 1800, high: 7000, decay: 0.022, level: 1 } }),
+  dholBass: strike({
+    skin: { from: 140, to: 66, decay: 0.15, level: 0.95 },
+    rattle: { low: 200, high: 1200, decay: 0.02, level: 0.9 },
+  }),
+  dholTreble: strike({
+    skin: { from: 620, to: 470, decay: 0.028, level: 0.4 },
+    rattle: { low: 1800, high: 7000, decay: 0.022, level: 1 },
+  }),
   tablaBass: strike({ skin: { from: 70, to: 118, decay: 0.18, level: 0.7 } }),
-  tablaTreble: strike({ skin: { from: 560, to: 525, decay: 0.05, level: 0.35 }, rattle: { low: 2000, high: 6000, decay: 0.006, level: 0.7 } }),
+  tablaTreble: strike({
+    skin: { from: 560, to: 525, decay: 0.05, level: 0.35 },
+    rattle: { low: 2000, high: 6000, decay: 0.006, level: 0.7 },
+  }),
 }
 
 export type InstrumentName = keyof typeof INSTRUMENTS

@@ -14,7 +14,9 @@ const ROOM_ECHOES = [0.037, 0.059]
 /** What runs past the loop's end comes round to its start, so that the join can't be heard. */
 function add (loop: Float32Array, sound: Float32Array, start: number, gain: number): void {
   const fits = min(sound.length, loop.length - start)
-  for (let index = 0; index < fits; index++) loop[start + index] = (loop[start + index] ?? 0) + gain * (sound[index] ?? 0)
+  for (let index = 0; index < fits; index++) {
+    loop[start + index] = (loop[start + index] ?? 0) + gain * (sound[index] ?? 0)
+  }
   if (fits < sound.length) add(loop, sound.subarray(fits), 0, gain)
 }
 

@@ -41,17 +41,25 @@ function writeDrums ({ drums }: Style, random: Random): Array<{ step: number, dr
     return range(0, bars).flatMap(bar => {
       // The second drum rolls into each new section.
       const hasFill = place === 1 && (bar + 1) % SECTION_BARS === 0
-      return readBar(hasFill ? pattern.slice(0, -FILL.length) + FILL : pattern).map(({ symbol, step }) =>
-        ({ step: bar * STEPS_PER_BAR + step, drum, level: (symbol === 'x' ? 1 : 0.5) * random.between(0.88, 1) }))
+      const played = hasFill ? pattern.slice(0, -FILL.length) + FILL : pattern
+      return readBar(played).map(({ symbol, step }) => ({
+        step: bar * STEPS_PER_BAR + step,
+        drum,
+        level: (symbol === 'x' ? 1 : 0.5) * random.between(0.88, 1),
+      }))
     })
   })
 }
 
-/** Plays one bar's pattern on each root in turn. High roots drop an octave, so that the part stays in one register. */
-const accompany = (pattern: string, roots: number[], voicing = TRIAD): Note[] =>
-  roots.flatMap((root, bar) => readBar(pattern).flatMap(({ symbol, step, length }) =>
-    (symbol === 'x' ? voicing : [Number(symbol)]).map(interval =>
-      ({ step: bar * STEPS_PER_BAR + step, length, degree: (root > 3 ? root - 7 : root) + interval - 1 }))))
+/** Plays one bar's pattern on each root in turn. */
+const accompany = (pattern: string, roots: number[], voicing = TRIAD): Note[] => roots.flatMap((root, bar) => {
+  // High roots drop an octave, so that the part stays in one register.
+  const base = root > 3 ? root - 7 : root
+  return readBar(pattern).flatMap(({ symbol, step, length }) => {
+    const intervals = symbol === 'x' ? voicing : [Number(symbol)]
+    return intervals.map(interval => ({ step: bar * STEPS_PER_BAR + step, length, degree: base + interval - 1 }))
+  })
+})
 
 export function writeScore (genre: GenreId, seed: number): Score {
   const random = createRandom(seed)
@@ -61,12 +69,16 @@ export function writeScore (genre: GenreId, seed: number): Score {
   const tonic = 220 * 2 ** (random.int(-1, 7) / 12)
   const [chorus = [], verse = []] = random.shuffle(progressions)
   const roots = [...chorus, ...chorus, ...verse, ...verse]
+  const groove = GROOVES[style.swing ?? 'straight']
 
-  const timeOf = (step: number): number => beat * (Math.floor(step / 4) + cycle(GROOVES[style.swing ?? 'straight'], step))
+  const timeOf = (step: number): number => beat * (Math.floor(step / 4) + cycle(groove, step))
   const track = (instruments: InstrumentName[], octave: number, notes: Note[]): Track => ({
     instrument: random.pick(instruments),
-    notes: notes.map(({ step, length, degree }) =>
-      ({ at: timeOf(step), seconds: timeOf(step + length) - timeOf(step), hertz: tonic * 2 ** (octave + toSemitones(scale, degree) / 12) })),
+    notes: notes.map(({ step, length, degree }) => ({
+      at: timeOf(step),
+      seconds: timeOf(step + length) - timeOf(step),
+      hertz: tonic * 2 ** (octave + toSemitones(scale, degree) / 12),
+    })),
   })
 
   return {

@@ -11,11 +11,17 @@ export const falloff = (seconds: number): number => Math.exp(-1 / (seconds * RAT
 /** The coefficient of a one-pole low-pass filter. */
 export const smoothing = (hertz: number): number => 1 - Math.exp(-2 * Math.PI * hertz / RATE)
 
+type Samples = Float32Array | Int16Array
+
 /** Ramps both ends in place, since a sound that starts or stops at full level clicks. */
-export function fade<Sound extends Float32Array | Int16Array> (sound: Sound, inSeconds: number, outSeconds: number): Sound {
+export function fade<Sound extends Samples> (sound: Sound, inSeconds: number, outSeconds: number): Sound {
   const rise = Math.min(toSamples(inSeconds), sound.length)
   const fall = Math.min(toSamples(outSeconds), sound.length)
-  for (let index = 0; index < rise; index++) sound[index] = (sound[index] ?? 0) * index / rise
-  for (let index = sound.length - fall; index < sound.length; index++) sound[index] = (sound[index] ?? 0) * (sound.length - index) / fall
+  for (let index = 0; index < rise; index++) {
+    sound[index] = (sound[index] ?? 0) * index / rise
+  }
+  for (let index = sound.length - fall; index < sound.length; index++) {
+    sound[index] = (sound[index] ?? 0) * (sound.length - index) / fall
+  }
   return sound
 }

@@ -1,7 +1,7 @@
 import type { DrumName, InstrumentName } from './instruments'
 import type { MODES } from './theory'
 
-/** A song picks one instrument and one bar. In a bar, `x` is the whole chord and a digit is an interval above its root. */
+/** A song picks one instrument and one bar. In a bar, `x` is the chord and a digit is an interval above its root. */
 export interface Part {
   on: InstrumentName[]
   bars: string[]
@@ -23,7 +23,32 @@ export interface Style {
 }
 
 // Rhythms for tunes.
-export const SUNG = ['x-x-x--x--x-x---', 'x--x--x-x---x-x-', 'x---x-x-x--x----', 'x-x-x-x---x-x---', 'x--x--x---x-x-..', 'x-x---x-x-x---..']
-export const SPACIOUS = ['x-----x-x-------', 'x---x---x--x----', 'x--x--x-----x---', 'x-------x-x-x---', 'x---..x-x-x-----']
-export const BUSY = ['x-xx-xx-x-x-x-x-', 'x.x.xx.x.xx.x-x-', 'xx.xx.x-x-xxx-..', 'x-x-xxx-x--xx-x-', 'x..x..x.x.xx.xx-']
-export const ORNAMENTED = ['x---xxx-x---xxx-', 'x--xxxx---x-x---', 'x-xxx---x-xxx---', 'xxx---x-x--xxx--', 'x-----xxx-x-x---']
+export const SUNG = [
+  'x-x-x--x--x-x---',
+  'x--x--x-x---x-x-',
+  'x---x-x-x--x----',
+  'x-x-x-x---x-x---',
+  'x--x--x---x-x-..',
+  'x-x---x-x-x---..',
+]
+export const SPACIOUS = [
+  'x-----x-x-------',
+  'x---x---x--x----',
+  'x--x--x-----x---',
+  'x-------x-x-x---',
+  'x---..x-x-x-----',
+]
+export const BUSY = [
+  'x-xx-xx-x-x-x-x-',
+  'x.x.xx.x.xx.x-x-',
+  'xx.xx.x-x-xxx-..',
+  'x-x-xxx-x--xx-x-',
+  'x..x..x.x.xx.xx-',
+]
+export const ORNAMENTED = [
+  'x---xxx-x---xxx-',
+  'x--xxxx---x-x---',
+  'x-xxx---x-xxx---',
+  'xxx---x-x--xxx--',
+  'x-----xxx-x-x---',
+]

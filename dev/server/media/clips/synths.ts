@@ -19,24 +19,40 @@ const sine = (turns: number): number => SINE[(turns * TABLE_SIZE) & (TABLE_SIZE 
 const noise = (index: number): number => NOISE[index & (TABLE_SIZE - 1)] ?? 0
 
 /** Times are in seconds. */
-interface Shape {
+interface Envelope {
   attack?: number
   decay: number
   /** How far the pitch wavers on a held note, as a share of it. */
   vibrato?: number
 }
 
-const waver = (depth: number, index: number): number => depth === 0 ? 1 : 1 + depth * min(1, 3 * index * TICK) * sine(5.5 * index * TICK)
+/** The factor that vibrato puts on the pitch. It sets in over a third of a second. */
+function vibratoAt (depth: number, index: number): number {
+  if (depth === 0) return 1
+  const onset = min(1, 3 * index * TICK)
+  return 1 + depth * onset * sine(5.5 * index * TICK)
+}
+
+interface FmVoice extends Envelope {
+  ratio: number
+  strike: number
+  body: number
+}
 
 /** One sine wave bends another: keys, bells, flutes and horns. The bend falls from `strike + body` to `body`. */
-export const fm = ({ ratio, strike, body, attack = 0.004, decay, vibrato = 0 }: Shape & { ratio: number, strike: number, body: number }): Instrument =>
+export const fm = ({ ratio, strike, body, attack = 0.004, decay, vibrato = 0 }: FmVoice): Instrument =>
   (hertz, seconds) => {
     const sound = silence(seconds + RELEASE)
     const fading = falloff(decay)
     const mellowing = falloff(0.14)
-    for (let index = 0, phase = 0, level = 1, bend = strike; index < sound.length; index++, level *= fading, bend *= mellowing) {
-      phase += hertz * TICK * waver(vibrato, index)
+    let phase = 0
+    let level = 1
+    let bend = strike
+    for (let index = 0; index < sound.length; index++) {
+      phase += hertz * TICK * vibratoAt(vibrato, index)
       sound[index] = level * sine(phase + (body + bend) * sine(phase * ratio))
+      level *= fading
+      bend *= mellowing
     }
     return fade(sound, attack, RELEASE)
   }
@@ -49,8 +65,15 @@ function saw (phase: number, step: number): number {
   return ramp - sign(ramp) * nearness * nearness
 }
 
-/** Two detuned saws through a closing filter: pads, strings, reeds and synth leads. `open` and `closed` are in hertz. */
-export const analog = ({ open, closed, detune, attack = 0.005, decay, vibrato = 0 }: Shape & { open: number, closed: number, detune: number }): Instrument =>
+interface AnalogVoice extends Envelope {
+  /** Where the filter starts and ends, in hertz. */
+  open: number
+  closed: number
+  detune: number
+}
+
+/** Two detuned saws through a closing filter: pads, strings, reeds and synth leads. */
+export const analog = ({ open, closed, detune, attack = 0.005, decay, vibrato = 0 }: AnalogVoice): Instrument =>
   (hertz, seconds) => {
     const sound = silence(seconds + RELEASE)
     const fading = falloff(decay)
@@ -58,11 +81,18 @@ export const analog = ({ open, closed, detune, attack = 0.005, decay, vibrato = 
     const rest = smoothing(closed)
     const step = hertz * TICK
     let sweep = smoothing(open) - rest
-    for (let index = 0, phase = 0, level = 1, once = 0, twice = 0; index < sound.length; index++, level *= fading, sweep *= closing) {
-      phase += step * waver(vibrato, index)
-      once += (rest + sweep) * (saw(phase, step) + 0.6 * saw(phase * (1 + detune) + 0.2, step) - once)
-      twice += (rest + sweep) * (once - twice)
-      sound[index] = level * twice
+    let phase = 0
+    let level = 1
+    let filteredOnce = 0
+    let filteredTwice = 0
+    for (let index = 0; index < sound.length; index++) {
+      phase += step * vibratoAt(vibrato, index)
+      const saws = saw(phase, step) + 0.6 * saw(phase * (1 + detune) + 0.2, step)
+      filteredOnce += (rest + sweep) * (saws - filteredOnce)
+      filteredTwice += (rest + sweep) * (filteredOnce - filteredTwice)
+      sound[index] = level * filteredTwice
+      level *= fading
+      sweep *= closing
     }
     return fade(sound, attack, RELEASE)
   }
@@ -76,7 +106,10 @@ export const plucked = ({ pick, decay, drive = 1 }: { pick: number, decay: numbe
     const part = period - 0.25 - whole
     const feedback = exp(-1 / (decay * hertz))
     const burst = whole + 2
-    for (let index = 0; index < burst; index++) sound[index] = 0.8 * sine(index / period) + 0.4 * sine(2 * index / period) + pick * (noise(index) - noise(index + 3))
+    for (let index = 0; index < burst; index++) {
+      const tone = 0.8 * sine(index / period) + 0.4 * sine(2 * index / period)
+      sound[index] = tone + pick * (noise(index) - noise(index + 3))
+    }
     for (let index = burst, before = 0; index < sound.length; index++) {
       const delayed = (1 - part) * (sound[index - whole] ?? 0) + part * (sound[index - whole - 1] ?? 0)
       sound[index] = feedback * (0.75 * delayed + 0.25 * before)
@@ -96,7 +129,10 @@ interface Drum {
   rattle?: { low: number, high: number, decay: number, level: number }
 }
 
-export function strike ({ skin = { from: 0, to: 0, decay: 0, level: 0 }, rattle = { low: 0, high: 0, decay: 0, level: 0 } }: Drum): Float32Array {
+const NO_SKIN = { from: 0, to: 0, decay: 0, level: 0 }
+const NO_RATTLE = { low: 0, high: 0, decay: 0, level: 0 }
+
+export function strike ({ skin = NO_SKIN, rattle = NO_RATTLE }: Drum): Float32Array {
   const [low, high] = [smoothing(rattle.low), smoothing(rattle.high)]
   let [phase, belowLow, belowHigh] = [0, 0, 0]
   const sound = silence(5 * max(skin.decay, rattle.decay)).map((_, index) => {
@@ -104,7 +140,9 @@ export function strike ({ skin = { from: 0, to: 0, decay: 0, level: 0 }, rattle 
     phase += (skin.to + (skin.from - skin.to) * exp(-4 * time / skin.decay)) * TICK
     belowHigh += high * (noise(index) - belowHigh)
     belowLow += low * (belowHigh - belowLow)
-    return skin.level * sine(phase) * exp(-time / skin.decay) + rattle.level * (belowHigh - belowLow) * exp(-time / rattle.decay)
+    const tone = skin.level * sine(phase) * exp(-time / skin.decay)
+    const hiss = rattle.level * (belowHigh - belowLow) * exp(-time / rattle.decay)
+    return tone + hiss
   })
   return fade(sound, 0.0005, 0.01)
 }

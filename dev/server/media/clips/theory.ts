@@ -9,12 +9,16 @@ export interface Mode {
 }
 
 const MAJOR = [0, 2, 4, 5, 7, 9, 11]
+const MINOR = [0, 2, 3, 5, 7, 8, 10]
 
 export const MODES = {
-  major: { scale: MAJOR, progressions: [[0, 4, 5, 3], [5, 3, 0, 4], [0, 5, 3, 4], [3, 0, 4, 5], [0, 2, 3, 4], [3, 4, 2, 5]] },
+  major: {
+    scale: MAJOR,
+    progressions: [[0, 4, 5, 3], [5, 3, 0, 4], [0, 5, 3, 4], [3, 0, 4, 5], [0, 2, 3, 4], [3, 4, 2, 5]],
+  },
   threeChords: { scale: MAJOR, progressions: [[0, 3, 0, 4], [0, 0, 3, 4], [3, 0, 4, 0], [0, 4, 3, 0]] },
   turnaround: { scale: MAJOR, progressions: [[1, 4, 0, 5], [2, 5, 1, 4], [0, 5, 1, 4], [3, 2, 1, 0]] },
-  minor: { scale: [0, 2, 3, 5, 7, 8, 10], progressions: [[0, 5, 2, 6], [0, 6, 5, 6], [0, 3, 5, 4], [5, 6, 0, 0], [0, 2, 6, 3]] },
+  minor: { scale: MINOR, progressions: [[0, 5, 2, 6], [0, 6, 5, 6], [0, 3, 5, 4], [5, 6, 0, 0], [0, 2, 6, 3]] },
   dorian: { scale: [0, 2, 3, 5, 7, 9, 10], progressions: [[0, 3, 0, 3], [0, 6, 3, 0], [0, 2, 3, 0], [0, 0, 6, 0]] },
   mixolydian: { scale: [0, 2, 4, 5, 7, 9, 10], progressions: [[0, 6, 3, 0], [0, 0, 6, 0], [0, 3, 6, 3]] },
   harmonicMinor: { scale: [0, 2, 3, 5, 7, 8, 11], progressions: [[0, 3, 4, 0], [0, 5, 3, 4], [3, 0, 4, 0]] },
@@ -22,14 +26,20 @@ export const MODES = {
 } satisfies Record<string, Mode>
 
 /** Degrees carry on into the octaves above and below. */
-export const toSemitones = (scale: number[], degree: number): number => cycle(scale, degree) + 12 * Math.floor(degree / scale.length)
+export function toSemitones (scale: number[], degree: number): number {
+  const octave = Math.floor(degree / scale.length)
+  return cycle(scale, degree) + 12 * octave
+}
 
 /** The note of the triad on `root` that is nearest to `degree`, other than `avoided`. */
 export function nearestChordTone (degree: number, root: number, avoided?: number): number {
-  const fits = (candidate: number): boolean => candidate !== avoided && [0, 2, 4].some(interval => (candidate - root - interval) % 7 === 0)
-  return [0, -1, 1, -2, 2].map(move => degree + move).find(fits) ?? degree
+  const isInChord = (candidate: number) => [0, 2, 4].some(interval => (candidate - root - interval) % 7 === 0)
+  const nearestFirst = [0, -1, 1, -2, 2].map(move => degree + move)
+  return nearestFirst.find(candidate => candidate !== avoided && isInChord(candidate)) ?? degree
 }
 
 /** Reads a bar of sixteenths such as `x--.x-..`: a symbol starts a note, `-` holds it and `.` is a rest. */
-export const readBar = (pattern: string): Array<{ symbol: string, step: number, length: number }> =>
-  [...pattern.matchAll(/[^.-]-*/g)].map(({ 0: held, index }) => ({ symbol: held.charAt(0), step: index, length: held.length }))
+export function readBar (pattern: string): Array<{ symbol: string, step: number, length: number }> {
+  const notes = [...pattern.matchAll(/[^.-]-*/g)]
+  return notes.map(note => ({ symbol: note[0].charAt(0), step: note.index, length: note[0].length }))
+}

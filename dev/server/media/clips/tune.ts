@@ -48,7 +48,12 @@ function harmonise (motif: Note[], root: number): Note[] {
 export function writeTune (rhythms: string[], progression: number[], centre: number, random: Random): Note[] {
   const motif = (choices: string[], lift = 0): Note[] => inventMotif(random.pick(choices), centre + lift, random)
   const hook = motif(rhythms)
-  const bars = [hook, motif(rhythms), hook, motif(CADENCES), hook, motif(rhythms, 1), hook, resolve(motif(CADENCES), cycle(progression, -1))]
+  const lastRoot = cycle(progression, -1)
+  const opening = [hook, motif(rhythms), hook, motif(CADENCES)]
+  const closing = [hook, motif(rhythms, 1), hook, resolve(motif(CADENCES), lastRoot)]
 
-  return bars.flatMap((notes, bar) => harmonise(notes, cycle(progression, bar)).map(note => ({ ...note, step: bar * STEPS_PER_BAR + note.step })))
+  return [...opening, ...closing].flatMap((notes, bar) => {
+    const root = cycle(progression, bar)
+    return harmonise(notes, root).map(note => ({ ...note, step: bar * STEPS_PER_BAR + note.step }))
+  })
 }

@@ -4,7 +4,11 @@ export const WESTERN_STYLES = {
   pop: {
     tempo: [104, 122],
     modes: ['major', 'major', 'minor'],
-    drums: [['kick', 'x...x...x...x...', 'x.....x.x.......'], ['clap', '....x.......x...'], ['hat', 'o.x.o.x.o.x.o.xo']],
+    drums: [
+      ['kick', 'x...x...x...x...', 'x.....x.x.......'],
+      ['clap', '....x.......x...'],
+      ['hat', 'o.x.o.x.o.x.o.xo'],
+    ],
     bass: { on: ['synthBass', 'bassGuitar'], bars: ['1--1--1-1--1--5-', '1-.1-.8-1-.1-.5-'] },
     chords: { on: ['piano', 'synthPluck'], bars: ['x--x--x-x--x--x-', 'x-----x---x-x---'] },
     tune: { on: ['synthLead', 'bells', 'flute'], bars: SUNG },
@@ -13,7 +17,11 @@ export const WESTERN_STYLES = {
     tempo: [82, 96],
     swing: 'sixteenths',
     modes: ['minor', 'harmonicMinor'],
-    drums: [['kick', 'x......x..x.....', 'x..x....x.x....o'], ['snare', '....x.......x...'], ['hat', 'x.x.x.xox.x.xoxo', 'x.xox.x.x.xox.x.']],
+    drums: [
+      ['kick', 'x......x..x.....', 'x..x....x.x....o'],
+      ['snare', '....x.......x...'],
+      ['hat', 'x.x.x.xox.x.xoxo', 'x.xox.x.x.xox.x.'],
+    ],
     bass: { on: ['subBass'], bars: ['1-----.1--1---..', '1--1---.1-5---8-'] },
     chords: { on: ['electricPiano', 'piano', 'strings'], bars: ['x---------x-----', 'x------x--------'] },
     tune: { on: ['bells', 'flute', 'piano'], bars: [...SPACIOUS, ...SUNG] },
@@ -21,7 +29,12 @@ export const WESTERN_STYLES = {
   electronic: {
     tempo: [122, 132],
     modes: ['minor', 'dorian'],
-    drums: [['kick', 'x...x...x...x...'], ['openHat', '..x...x...x...x.'], ['hat', 'oo.ooo.ooo.ooo.o'], ['clap', '....x.......x...']],
+    drums: [
+      ['kick', 'x...x...x...x...'],
+      ['openHat', '..x...x...x...x.'],
+      ['hat', 'oo.ooo.ooo.ooo.o'],
+      ['clap', '....x.......x...'],
+    ],
     bass: { on: ['synthBass'], bars: ['..1-..1-..1-..1-', '.11..11..11..18.'] },
     chords: { on: ['synthPluck'], bars: ['x-.x-.x-..x-.x-.', '1585358515853585', '..x-.x-.x-..x-x-'] },
     tune: { on: ['synthLead', 'bells'], bars: [...BUSY, ...SPACIOUS] },
@@ -29,7 +42,11 @@ export const WESTERN_STYLES = {
   indie: {
     tempo: [108, 138],
     modes: ['major', 'major', 'mixolydian'],
-    drums: [['kick', 'x.....x.x.......', 'x.......x.x.....'], ['snare', '....x.......x...', '....x.o.....x...'], ['shaker', 'x.xox.xox.xox.xo']],
+    drums: [
+      ['kick', 'x.....x.x.......', 'x.......x.x.....'],
+      ['snare', '....x.......x...', '....x.o.....x...'],
+      ['shaker', 'x.xox.xox.xox.xo'],
+    ],
     bass: { on: ['bassGuitar'], bars: ['1-1-1-1-1-1-5-1-', '1-----1-1---5-3-'] },
     chords: { on: ['acousticGuitar', 'electricGuitar'], bars: ['x---x-x---x-x-x-', 'x--x--x-x--x--x-'] },
     tune: { on: ['electricGuitar', 'bells'], bars: SUNG },
@@ -38,7 +55,11 @@ export const WESTERN_STYLES = {
     tempo: [128, 160],
     modes: ['minor', 'mixolydian'],
     voicing: [-6, -2, 1],
-    drums: [['kick', 'x.....x.x.x.....', 'x.x.....x.x...o.'], ['snare', '....x.......x...'], ['openHat', 'x.o.x.o.x.o.x.o.']],
+    drums: [
+      ['kick', 'x.....x.x.x.....', 'x.x.....x.x...o.'],
+      ['snare', '....x.......x...'],
+      ['openHat', 'x.o.x.o.x.o.x.o.'],
+    ],
     bass: { on: ['bassGuitar'], bars: ['1-1-1-1-1-1-1-1-'] },
     chords: { on: ['fuzzGuitar'], bars: ['x-x-x-x-x-x-x-x-', 'x--x--x-x-..x-x-'] },
     tune: { on: ['fuzzGuitar'], bars: [...SUNG, ...SPACIOUS] },
@@ -48,7 +69,11 @@ export const WESTERN_STYLES = {
     swing: 'sixteenths',
     modes: ['turnaround', 'dorian'],
     voicing: [1, 3, 5, 7],
-    drums: [['kick', 'x......ox.x.....', 'x..o......x.....'], ['rim', '....x.......x...'], ['hat', 'x.o.x.oox.o.x.oo']],
+    drums: [
+      ['kick', 'x......ox.x.....', 'x..o......x.....'],
+      ['rim', '....x.......x...'],
+      ['hat', 'x.o.x.oox.o.x.oo'],
+    ],
     bass: { on: ['subBass', 'bassGuitar'], bars: ['1-----.11---..5-', '1--5------8--5-.'] },
     chords: { on: ['electricPiano'], bars: ['x-----x---------', 'x---------x--x--'] },
     tune: { on: ['flute', 'electricGuitar'], bars: SUNG },
@@ -56,7 +81,12 @@ export const WESTERN_STYLES = {
   latin: {
     tempo: [92, 106],
     modes: ['harmonicMinor', 'minor'],
-    drums: [['kick', 'x...x...x...x...'], ['rim', '...x..x....x..x.'], ['shaker', 'xoooxoooxoooxooo'], ['conga', '..o...xx..o...xx']],
+    drums: [
+      ['kick', 'x...x...x...x...'],
+      ['rim', '...x..x....x..x.'],
+      ['shaker', 'xoooxoooxoooxooo'],
+      ['conga', '..o...xx..o...xx'],
+    ],
     bass: { on: ['subBass', 'uprightBass'], bars: ['1--5--8-1--5--8-', '1-----5-----1---'] },
     chords: { on: ['acousticGuitar', 'piano'], bars: ['x-.x-.x-x-.x-.x-', '8-x-5x-8-x-5-x-5'] },
     tune: { on: ['horn', 'acousticGuitar'], bars: [...SUNG, ...BUSY] },
@@ -64,7 +94,11 @@ export const WESTERN_STYLES = {
   country: {
     tempo: [96, 120],
     modes: ['threeChords'],
-    drums: [['kick', 'x.......x.......'], ['brush', 'o.ooxo.oo.ooxo.o'], ['rim', '....x.......x...']],
+    drums: [
+      ['kick', 'x.......x.......'],
+      ['brush', 'o.ooxo.oo.ooxo.o'],
+      ['rim', '....x.......x...'],
+    ],
     bass: { on: ['uprightBass'], bars: ['1-----..5-----..', '1-----..5---3-2-'] },
     chords: { on: ['acousticGuitar'], bars: ['1---x-x-5---x-x-', 'x---x-x---x-x-x-'] },
     tune: { on: ['fiddle', 'electricGuitar'], bars: SUNG },
@@ -74,9 +108,16 @@ export const WESTERN_STYLES = {
     swing: 'eighths',
     modes: ['turnaround'],
     voicing: [1, 3, 5, 7],
-    drums: [['ride', 'x...x.o.x...x.o.'], ['hat', '....o.......o...'], ['brush', '......o.......o.', '..o.......o.....']],
+    drums: [
+      ['ride', 'x...x.o.x...x.o.'],
+      ['hat', '....o.......o...'],
+      ['brush', '......o.......o.', '..o.......o.....'],
+    ],
     bass: { on: ['uprightBass'], bars: ['1---3---5---3---', '1---2---3---5---', '8---7---5---3---'] },
     chords: { on: ['piano', 'electricPiano'], bars: ['x---..x-----....', 'x-....x-..x---..'] },
-    tune: { on: ['horn', 'bells', 'piano'], bars: ['x-x-x-x-x-x-x---', 'x---x-x-..x-x-x-', 'x-x-x---..x-x---', 'x-----x-x-x-x-x-'] },
+    tune: {
+      on: ['horn', 'bells', 'piano'],
+      bars: ['x-x-x-x-x-x-x---', 'x---x-x-..x-x-x-', 'x-x-x---..x-x---', 'x-----x-x-x-x-x-'],
+    },
   },
 } satisfies Record<string, Style>

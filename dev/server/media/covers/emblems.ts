@@ -1,22 +1,35 @@
 import { cycle } from '../../../catalog/random'
 import { shade } from './palettes'
-import { backdrop, circle, DUSK, grid, group, HALO, type Motif, outline, path, rect, repeat, SKY, SPHERE, stars, SUN } from './svg'
+import {
+  backdrop, circle, DUSK, grid, group, HALO, type Motif, outline, path, placed, rect, repeat, SKY, SPHERE, stars, SUN,
+} from './svg'
 
-const around = (count: number, shape: string, turn = 0): string => repeat(count, index => group({ transform: `rotate(${(index + turn) * 360 / count})` }, [shape]))
+/** Repeats a shape around the origin, starting `turn` places on. */
+const around = (count: number, shape: string, turn = 0): string =>
+  repeat(count, index => group({ transform: `rotate(${(index + turn) * 360 / count})` }, [shape]))
+
+const ARCH = 'M-24 30V-42C-24 -56 -8 -58 0 -69C8 -58 24 -56 24 -42V30Z'
+const DOME = 'M-5 0V-7C-9 -13 -2 -16 -0.3 -19L0 -23L0.3 -19C2 -16 9 -13 5 -7V0Z'
+const DIAMOND = 'M0 -3L2 0L0 3L-2 0Z'
+const CRESCENT = 'M0 -8A8 8 0 1 0 8 0A6.2 6.2 0 0 1 0 -8Z'
 
 export const archway: Motif = (palette, random) => {
-  const arch = 'M-24 30V-42C-24 -56 -8 -58 0 -69C8 -58 24 -56 24 -42V30Z'
-  const dome = (x: number, size: number): string =>
-    path('M-5 0V-7C-9 -13 -2 -16 -0.3 -19L0 -23L0.3 -19C2 -16 9 -13 5 -7V0Z', palette.night, { transform: `translate(${x} 90) scale(${size})` })
+  const dome = (x: number, size: number): string => path(DOME, palette.night, placed(x, 90, size))
+  const border = (layer: number): string => {
+    const colour = cycle([palette.deep, palette.mid, palette.accent, palette.glow], layer)
+    return path(ARCH, colour, { transform: `translate(50 88) scale(${1.72 - layer * 0.19} ${1.24 - layer * 0.06})` })
+  }
   return [
     backdrop(palette.night),
-    grid(13, 13, (column, row) => path('M0 -3L2 0L0 3L-2 0Z', palette.deep, { transform: `translate(${column * 8 + (row % 2) * 4} ${row * 8})` })),
-    repeat(4, layer => path(arch, cycle([palette.deep, palette.mid, palette.accent, palette.glow], layer), { transform: `translate(50 88) scale(${1.72 - layer * 0.19} ${1.24 - layer * 0.06})` })),
-    path(arch, SKY, { transform: 'translate(50 88)' }),
-    group({ transform: 'translate(29 36) scale(0.42)' }, [stars(palette.light, 70, random)]),
+    grid(13, 13, (column, row) => path(DIAMOND, palette.deep, placed(column * 8 + (row % 2) * 4, row * 8))),
+    repeat(4, border),
+    path(ARCH, SKY, placed(50, 88)),
+    group(placed(29, 36, 0.42), [stars(palette.light, 70, random)]),
     circle(50, 80, 24, HALO),
-    path('M0 -8A8 8 0 1 0 8 0A6.2 6.2 0 0 1 0 -8Z', palette.light, { transform: `translate(${random.between(44, 56)} 44) rotate(${random.between(-20, 40)})` }),
-    dome(35, 0.8), dome(65, 0.8), dome(50, 1.45),
+    path(CRESCENT, palette.light, placed(random.between(44, 56), 44, 1, random.between(-20, 40))),
+    dome(35, 0.8),
+    dome(65, 0.8),
+    dome(50, 1.45),
     repeat(3, step => rect(20 - step * 10, 89.5 + step * 3.5, 60 + step * 20, 4, shade(palette, step * 0.1))),
   ]
 }
@@ -25,13 +38,16 @@ export const mandala: Motif = (palette, random) => {
   const petals = random.pick([12, 16, 20])
   const colours = [palette.deep, palette.mid, palette.glow, palette.accent, palette.light, palette.mid, palette.glow]
   const width = 150 / petals
+  const shape = `M0 -18C${width} -28 ${width} -36 0 -44C${-width} -36 ${-width} -28 0 -18Z`
+  const rings = colours.map((colour, ring) => {
+    const petal = path(shape, colour, outline(palette.night, 0.5))
+    const dot = circle(0, -36.5, 1.2, ring === 4 ? palette.mid : palette.light)
+    return group({ transform: `scale(${1.62 * 0.74 ** ring})` }, [around(petals, petal + dot, ring / 2)])
+  })
   return [
     backdrop(palette.night),
-    group({ transform: `translate(50 ${random.pick([50, 50, 72])})` }, [
-      ...colours.map((colour, ring) => group({ transform: `scale(${1.62 * 0.74 ** ring})` }, [
-        around(petals, path(`M0 -18C${width} -28 ${width} -36 0 -44C${-width} -36 ${-width} -28 0 -18Z`, colour, outline(palette.night, 0.5)) +
-          circle(0, -36.5, 1.2, ring === 4 ? palette.mid : palette.light), ring / 2),
-      ])),
+    group(placed(50, random.pick([50, 50, 72])), [
+      ...rings,
       circle(0, 0, 5.5, palette.night),
       circle(0, 0, 3.4, palette.light),
     ]),
@@ -55,10 +71,16 @@ export const bolt: Motif = (palette, random) => {
 
 export const turntable: Motif = (palette, random) => [
   backdrop(palette.mid),
-  group({ transform: `rotate(${random.pick([-35, 35, 55])} 50 50)` }, [rect(-30, 52, 160, 80, palette.glow), rect(-30, 44, 160, 4, palette.light)]),
+  group({ transform: `rotate(${random.pick([-35, 35, 55])} 50 50)` }, [
+    rect(-30, 52, 160, 80, palette.glow),
+    rect(-30, 44, 160, 4, palette.light),
+  ]),
   group({ transform: `translate(46 52) rotate(${random.between(0, 180)})` }, [
     circle(0, 0, 39, palette.night),
-    repeat(14, groove => circle(0, 0, 16.5 + groove * 1.55, 'none', outline(palette.deep, groove % 5 === 4 ? 0.7 : 0.25))),
+    repeat(14, groove => {
+      const width = groove % 5 === 4 ? 0.7 : 0.25
+      return circle(0, 0, 16.5 + groove * 1.55, 'none', outline(palette.deep, width))
+    }),
     around(2, path('M0 0L-10 -37.5A39 39 0 0 1 10 -37.5Z', palette.light, { opacity: 0.16 })),
     circle(0, 0, 13, palette.accent),
     path('M-9.5 0A9.5 9.5 0 0 1 9.5 0Z', palette.light),
@@ -74,9 +96,11 @@ export const turntable: Motif = (palette, random) => [
 
 export const planet: Motif = (palette, random) => {
   const tilt = `translate(50 51) rotate(${random.pick([-1, 1]) * random.between(12, 32)})`
-  const rings = (sweep: number): string => group({ transform: tilt }, [palette.light, palette.accent, palette.glow].map((colour, ring) => {
+  const colours = [palette.light, palette.accent, palette.glow]
+  const rings = (sweep: number): string => group({ transform: tilt }, colours.map((colour, ring) => {
     const radius = 35 + ring * 5
-    return path(`M${-radius} 0A${radius} ${radius * 0.26} 0 0 ${sweep} ${radius} 0`, 'none', outline(colour, ring === 1 ? 1.8 : 0.6))
+    const arc = `M${-radius} 0A${radius} ${radius * 0.26} 0 0 ${sweep} ${radius} 0`
+    return path(arc, 'none', outline(colour, ring === 1 ? 1.8 : 0.6))
   }))
   return [
     backdrop(DUSK),
@@ -90,17 +114,25 @@ export const planet: Motif = (palette, random) => {
   ]
 }
 
-export const fronds: Motif = (palette, random) => {
-  const frond = (x: number, angle: number, size: number, fill: string): string => group({ transform: `translate(${x} 106) rotate(${angle}) scale(${size})` }, [
-    rect(-0.3, -56, 0.6, 56, fill),
-    grid(2, 13, (side, pair) => path('M0 0Q3.2 -9 0 -21Q-2 -9 0 0Z', fill, {
-      transform: `translate(0 ${-12 - pair * 3.6}) scale(${side * 2 - 1} 1) rotate(${68 - pair * 4.8}) scale(${1 - pair * 0.035})`,
-    })),
-  ])
-  return [
-    backdrop(SUN),
-    circle(random.between(38, 62), 36, 25, palette.accent),
-    repeat(3, layer => repeat(4, place =>
-      frond(place * 36 - 4 + random.between(-8, 8), random.between(-24, 24), random.between(0.85, 1.1) * (place % 3 === 0 ? 1.4 : 0.95) * (1 - layer * 0.2), shade(palette, 0.5 - layer * 0.24)))),
-  ]
+const LEAF = 'M0 0Q3.2 -9 0 -21Q-2 -9 0 0Z'
+
+function frond (fill: string): string[] {
+  const stem = rect(-0.3, -56, 0.6, 56, fill)
+  const leaves = grid(2, 13, (side, pair) => {
+    const onStem = `translate(0 ${-12 - pair * 3.6}) scale(${side * 2 - 1} 1)`
+    return path(LEAF, fill, { transform: `${onStem} rotate(${68 - pair * 4.8}) scale(${1 - pair * 0.035})` })
+  })
+  return [stem, leaves]
 }
+
+export const fronds: Motif = (palette, random) => [
+  backdrop(SUN),
+  circle(random.between(38, 62), 36, 25, palette.accent),
+  grid(4, 3, (place, layer) => {
+    const x = place * 36 - 4 + random.between(-8, 8)
+    const angle = random.between(-24, 24)
+    const isAtEdge = place % 3 === 0
+    const size = random.between(0.85, 1.1) * (isAtEdge ? 1.4 : 0.95) * (1 - layer * 0.2)
+    return group(placed(x, 106, size, angle), frond(shade(palette, 0.5 - layer * 0.24)))
+  }),
+]

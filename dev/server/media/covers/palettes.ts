@@ -43,5 +43,6 @@ export function shade ({ night, deep, mid, glow, light }: Palette, share: number
   const place = Math.min(Math.max(share, 0), 1) * 4
   const [from = light, to = light] = [night, deep, mid, glow, light].slice(Math.floor(place))
   const channel = (colour: string, at: number): number => parseInt(colour.slice(at, at + 2), 16)
-  return `rgb(${[1, 3, 5].map(at => Math.round(channel(from, at) + (channel(to, at) - channel(from, at)) * (place % 1))).join()})`
+  const blend = (at: number): number => channel(from, at) + (channel(to, at) - channel(from, at)) * (place % 1)
+  return `rgb(${[1, 3, 5].map(blend).map(Math.round).join()})`
 }

@@ -8,18 +8,27 @@ export type Motif = (palette: Palette, random: Random) => string[]
 type Attributes = Record<string, string | number>
 export type Point = [x: number, y: number]
 
-const element = (name: string, attributes: Attributes, children: string[] = []): string =>
-  `<${name} ${Object.entries(attributes).map(([key, value]) => `${key}="${value}"`).join(' ')}>${children.join('')}</${name}>`
+function element (name: string, attributes: Attributes, children: string[] = []): string {
+  const pairs = Object.entries(attributes).map(([key, value]) => `${key}="${value}"`)
+  return `<${name} ${pairs.join(' ')}>${children.join('')}</${name}>`
+}
 
 export const group = (attributes: Attributes, children: string[]): string => element('g', attributes, children)
-export const circle = (cx: number, cy: number, r: number, fill: string, more?: Attributes): string => element('circle', { cx, cy, r, fill, ...more })
+export const circle = (cx: number, cy: number, r: number, fill: string, more?: Attributes): string =>
+  element('circle', { cx, cy, r, fill, ...more })
 export const path = (d: string, fill: string, more?: Attributes): string => element('path', { d, fill, ...more })
-export const polygon = (points: Point[], fill: string, more?: Attributes): string => path(`M${points.join(' ')}Z`, fill, more)
+export const polygon = (points: Point[], fill: string, more?: Attributes): string =>
+  path(`M${points.join(' ')}Z`, fill, more)
 export const rect = (x: number, y: number, width: number, height: number, fill: string, more?: Attributes): string =>
   element('rect', { x, y, width, height, fill, ...more })
 
 export const backdrop = (fill: string): string => rect(0, 0, 100, 100, fill)
-export const outline = (stroke: string, width: number): Attributes => ({ stroke, 'stroke-width': width, 'stroke-linejoin': 'round' })
+export const outline = (stroke: string, width: number): Attributes =>
+  ({ stroke, 'stroke-width': width, 'stroke-linejoin': 'round' })
+
+/** Puts a shape that is drawn around the origin on the canvas. */
+export const placed = (x: number, y: number, scale = 1, degrees = 0): Attributes =>
+  ({ transform: `translate(${x} ${y}) rotate(${degrees}) scale(${scale})` })
 
 export const repeat = (count: number, draw: (index: number) => string): string => range(0, count).map(draw).join('')
 export const grid = (columns: number, rows: number, draw: (column: number, row: number) => string): string =>
@@ -35,8 +44,10 @@ export function swell (random: Random, wavelength: number): (x: number) => numbe
   return x => 0.7 * Math.sin(first + 6.3 * x / wavelength) + 0.3 * Math.sin(second + 13.7 * x / wavelength)
 }
 
-export const stars = (colour: string, depth: number, random: Random): string =>
-  repeat(depth, () => circle(random.between(0, 100), random.between(0, depth), random.between(0.1, 0.4), colour, { opacity: random.between(0.3, 1) }))
+export const stars = (colour: string, depth: number, random: Random): string => repeat(depth, () => {
+  const [x, y] = [random.between(0, 100), random.between(0, depth)]
+  return circle(x, y, random.between(0.1, 0.4), colour, { opacity: random.between(0.3, 1) })
+})
 
 // Paints that every motif may use.
 export const SKY = 'url(#sky)'
@@ -45,9 +56,13 @@ export const SUN = 'url(#sun)'
 export const HALO = 'url(#halo)'
 export const SPHERE = 'url(#sphere)'
 
+const stops = (...colours: string[]): string[] =>
+  colours.map((colour, index) => element('stop', { offset: index / (colours.length - 1), 'stop-color': colour }))
+
+const downward = (id: string, ...colours: string[]): string =>
+  element('linearGradient', { id, x2: 0, y2: 1 }, stops(...colours))
+
 export function toSvg ({ night, deep, mid, glow, light }: Palette, pixels: number, shapes: string[]): string {
-  const stops = (...colours: string[]): string[] => colours.map((colour, index) => element('stop', { offset: index / (colours.length - 1), 'stop-color': colour }))
-  const downward = (id: string, ...colours: string[]): string => element('linearGradient', { id, x2: 0, y2: 1 }, stops(...colours))
   const paints = element('defs', {}, [
     downward('sky', night, deep, mid, glow),
     downward('dusk', night, deep),
@@ -55,5 +70,6 @@ export function toSvg ({ night, deep, mid, glow, light }: Palette, pixels: numbe
     element('radialGradient', { id: 'halo' }, stops(`${glow}dd`, `${glow}77`, `${glow}22`, `${glow}00`)),
     element('radialGradient', { id: 'sphere', cx: 0.3, cy: 0.25, r: 0.9 }, stops(light, glow, mid, deep, night)),
   ])
-  return element('svg', { xmlns: 'http://www.w3.org/2000/svg', width: pixels, height: pixels, viewBox: '0 0 100 100' }, [paints, ...shapes])
+  const canvas = { xmlns: 'http://www.w3.org/2000/svg', width: pixels, height: pixels, viewBox: '0 0 100 100' }
+  return element('svg', canvas, [paints, ...shapes])
 }
