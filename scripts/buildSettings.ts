@@ -25,7 +25,8 @@ function fail (messages: string[]): never {
 
 function readEnvironment<Shape extends z.ZodRawShape> (shape: Shape) {
   const { data, error } = z.object(shape).safeParse(process.env)
-  return error ? fail(error.issues.map(({ path, message }) => `Set ${path.join()} to ${message}. See docs/releasing.md.`)) : data
+  if (error) fail(error.issues.map(({ path, message }) => `Set ${path.join()} to ${message}. See docs/releasing.md.`))
+  return data
 }
 
 /** Version 1.2.3 is build 1002003, unless a second upload of one version needs a number of its own. */
@@ -33,7 +34,9 @@ function buildNumber () {
   const { RIFFDECK_BUILD_NUMBER } = readEnvironment({
     RIFFDECK_BUILD_NUMBER: z.string().regex(/^([1-9]\d{0,8})?$/, 'a whole number from 1 to 999999999').optional(),
   })
-  return RIFFDECK_BUILD_NUMBER || String(version.split('.', 3).reduce((total, part) => total * 1000 + parseInt(part, 10), 0))
+  if (RIFFDECK_BUILD_NUMBER) return RIFFDECK_BUILD_NUMBER
+  const parts = version.split('.', 3).map(part => parseInt(part, 10))
+  return String(parts.reduce((total, part) => total * 1000 + part))
 }
 
 const commands: Record<string, () => void> = {

@@ -1,5 +1,19 @@
 import { DiskFullError, type FileStore } from '@/types/files'
-import { addressOf, forgetAddress } from './fileAddresses'
+
+/** One object URL for each path, so that images stay cached. */
+const addresses = new Map<string, string>()
+
+function addressOf (path: string, file: File): string {
+  const address = addresses.get(path) ?? URL.createObjectURL(file)
+  addresses.set(path, address)
+  return address
+}
+
+function forgetAddress (path: string): void {
+  const address = addresses.get(path)
+  if (address) URL.revokeObjectURL(address)
+  addresses.delete(path)
+}
 
 const isNamed = (error: unknown, name: string): boolean => error instanceof DOMException && error.name === name
 
@@ -56,7 +70,10 @@ export const files: FileStore = {
 
   async open (path) {
     const file = await fileAt(path)
-    return { size: file.size, read: async (position, length) => new Uint8Array(await file.slice(position, position + length).arrayBuffer()) }
+    return {
+      size: file.size,
+      read: async (position, length) => new Uint8Array(await file.slice(position, position + length).arrayBuffer()),
+    }
   },
 
   append: (path, data) => appendTo(path, typeof data === 'string' ? data : data.slice()),

@@ -1,6 +1,6 @@
 import { OFFLINE_COOKIE } from '../switches'
 
-/** Makes the dev server drop audio and artwork, which no script can intercept. Returns whether the cookie is now set. */
+/** Makes the dev server drop audio and artwork, which no script can intercept. Returns whether the cookie is set. */
 export function setOfflineCookie (isOffline: boolean): boolean {
   document.cookie = `${OFFLINE_COOKIE}; path=/${isOffline ? '' : '; max-age=0'}`
   // Chromium stores a cookie in the background, and a read waits for that.

@@ -9,6 +9,8 @@ export function createStoredSwitches () {
   const switches = createObservable(DEFAULT_SWITCHES)
   switches.subscribe(() => devStore.setMany({ [KEY]: formatSwitches(switches.get()) }))
 
-  const loaded = devStore.getMany([KEY]).then(stored => switches.set(parseSwitches(stored[KEY] ?? ''))).catch(console.warn)
+  const loaded = devStore.getMany([KEY])
+    .then(stored => switches.set(parseSwitches(stored[KEY] ?? '')))
+    .catch(console.warn)
   return { switches, loaded }
 }

@@ -10,15 +10,27 @@ function stopWithMetro () {
   process.exit(1)
 }
 
+async function isReady (upstream: string): Promise<boolean> {
+  try {
+    const response = await fetch(`${upstream}/status`)
+    return response.ok
+  } catch (error) {
+    // This is how `fetch` says that nothing listens yet.
+    if (error instanceof TypeError) return false
+    throw error
+  }
+}
+
 /** Runs Metro on a private port, and passes it every request that no other route takes. */
 export const metro: FastifyPluginAsync<{ usesCatalog: boolean }> = async (app, { usesCatalog }) => {
   const port = await probePort('127.0.0.1', 0)
   const upstream = `http://127.0.0.1:${port}`
-  const child = runExpo(['start', '--localhost', '--port', String(port)], { EXPO_PUBLIC_DEV_CATALOG: String(usesCatalog) })
+  const env = { EXPO_PUBLIC_DEV_CATALOG: String(usesCatalog) }
+  const child = runExpo(['start', '--localhost', '--port', String(port)], env)
   child.once('exit', stopWithMetro)
   app.addHook('preClose', async () => { child.off('exit', stopWithMetro).kill() })
 
-  while (!await fetch(`${upstream}/status`).then(response => response.ok, () => false)) await setTimeout(100)
+  while (!await isReady(upstream)) await setTimeout(100)
 
   // A failed build is no reason to stop: Metro prints the cause, and builds again after the fix.
   const firstBuild = await fetch(`${upstream}${BUNDLE_PATH}?platform=web`)

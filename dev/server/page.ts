@@ -1,6 +1,6 @@
 import { dirname, join } from 'node:path'
 import serveStatic from '@fastify/static'
-import type { FastifyPluginAsync } from 'fastify'
+import type { FastifyPluginAsync, RouteShorthandOptions } from 'fastify'
 import { colors, fonts } from '@/theme'
 import { parseSwitches } from '../switches'
 import { BUNDLE_PATH } from './expo'
@@ -9,7 +9,8 @@ const FONT_FOLDERS = [
   join(__dirname, '../../src/resources/fonts'),
   dirname(require.resolve('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf')),
 ]
-const FAMILIES = [...Object.values(fonts), 'Ionicons']
+const FONT_FACES = [...Object.values(fonts), 'Ionicons']
+  .map(family => `@font-face { font-family: '${family}'; src: url('/fonts/${family}.ttf') }`)
 
 const FAVICON = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32">
   <rect width="32" height="32" rx="7" fill="${colors.page}"/>
@@ -26,10 +27,22 @@ const html = (usesCatalog: boolean) => `<!doctype html>
   <title>Riffdeck</title>
   <link rel="icon" href="/favicon.svg">
   <style>
-    ${FAMILIES.map(family => `@font-face { font-family: '${family}'; src: url('/fonts/${family}.ttf') }`).join('\n    ')}
-    html { color-scheme: dark; background: ${colors.page}; overscroll-behavior: none; -webkit-tap-highlight-color: transparent }
+    ${FONT_FACES.join('\n    ')}
+    html {
+      color-scheme: dark;
+      background: ${colors.page};
+      overscroll-behavior: none;
+      -webkit-tap-highlight-color: transparent;
+    }
     * { scrollbar-width: none }
-    #root, dialog[open] { position: fixed; inset: 0; display: flex; flex-direction: column; overflow: clip; user-select: none }
+    #root, dialog[open] {
+      position: fixed;
+      inset: 0;
+      display: flex;
+      flex-direction: column;
+      overflow: clip;
+      user-select: none;
+    }
     dialog { width: auto; max-width: none; height: auto; max-height: none; margin: 0; padding: 0; border: 0 }
   </style>
 </head>
@@ -40,11 +53,14 @@ const html = (usesCatalog: boolean) => `<!doctype html>
 </body>
 </html>`
 
+const explainBadSwitch: RouteShorthandOptions['errorHandler'] = (error, _request, reply) =>
+  reply.code(400).type('text/plain').send(error.message)
+
 export const page: FastifyPluginAsync<{ usesCatalog: boolean }> = async (app, { usesCatalog }) => {
   await app.register(serveStatic, { root: FONT_FOLDERS, prefix: '/fonts/', maxAge: '1d' })
   app.get('/favicon.svg', (_request, reply) => reply.type('image/svg+xml').send(FAVICON))
 
-  app.get('/', { errorHandler: (error, _request, reply) => reply.code(400).type('text/plain').send(error.message) }, (request, reply) => {
+  app.get('/', { errorHandler: explainBadSwitch }, (request, reply) => {
     parseSwitches(request.url.slice(1))
     return reply.type('text/html').send(html(usesCatalog))
   })

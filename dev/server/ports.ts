@@ -5,7 +5,8 @@ import { type AddressInfo, createServer } from 'node:net'
 export async function probePort (host: string, port: number): Promise<number> {
   const server = createServer().listen(port, host)
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Stop what runs there, or set PORT to another.`) : error
+    if (error.code !== 'EADDRINUSE') throw error
+    throw new Error(`Port ${port} is in use. Stop what runs there, or set PORT to another.`)
   })
   const address = server.address() as AddressInfo
   await once(server.close(), 'close')

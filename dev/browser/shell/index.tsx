@@ -17,7 +17,10 @@ export function createBrowserShell (root: Root): Shell {
     flushSync(() => state.set(close(state.get(), id)))
   }
 
-  const pressTab = (tab: TabName) => state.set((tab === state.get().tab ? selectTab : switchTab)(state.get(), tab))
+  function pressTab (tab: TabName) {
+    const current = state.get()
+    state.set(tab === current.tab ? selectTab(current, tab) : switchTab(current, tab))
+  }
 
   return {
     setRoot: (name, tab = 'Discover') => state.set(setRoot(name, tab)),

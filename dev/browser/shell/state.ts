@@ -16,7 +16,10 @@ export interface NavigationState {
 }
 
 let lastId = 0
-const createEntry = (name: ScreenName, rest?: Pick<Entry, 'routeProps' | 'tab'>): Entry => ({ id: String(++lastId), name, ...rest })
+
+function createEntry (name: ScreenName, rest?: Pick<Entry, 'routeProps' | 'tab'>): Entry {
+  return { id: String(++lastId), name, ...rest }
+}
 
 const withoutModals = (entries: Entry[]) => entries.filter(({ name }) => !isModal(name))
 
@@ -50,7 +53,8 @@ export function open (state: NavigationState, ...[name, routeProps]: Route): Nav
     : { tab, entries: [...withoutModals(entries), createEntry(name, { routeProps, tab })] }
 }
 
-/** Roots and tabs stay. */
+const isPermanent = ({ name }: Entry) => ['root', 'tab'].includes(ROUTES[name].kind)
+
 export function close (state: NavigationState, id: string): NavigationState {
-  return { ...state, entries: state.entries.filter(entry => entry.id !== id || ['root', 'tab'].includes(ROUTES[entry.name].kind)) }
+  return { ...state, entries: state.entries.filter(entry => entry.id !== id || isPermanent(entry)) }
 }

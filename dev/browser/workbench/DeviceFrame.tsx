@@ -1,11 +1,7 @@
 import { type PropsWithChildren, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import type { Size } from '@/components/common/Room'
 import { colors, radii, shadows, spacing } from '@/theme'
-
-export interface Size {
-  width: number
-  height: number
-}
 
 const BEZEL = spacing.sm
 const MARGIN = spacing.lg
@@ -14,10 +10,11 @@ const MARGIN = spacing.lg
 export function DeviceFrame ({ size, children }: PropsWithChildren<{ size: Size }>) {
   const [room, setRoom] = useState(size)
   const fit = (side: keyof Size) => room[side] / (size[side] + 2 * (BEZEL + MARGIN))
+  const scale = Math.min(1, fit('width'), fit('height'))
   return (
     <View role='main' onLayout={event => setRoom(event.nativeEvent.layout)} style={styles.room}>
-      <View style={[styles.bezel, { transform: [{ scale: Math.min(1, fit('width'), fit('height')) }] }]}>
-        <View style={[styles.glass, size]}>{children}</View>
+      <View style={[styles.bezel, { transform: [{ scale }] }]}>
+        <View style={[styles.screen, size]}>{children}</View>
       </View>
     </View>
   )
@@ -34,5 +31,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.lifted,
   },
   // Less than full opacity has the picture drawn whole before it is scaled, with no seams between its layers.
-  glass: { overflow: 'hidden', borderRadius: radii.card, opacity: 0.999 },
+  screen: { overflow: 'hidden', borderRadius: radii.card, opacity: 0.999 },
 })

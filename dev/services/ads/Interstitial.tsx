@@ -29,5 +29,12 @@ export function Interstitial ({ onShown, onClose }: { onShown: () => void, onClo
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.surface },
   bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: spacing.lg },
-  poster: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, paddingHorizontal: spacing.xxxl, paddingBottom: sizes.row },
+  poster: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xxxl,
+    paddingBottom: sizes.row,
+  },
 })
