@@ -1,4 +1,6 @@
-import { expect, expectAccessible, expectSilence, expectSound, goBack, openApp, openSettings, openTab, swipe, test } from './support'
+import {
+  expect, expectAccessible, expectSilence, expectSound, goBack, openApp, openSettings, openTab, swipe, test,
+} from './support'
 
 const TABS_WITH_ADS = ['Discover', 'Liked & Recent', 'Playlists'] as const
 

@@ -65,7 +65,12 @@ test('Reinstall brings back a fresh install', async ({ page }) => {
   await expect(app.getByText('Swipe right on songs you love')).toBeVisible()
 })
 
-for (const [device, options] of Object.entries({ 'a narrow window': { viewport: { width: 390, height: 844 } }, 'a touch screen': { hasTouch: true } })) {
+const FRAMELESS = {
+  'a narrow window': { viewport: { width: 390, height: 844 } },
+  'a touch screen': { hasTouch: true },
+}
+
+for (const [device, options] of Object.entries(FRAMELESS)) {
   test.describe(() => {
     test.use(options)
     test(`the app fills the page on ${device}`, async ({ page }) => {

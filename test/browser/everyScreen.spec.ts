@@ -1,16 +1,24 @@
 import { mp3 } from '../support/audioFiles'
-import { address, expect, expectAccessible, goBack, openSettings, openTab, passOnboarding, screen, swipe, test, topCard } from './support'
+import {
+  address, expect, expectAccessible, goBack, openSettings, openTab, passOnboarding, screen, swipe, test, topCard,
+} from './support'
 import { button, openNowPlaying } from './support/deck'
 
 const TOUCH_TARGET = 44
 
-const smallControls = page => page.getByRole('button').or(page.getByRole('tab')).or(page.getByRole('slider')).or(page.locator('input:visible'))
-  .evaluateAll((controls, least) => controls
+function smallControls (page) {
+  const controls = page.getByRole('button')
+    .or(page.getByRole('tab'))
+    .or(page.getByRole('slider'))
+    .or(page.locator('input:visible'))
+  const describeSmall = (elements, least) => elements
     .filter(control => Math.min(control.offsetWidth, control.offsetHeight) < least)
-    .map(control => `${control.ariaLabel ?? control.innerText}: ${control.offsetWidth}x${control.offsetHeight}`), TOUCH_TARGET)
+    .map(control => `${control.ariaLabel ?? control.innerText}: ${control.offsetWidth}x${control.offsetHeight}`)
+  return controls.evaluateAll(describeSmall, TOUCH_TARGET)
+}
 
 for (const [width, height] of [[320, 568], [844, 390], [1180, 820]]) {
-  test(`at ${width}x${height}, every screen passes axe and every control is large enough for a thumb`, async ({ page }) => {
+  test(`at ${width}x${height}, every screen passes axe and every control fits a thumb`, async ({ page }) => {
     const dialog = page.getByRole('dialog')
     const firstRow = screen(page).getByTestId('song-row').first()
     const check = (name, shown) => test.step(name, async () => {
@@ -63,7 +71,8 @@ for (const [width, height] of [[320, 568], [844, 390], [1180, 820]]) {
     await openTab(page, 'Offline Library')
     const chooser = page.waitForEvent('filechooser')
     await button(page, 'Import').first().click()
-    await (await chooser).setFiles({ name: 'tram.mp3', mimeType: 'audio/mpeg', buffer: Buffer.from(mp3({ title: 'Night Tram' })) })
+    const track = { name: 'tram.mp3', mimeType: 'audio/mpeg', buffer: Buffer.from(mp3({ title: 'Night Tram' })) }
+    await (await chooser).setFiles(track)
     await check('Offline Library', firstRow)
 
     await openSettings(page)

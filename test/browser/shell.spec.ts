@@ -1,4 +1,6 @@
-import { address, expect, expectAccessible, expectSong, goBack, openApp, openSettings, openTab, screen, swipe, test, topTitle } from './support'
+import {
+  address, expect, expectAccessible, expectSong, goBack, openApp, openSettings, openTab, screen, swipe, test, topTitle,
+} from './support'
 
 const TABS = ['Discover', 'Liked & Recent', 'Playlists', 'Offline Library'] as const
 
@@ -58,7 +60,7 @@ test('two taps on the gear open one page', async ({ page }) => {
   await expect(title(page)).toHaveText('Discover')
 })
 
-test('a sheet puts what it covers out of reach, and Escape closes sheets from the top and returns the focus', async ({ page }) => {
+test('a sheet blocks what it covers, and Escape closes sheets from the top and returns the focus', async ({ page }) => {
   await openApp(page)
   await openNowPlaying(page)
   await page.getByRole('button', { name: 'Sleep timer' }).click()

@@ -61,7 +61,8 @@ describe.each(['ios', 'android'])('on %s', os => {
     await files.append('notes/a.txt', Uint8Array.of(50, 51))
     const { size, read } = await files.open('notes/a.txt')
     expect(size).toBe(5)
-    expect((await Promise.all([read(0, 3), read(3, 99), read(2, 0), read(5, 1), read(9, 1)])).map(text)).toEqual(['é1', '23', '', '', ''])
+    const ranges = await Promise.all([read(0, 3), read(3, 99), read(2, 0), read(5, 1), read(9, 1)])
+    expect(ranges.map(text)).toEqual(['é1', '23', '', '', ''])
   })
 
   test('a missing file or folder is no error, except to open', async () => {

@@ -1,12 +1,27 @@
 /** The time that many minutes into 2020, which is before anything that a test does. */
 export const minute = count => new Date(Date.UTC(2020, 0, 1, 0, count)).toISOString()
 
-export const reaction = (kind, song, at = minute(0), order = 0) => ({ songId: song.id, kind, at, feedId: '', snapshot: song, ...kind === 'like' && { order } })
+export const reaction = (kind, song, at = minute(0), order = 0) => ({
+  songId: song.id,
+  kind,
+  at,
+  feedId: '',
+  snapshot: song,
+  ...kind === 'like' && { order },
+})
 
 /** The last song is the newest like. */
 export const likesOf = songs => songs.map((song, order) => reaction('like', song, minute(order), order))
 
 export const play = (song, at) => ({ songId: song.id, at, mode: 'preview', snapshot: song })
 
-export const backupText = (fields = {}) =>
-  JSON.stringify({ app: 'Riffdeck', backupVersion: 1, createdAt: minute(0), hiddenArtists: [], history: [], playlistOrders: [], reactions: [], ...fields })
+export const backupText = (fields = {}) => JSON.stringify({
+  app: 'Riffdeck',
+  backupVersion: 1,
+  createdAt: minute(0),
+  hiddenArtists: [],
+  history: [],
+  playlistOrders: [],
+  reactions: [],
+  ...fields,
+})

@@ -61,7 +61,9 @@ export function createFileDouble () {
       contents.delete(from)
     },
     locate: async path => contents.has(path) ? `${double.root}/${path}` : undefined,
-    list: async folder => [...contents.keys()].filter(path => path.startsWith(`${folder}/`)).map(path => path.slice(folder.length + 1)),
+    list: async folder => [...contents.keys()]
+      .filter(path => path.startsWith(`${folder}/`))
+      .map(path => path.slice(folder.length + 1)),
     async remove (path) {
       await double.beforeWrite('remove', path)
       contents.delete(path)
@@ -70,7 +72,10 @@ export function createFileDouble () {
   return double
 }
 
-/** FileDialogs that pick what `willPick` was last given, and are cancelled otherwise. With `files`, `saved` has the bytes too. */
+/**
+ * FileDialogs that pick what `willPick` was last given, and are cancelled otherwise.
+ * With `files`, `saved` has the bytes too.
+ */
 export function createDialogsDouble (files = undefined) {
   let next = []
 

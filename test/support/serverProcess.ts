@@ -6,7 +6,8 @@ const ROOT = resolve(__dirname, '../..')
 
 /** Runs a TypeScript file of the project in a process of its own. */
 export function runScript (script: string, args: string[], env: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', script, ...args], { cwd: ROOT, env: { ...process.env, ...env } })
+  const options = { cwd: ROOT, env: { ...process.env, ...env } }
+  const child = spawn(process.execPath, ['--import', 'tsx', script, ...args], options)
   const output = { stdout: '', stderr: '' }
   child.stdout.setEncoding('utf8').on('data', text => { output.stdout += text })
   child.stderr.setEncoding('utf8').on('data', text => { output.stderr += text })

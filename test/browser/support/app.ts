@@ -6,7 +6,12 @@ type App = Page | FrameLocator
 
 type TabLabel = 'Discover' | 'Liked & Recent' | 'Playlists' | 'Offline Library'
 
-export const address = (switches: Partial<Switches> = {}) => `/?frame=0&${formatSwitches({ ...DEFAULT_SWITCHES, ...switches })}`
+type Answer = 'Allow' | 'Not now'
+
+export function address (switches: Partial<Switches> = {}) {
+  const query = formatSwitches({ ...DEFAULT_SWITCHES, ...switches })
+  return `/?frame=0&${query}`
+}
 
 /** The tab or page on show. Other tabs stay in the document, so look for rows inside this. */
 export const screen = (app: App) => app.getByRole('main')
@@ -15,15 +20,16 @@ export const topCard = (app: App) => app.getByTestId('top-card')
 
 export const topTitle = (app: App) => topCard(app).getByTestId('song-title').innerText()
 
-export async function passOnboarding (app: App, answer: 'Allow' | 'Not now' = 'Not now') {
+export async function passOnboarding (app: App, answer: Answer = 'Not now') {
   await app.getByRole('button', { name: answer, exact: true }).click()
   await expect(app.getByRole('tab', { name: 'Discover' })).toBeVisible()
 }
 
-/** Opens a fresh install on Discover. Onboarding gets "Allow" if the switches say how that turns out, and otherwise "Not now". */
-export async function openApp (page: Page, switches: Partial<Switches> = {}, answer: 'Allow' | 'Not now' = switches.subscriber || switches.auth ? 'Allow' : 'Not now') {
+/** Opens a fresh install on Discover. Onboarding gets "Allow" by default if the switches say how that turns out. */
+export async function openApp (page: Page, switches: Partial<Switches> = {}, answer?: Answer) {
+  const defaultAnswer = switches.subscriber || switches.auth ? 'Allow' : 'Not now'
   await page.goto(address(switches))
-  await passOnboarding(page, answer)
+  await passOnboarding(page, answer ?? defaultAnswer)
 }
 
 export async function openTab (app: App, name: TabLabel) {

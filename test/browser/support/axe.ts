@@ -9,4 +9,5 @@ async function findFaults (page: Page) {
 }
 
 /** It looks again after a fault, since text that is still fading in has too little contrast. */
-export const expectAccessible = (page: Page) => expect.poll(() => findFaults(page), 'serious or critical faults that axe finds').toEqual([])
+export const expectAccessible = (page: Page) =>
+  expect.poll(() => findFaults(page), 'serious or critical faults that axe finds').toEqual([])

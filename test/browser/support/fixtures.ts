@@ -21,6 +21,7 @@ export const test = base.extend<{ allowConsole: (pattern: RegExp) => void }>({
 
     await run(pattern => allowed.push(pattern))
 
-    expect(messages.filter(message => !allowed.some(pattern => pattern.test(message))), 'the console stays silent').toEqual([])
+    const unexpected = messages.filter(message => !allowed.some(pattern => pattern.test(message)))
+    expect(unexpected, 'the console stays silent').toEqual([])
   }, { auto: true }],
 })

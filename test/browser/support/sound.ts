@@ -16,7 +16,9 @@ export function watchMedia () {
 
 /** What is really playing, or `undefined` in silence. Times are in seconds. */
 export const sounding = (page: Page | Frame) => page.evaluate(() => {
-  const [audio, another] = [...playedMedia].filter(media => !media.paused && media.readyState >= media.HAVE_FUTURE_DATA && media.currentTime > 0)
+  const isSounding = (media: HTMLMediaElement) =>
+    !media.paused && media.readyState >= media.HAVE_FUTURE_DATA && media.currentTime > 0
+  const [audio, another] = [...playedMedia].filter(isSounding)
   if (another) throw new Error('Two songs are sounding at once')
   return audio && { url: audio.currentSrc, position: audio.currentTime, duration: audio.duration }
 })
@@ -24,7 +26,8 @@ export const sounding = (page: Page | Frame) => page.evaluate(() => {
 export const expectSound = (page: Page | Frame, url: string | RegExp = /./) =>
   expect.poll(async () => (await sounding(page))?.url ?? '', 'what is sounding').toMatch(url)
 
-export const expectSilence = (page: Page | Frame) => expect.poll(() => sounding(page), 'what is sounding').toBeUndefined()
+export const expectSilence = (page: Page | Frame) =>
+  expect.poll(() => sounding(page), 'what is sounding').toBeUndefined()
 
 /** Waits until the audio that is sounding belongs to this song of the sample catalog. */
 export async function expectSong (page: Page | Frame, title: string, mode: 'preview' | 'full' = 'preview') {

@@ -13,7 +13,8 @@ export async function restoreFile (page, content) {
 
 /** Fills Liked as a listener could, from a backup. The last song is the newest. */
 export async function restoreLikes (page, songs) {
-  const whole = songs.map((song, index) => ({ id: `restored-${index}`, artist: 'Marlo Finch', source: 'catalog', storefront: 'AU', ...song }))
+  const defaults = { artist: 'Marlo Finch', source: 'catalog', storefront: 'AU' }
+  const whole = songs.map((song, index) => ({ id: `restored-${index}`, ...defaults, ...song }))
   await openSettings(page)
   await restoreFile(page, backupText({ reactions: likesOf(whole) }))
   await expect(restoreButton(page)).toContainText('Added', { timeout: 150_000 })

@@ -9,7 +9,8 @@ Object.assign(NativeModules.DevSettings, { addListener () {}, removeListeners ()
 
 /** Launches dev/phone.ts with these stored switches, and passes onboarding. */
 export async function launchDebug (switches: string) {
-  jest.spyOn(NativeModules.SourceCode, 'getConstants').mockReturnValue({ scriptURL: `${EMULATOR_HOST}/dev/phone.bundle?platform=android` })
+  const scriptURL = `${EMULATOR_HOST}/dev/phone.bundle?platform=android`
+  jest.spyOn(NativeModules.SourceCode, 'getConstants').mockReturnValue({ scriptURL })
   // The dev server answers each call of the music stand-in with the call's name.
   global.fetch = jest.fn(async url => new Response(new URL(url).pathname.replace('/music/', '')))
   await devStore.setMany({ switches })

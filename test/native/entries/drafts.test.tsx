@@ -8,9 +8,14 @@ beforeAll(() => launchDebug('subscriber=1'))
 
 const closing = name => waitFor(() => expect(isOpen(name)).toBe(false))
 
+async function openPrompt () {
+  await pressNative('tab-Playlists')
+  await press(/New playlist/)
+}
+
 describe.each([
   { name: 'AddToPlaylist', label: t.playlists.newPlaylist, leave: 'Close', open: () => press('Add to Playlist') },
-  { name: 'Prompt', label: t.playlists.name, leave: 'Cancel', open: () => pressNative('tab-Playlists').then(() => press(/New playlist/)) },
+  { name: 'Prompt', label: t.playlists.name, leave: 'Cancel', open: openPrompt },
 ])('$name', ({ name, label, leave, open }) => {
   const type = text => perform(() => fireEvent.changeText(front().getByLabelText(label), text))
 
@@ -47,7 +52,8 @@ describe.each([
   })
 
   test('a write that fails as it leaves is reported in a toast', async () => {
-    await waitFor(() => expect(screen.queryByTestId('toast', { includeHiddenElements: true })).toBeNull(), { timeout: 10_000, interval: 1000 })
+    const earlierToast = () => screen.queryByTestId('toast', { includeHiddenElements: true })
+    await waitFor(() => expect(earlierToast()).toBeNull(), { timeout: 10_000, interval: 1000 })
     let answer
     fetch.mockImplementationOnce(() => new Promise(resolve => { answer = resolve }))
     await type('Road Trip')

@@ -32,7 +32,8 @@ export function createDisk (initial = {}) {
 
         const result = act()
         if (!isRead) disk.writesUntilKill--
-        disk.calls.push({ method, keys, bytes: keys.reduce((sum, key) => sum + Buffer.byteLength(key + (disk.values.get(key) ?? '')), 0) })
+        const bytes = keys.reduce((sum, key) => sum + Buffer.byteLength(key + (disk.values.get(key) ?? '')), 0)
+        disk.calls.push({ method, keys, bytes })
         return result
       }
 
@@ -42,10 +43,14 @@ export function createDisk (initial = {}) {
         return [key, value]
       }
 
+      function write (entries: Record<string, string>) {
+        for (const [key, value] of Object.entries(entries)) disk.values.set(key, value)
+      }
+
       return {
         getMany: keys => call('getMany', keys, () => Object.fromEntries(keys.map(read))),
         getAllKeys: () => call('getAllKeys', [], () => [...disk.values.keys()]),
-        setMany: entries => call('setMany', Object.keys(entries), () => Object.entries(entries).forEach(entry => disk.values.set(...entry))),
+        setMany: entries => call('setMany', Object.keys(entries), () => write(entries)),
         removeMany: keys => call('removeMany', keys, () => keys.forEach(key => disk.values.delete(key))),
       }
     },

@@ -12,7 +12,7 @@ export const types = {
 
 /** What a test sees and sets. A dialog that has been given no answer is cancelled. */
 export const picker = {
-  /** For `pick`: a list of `{ name, content, reported }`. For `saveDocuments`: `{ error }`. Or an error to reject with. */
+  /** A list of `{ name, content, reported }` for `pick`, `{ error }` for `saveDocuments`, or an error to throw. */
   answer: undefined,
   lastOptions: undefined,
   saved: undefined,
@@ -32,7 +32,8 @@ export const pick = async options => takeAnswer(options).map(({ name, content, r
   const folder = Platform.OS === 'ios' ? `${TemporaryDirectoryPath}/Inbox/${picks++}` : `content://documents/${picks++}`
   const escaped = `${folder}/${encodeURIComponent(name)}`
   disk.files.set(Platform.OS === 'ios' ? `${folder}/${name}` : escaped, Buffer.from(content))
-  return { uri: Platform.OS === 'ios' ? `file://${escaped}` : escaped, name, size: content.length, error: null, ...reported }
+  const uri = Platform.OS === 'ios' ? `file://${escaped}` : escaped
+  return { uri, name, size: content.length, error: null, ...reported }
 })
 
 export async function saveDocuments (options) {

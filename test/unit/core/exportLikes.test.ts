@@ -30,12 +30,15 @@ describe('the CSV of Liked', () => {
       '"बारिश की रात","Artist 1","Say ""Hi"", Café","Riffdeck Likes","Playlist","AUXX02700001"',
       '',
     ])
-    expect(app.dialogs.saved).toMatchObject([{ name: expect.stringMatching(/^riffdeck-likes-[\d-]+\.csv$/), mimeType: 'text/csv' }])
+    const name = expect.stringMatching(/^riffdeck-likes-[\d-]+\.csv$/)
+    expect(app.dialogs.saved).toMatchObject([{ name, mimeType: 'text/csv' }])
     expect(app.notices).toEqual(['Exported 2 songs'])
     expect(app.files.contents.size).toBe(0)
   })
 
-  it.each(['=1+1', '+44', '-1', '@SUM(A1)', '=HYPERLINK("x")\nsecond line', '=A1\r\n=A2', '＝1+1', '\t=1'])('keeps %j as text in every column', async text => {
+  it.each([
+    '=1+1', '+44', '-1', '@SUM(A1)', '=HYPERLINK("x")\nsecond line', '=A1\r\n=A2', '＝1+1', '\t=1',
+  ])('keeps %j as text in every column', async text => {
     await app.run(like(song(1, { title: text, artist: text, album: text })))
 
     const [[title, artist, album]] = rowsOf(await exported())

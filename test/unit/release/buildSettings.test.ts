@@ -2,9 +2,15 @@ import { spawnSync } from 'node:child_process'
 import { version } from '../../../package.json'
 
 const catalog = { EXPO_PUBLIC_CATALOG_URL: 'https://catalog.example/api' }
-const signing = { RIFFDECK_KEYSTORE: __filename, RIFFDECK_KEYSTORE_PASSWORD: 'one', RIFFDECK_KEY_ALIAS: 'upload', RIFFDECK_KEY_PASSWORD: 'two' }
+const signing = {
+  RIFFDECK_KEYSTORE: __filename,
+  RIFFDECK_KEYSTORE_PASSWORD: 'one',
+  RIFFDECK_KEY_ALIAS: 'upload',
+  RIFFDECK_KEY_PASSWORD: 'two',
+}
 
-const ask = (command, env = {}) => spawnSync(process.execPath, ['--import', 'tsx', 'scripts/buildSettings.ts', command], { env, encoding: 'utf8' })
+const script = ['--import', 'tsx', 'scripts/buildSettings.ts']
+const ask = (command, env = {}) => spawnSync(process.execPath, [...script, command], { env, encoding: 'utf8' })
 const refusal = name => ({ status: 1, stderr: expect.stringContaining(`error: Set ${name} to `) })
 
 test('the version and build number come from package.json', () => {
@@ -23,7 +29,9 @@ test('a release with all of its settings goes ahead', () => {
   expect(ask('check-android', { ...catalog, ...signing }).status).toBe(0)
 })
 
-test.each([undefined, 'http://catalog.example', 'catalog.example'])('a release with the catalog at %p is refused', address => {
+test.each([
+  undefined, 'http://catalog.example', 'catalog.example',
+])('a release with the catalog at %p is refused', address => {
   expect(ask('check-ios', { EXPO_PUBLIC_CATALOG_URL: address })).toMatchObject(refusal('EXPO_PUBLIC_CATALOG_URL'))
 })
 

@@ -19,16 +19,18 @@ afterAll(() => server.close())
 describe('a clip', () => {
   it.each(GENRE_IDS)('of %s is heard from its first instant, and never clips', async genre => {
     const samples = samplesOf((await get(`/media/previews/${genre}/${genre.length}/6.wav`)).rawPayload)
+    const seconds = range(0, 6).map(second => samples.subarray(second * RATE, (second + 1) * RATE))
 
     expect(loudness(samples.subarray(0, RATE / 20))).toBeGreaterThan(0.05)
-    expect(Math.min(...range(0, 6).map(second => loudness(samples.subarray(second * RATE, (second + 1) * RATE))))).toBeGreaterThan(0.05)
+    expect(Math.min(...seconds.map(loudness))).toBeGreaterThan(0.05)
     expect(samples.some(value => value * value > 0x7800 ** 2)).toBe(false)
   })
 
   it.each([[CLIP, 12], ['/media/songs/rock/1/200.wav', 200]])('at %s lasts %i s', async (url, seconds) => {
     const { rawPayload } = await get(url)
+    const { format } = await parseBuffer(rawPayload, { path: url })
 
-    expect((await parseBuffer(rawPayload, { path: url })).format).toMatchObject({ container: 'WAVE', duration: seconds })
+    expect(format).toMatchObject({ container: 'WAVE', duration: seconds })
   })
 
   it('is the same from every server, and so may be cached for good', async () => {
@@ -53,7 +55,8 @@ describe('a clip', () => {
 it.each(Object.keys(INSTRUMENTS))('the %s is in tune', name => {
   const period = 100
   const sound = INSTRUMENTS[name](RATE / period, 0.5)
-  const mismatchAt = lag => range(RATE / 5, RATE * 2 / 5).reduce((sum, index) => sum + (sound[index] - sound[index + lag]) ** 2, 0)
+  const steadyPart = range(RATE / 5, RATE * 2 / 5)
+  const mismatchAt = lag => steadyPart.reduce((sum, index) => sum + (sound[index] - sound[index + lag]) ** 2, 0)
 
   expect(mismatchAt(period)).toBeLessThan(Math.min(mismatchAt(period - 1), mismatchAt(period + 1)))
 })
@@ -68,6 +71,11 @@ it('draws a different square picture for each seed', async () => {
   }
 })
 
-it.each(['/media/covers/first.jpg', '/media/covers/-1.jpg', '/media/previews/polka/1/12.wav', '/media/songs/pop/1/9999.wav'])('has nothing at %s', async url => {
+it.each([
+  '/media/covers/first.jpg',
+  '/media/covers/-1.jpg',
+  '/media/previews/polka/1/12.wav',
+  '/media/songs/pop/1/9999.wav',
+])('has nothing at %s', async url => {
   expect((await get(url)).statusCode).toBe(404)
 })
