@@ -1,7 +1,10 @@
-/** The time that many minutes into 2020, which is before anything that a test does. */
-export const minute = count => new Date(Date.UTC(2020, 0, 1, 0, count)).toISOString()
+import type { ReactionKind } from '@/types/reaction'
+import type { Song } from '@/types/song'
 
-export const reaction = (kind, song, at = minute(0), order = 0) => ({
+/** The time that many minutes into 2020, which is before anything that a test does. */
+export const minute = (count: number) => new Date(Date.UTC(2020, 0, 1, 0, count)).toISOString()
+
+export const reaction = (kind: ReactionKind, song: Song, at = minute(0), order = 0) => ({
   songId: song.id,
   kind,
   at,
@@ -11,9 +14,9 @@ export const reaction = (kind, song, at = minute(0), order = 0) => ({
 })
 
 /** The last song is the newest like. */
-export const likesOf = songs => songs.map((song, order) => reaction('like', song, minute(order), order))
+export const likesOf = (songs: Song[]) => songs.map((song, order) => reaction('like', song, minute(order), order))
 
-export const play = (song, at) => ({ songId: song.id, at, mode: 'preview', snapshot: song })
+export const play = (song: Song, at: string) => ({ songId: song.id, at, mode: 'preview', snapshot: song })
 
 export const backupText = (fields = {}) => JSON.stringify({
   app: 'Riffdeck',

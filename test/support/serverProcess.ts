@@ -20,8 +20,8 @@ export async function startServerProcess (env: Record<string, string>, script = 
   const { child, output, ended } = runScript(script, [], { HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...env })
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
-      const address = /listening at (http:[/\d.:]+)/.exec(output.stdout)
-      if (address) resolve(address[1])
+      const address = /listening at (http:[/\d.:]+)/.exec(output.stdout)?.[1]
+      if (address) resolve(address)
     })
     ended.then(() => reject(new Error(output.stderr)), reject)
   })
