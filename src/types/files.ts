@@ -11,7 +11,7 @@ export interface PickedFile {
 export interface FileDialogs {
   pickAudio: () => Promise<PickedFile[]>
   pickDocument: () => Promise<PickedFile | undefined>
-  /** Deletes the copy that the system made of a picked file, if it is still there. Never rejects. */
+  /** Deletes the copy that the system made of a picked file, if it is still there. */
   release: (file: PickedFile) => Promise<void>
   /** Offers a file of the `FileStore` for saving under its own name. Resolves to whether it was saved. */
   save: (path: string, mimeType: string) => Promise<boolean>

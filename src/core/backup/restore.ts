@@ -59,7 +59,7 @@ const restoreCopy = (report: ReportProgress, attempt: number): Thunk<Promise<str
     }
   }
 
-export const restoreBackup = () => runTransfer('restore', report => async (dispatch, _, { dialogs, files }) => {
+export const restoreBackup = () => runTransfer('restore', report => async (dispatch, _, { dialogs, files, log }) => {
   const picked = await dialogs.pickDocument()
   if (!picked) return undefined
   try {
@@ -67,7 +67,7 @@ export const restoreBackup = () => runTransfer('restore', report => async (dispa
     await files.remove(COPY)
     await files.copyIn(picked, COPY)
   } finally {
-    await dialogs.release(picked)
+    await dialogs.release(picked).catch(error => log.error('releasing a picked file', error))
   }
   return await dispatch(restoreCopy(report, 1))
 })

@@ -28,7 +28,7 @@ const pickFiles = (): Thunk<Promise<PickedFile[]>> => async (dispatch, _, { dial
 }
 
 /** Opens the picker and takes the chosen files in, one at a time. */
-export const importFiles = (): Thunk<Promise<void>> => async (dispatch, getState, { dialogs }) => {
+export const importFiles = (): Thunk<Promise<void>> => async (dispatch, getState, { dialogs, log }) => {
   if (!selectOwns(getState(), 'offline_library') || selectIsImporting(getState())) return
 
   const picked = await dispatch(pickFiles())
@@ -40,7 +40,7 @@ export const importFiles = (): Thunk<Promise<void>> => async (dispatch, getState
   let imported = 0
   for (const file of picked) {
     const outcome = isLoaded ? await dispatch(importFile(file, run)) : 'unreadable'
-    await dialogs.release(file)
+    await dialogs.release(file).catch(error => log.error('releasing a picked file', error))
     const isDue = file === picked.at(-1) || Date.now() - listedAt >= LIST_EVERY_MS
     if (isDue && run.unlisted.length > 0) {
       dispatch(listTracks(run.unlisted.splice(0)))
