@@ -6,7 +6,8 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-s
 
 function findChromium () {
   const { CHROMIUM_PATH, PATH = '' } = process.env
-  const onPath = NAMES.flatMap(name => PATH.split(delimiter).map(folder => join(folder, name)))
+  const folders: string[] = PATH.split(delimiter)
+  const onPath = NAMES.flatMap(name => folders.map(folder => join(folder, name)))
   const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath
   const found = candidates.find(path => existsSync(path))
   if (found) return found

@@ -23,7 +23,7 @@ export async function expectCard (page: Page, title: string, mode?: 'full') {
 export async function openWithClockStopped (page: Page, open: () => Promise<void>) {
   await page.clock.install()
   await open()
-  await expectCard(page, FIRST_TITLES[0])
+  await expectCard(page, FIRST_TITLES[0]!)
   await page.clock.pauseAt(Date.now() + 60_000)
 }
 
