@@ -1,8 +1,10 @@
 const esm = [
-  'react-native', '@react-native', 'expo', '@expo', '@gorhom', '@shopify', '@dr\\.pogodin', 'react-redux', '@reduxjs', 'immer',
-  'music-metadata', 'strtok3', 'token-types', 'file-type', 'uint8array-extras', '@tokenizer', '@borewit', 'win-guid', 'media-typer',
-  'cookie', 'fastify-type-provider-zod', 'p-map', 'lrc-file-parser',
+  'react-native', '@react-native', 'expo', '@expo', '@gorhom', '@shopify', '@dr\\.pogodin', 'react-redux',
+  '@reduxjs', 'immer', 'music-metadata', 'strtok3', 'token-types', 'file-type', 'uint8array-extras', '@tokenizer',
+  '@borewit', 'win-guid', 'media-typer', 'cookie', 'fastify-type-provider-zod', 'p-map', 'lrc-file-parser',
 ]
+
+const gestures = '<rootDir>/node_modules/react-native-gesture-handler/src'
 
 // No fakes here: each mapping points Jest at the same real file that Metro picks.
 const shared = {
@@ -12,8 +14,8 @@ const shared = {
     '^file-type$': '<rootDir>/node_modules/file-type/core.js',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     '^react-native-gesture-handler/ReanimatedSwipeable$': '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    '^react-native-gesture-handler/jest-utils$': '<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils',
-    '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+    '^react-native-gesture-handler/jest-utils$': `${gestures}/jestUtils`,
+    '^react-native-gesture-handler$': gestures,
   },
   modulePathIgnorePatterns: ['<rootDir>/out/'],
   transformIgnorePatterns: [`node_modules/(?!(.*/node_modules/)?(${esm.join('|')}))`],

@@ -1,7 +1,7 @@
 import { AppProviders } from '@/components/AppProviders'
 import { createCore } from '@/core'
 import { launch, showScreen } from '@/core/boot'
-import { logError } from '@/core/log'
+import { createLog } from '@/core/log'
 import { createDevice } from '@/plugins/device'
 import { createPlayer } from '@/plugins/player'
 import { sharing } from '@/plugins/sharing'
@@ -15,18 +15,21 @@ import type { TagReader } from '@/types/tags'
 const readTags: TagReader = async source => (await import('@/plugins/tags')).readTags(source)
 
 /** Runs Riffdeck on what an entry hands in. It is synchronous, because the launch event doesn't wait. */
-export function start (services: Services, { shell, Gradient, ...platform }: Platform): void {
+export function start (services: Services, { shell, Gradient, logUncaughtErrors, ...platform }: Platform): void {
+  const log = createLog(createLogStore())
+  logUncaughtErrors?.(log)
+
   const device = createDevice()
   const store = createCore({
     ...services,
     ...platform,
+    log,
     device,
     sharing,
     readTags,
     navigator: shell,
     player: createPlayer(),
     keyValueStore: createKeyValueStore(),
-    logStore: createLogStore(),
   })
   const host = {
     Gradient,
@@ -40,6 +43,6 @@ export function start (services: Services, { shell, Gradient, ...platform }: Pla
     Providers: ({ children }) => <AppProviders app={app}>{children}</AppProviders>,
     onLaunch: () => { void store.dispatch(launch()) },
     onScreenShown: screen => store.dispatch(showScreen(screen)),
-    onError: (activity, error) => store.dispatch(logError(activity, error)),
+    onError: log.error,
   })
 }

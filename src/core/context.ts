@@ -11,14 +11,14 @@ import type { Song } from '@/types/song'
 import type { TagReader } from '@/types/tags'
 import type { Serial } from '@/utils/serial'
 import type { Timers } from '@/utils/timers'
-import type { ReactionStore } from './reactionStore'
 import type { QueueStore } from './playback/queueStore'
+import type { ReactionStore } from './reactionStore'
 import type { Storage } from './storage'
 
 /** Everything outside that the core talks to. */
 export interface Ports extends Services {
   keyValueStore: KeyValueStore
-  logStore: KeyValueStore
+  log: Log
   player: Player
   device: Device
   cacheFolder: CacheFolder
@@ -34,8 +34,7 @@ type TimerName =
   | 'unavailable' | 'stall' | 'slowStart' | 'giveWay' | 'sleep'
 
 /** The thunks' extra argument. */
-export interface Context extends Omit<Ports, 'keyValueStore' | 'logStore'> {
-  log: Log
+export interface Context extends Omit<Ports, 'keyValueStore'> {
   storage: Storage
   reactions: ReactionStore
   queueStore: QueueStore

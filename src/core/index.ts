@@ -11,17 +11,16 @@ import { refreshAuth } from './auth'
 import type { Context, Ports } from './context'
 import { createEffects } from './effects'
 import { guardMusic } from './guardMusic'
-import { createLog } from './log'
-import { notify } from './notices'
-import { createReactionStore } from './reactionStore'
 import { locateTrack } from './localLibrary/playing'
+import { notify } from './notices'
 import { createQueueStore } from './playback/queueStore'
 import { refreshPlaylists } from './playlists/list'
+import { createReactionStore } from './reactionStore'
 import { createStorage } from './storage'
 
 /** The whole app but its screens: a store whose thunks act on the given ports. */
-export function createCore ({ keyValueStore, logStore, ...ports }: Ports) {
-  const log = createLog(logStore)
+export function createCore ({ keyValueStore, ...ports }: Ports) {
+  const { log } = ports
   const onStorageTrouble = (): void => store.dispatch(notify(t.notices.storageTrouble))
   const storage = createStorage(keyValueStore, log, onStorageTrouble)
   const reactions = createReactionStore(storage, log, {
@@ -38,7 +37,6 @@ export function createCore ({ keyValueStore, logStore, ...ports }: Ports) {
   })
   const context: Context = {
     ...ports,
-    log,
     music,
     storage,
     reactions,
@@ -53,8 +51,11 @@ export function createCore ({ keyValueStore, logStore, ...ports }: Ports) {
     reducer,
     devTools: false,
     // Both checks walk the whole state on every action, and it can hold tens of thousands of songs.
-    middleware: defaults => defaults({ thunk: { extraArgument: context }, immutableCheck: false, serializableCheck: false })
-      .concat(remoteLists.middleware, createEffects()),
+    middleware: defaults => defaults({
+      thunk: { extraArgument: context },
+      immutableCheck: false,
+      serializableCheck: false,
+    }).concat(remoteLists.middleware, createEffects(log)),
   })
   return store
 }

@@ -3,7 +3,7 @@ import type { RouteName, RouteProps, ScreenName } from '@/types/navigation'
 
 type ScreenProps<Name> = Name extends RouteName ? (RouteProps[Name] extends object ? RouteProps[Name] : object) : object
 
-/** `require` keeps a screen's code off the launch path and, unlike `import()`, has it ready in the frame that opens it. */
+/** `require` keeps a screen's code off the launch path and, unlike `import()`, has it ready in the same frame. */
 export const LOADERS: { [Name in ScreenName]: () => ComponentType<ScreenProps<Name>> } = {
   Onboarding: () => (require('./Onboarding') as typeof import('./Onboarding')).OnboardingScreen,
   BootFailed: () => (require('./BootFailed') as typeof import('./BootFailed')).BootFailedScreen,

@@ -40,7 +40,8 @@ const root = { kind: 'root' } as const
 const sheet = { kind: 'sheet', fillsWindow: false } as const
 const dialog = { kind: 'dialog', fillsWindow: false } as const
 const page = (title: string): Presentation & { kind: 'page' } => ({ kind: 'page', title, buttons: [], hasAds: false })
-const tab = (title: string, icon: IconName, selectedIcon: IconName): Tab => ({ kind: 'tab', title, icon, selectedIcon, buttons: [gear], hasAds: true })
+const tab = (title: string, icon: IconName, selectedIcon: IconName): Tab =>
+  ({ kind: 'tab', title, icon, selectedIcon, buttons: [gear], hasAds: true })
 
 /** How each screen is shown. Both shells draw their tabs, headers and modals from this. */
 export const ROUTES: { [Name in ScreenName]: Name extends TabName ? Tab : Presentation } = {

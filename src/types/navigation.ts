@@ -34,13 +34,21 @@ export interface RouteProps {
   Menu: { title: string, subtitle?: string, song?: Song, shortcuts?: MenuItem[], items: MenuItem[] }
   Confirm: { title: string, message: string, confirmLabel: string, onConfirm: () => void }
   /** `onSubmit` resolves to the message to show beside the field, or to nothing, which closes the dialog. */
-  Prompt: { title: string, label: string, initialValue?: string, submitLabel: string, onSubmit: (value: string) => Promise<string | undefined> }
+  Prompt: {
+    title: string
+    label: string
+    initialValue?: string
+    submitLabel: string
+    onSubmit: (value: string) => Promise<string | undefined>
+  }
 }
 
 export type RouteName = keyof RouteProps
 export type ScreenName = Exclude<RootName, 'Tabs'> | TabName | RouteName
 
-export type Route = { [Name in RouteName]: RouteProps[Name] extends undefined ? [name: Name] : [name: Name, props: RouteProps[Name]] }[RouteName]
+export type Route = {
+  [Name in RouteName]: RouteProps[Name] extends undefined ? [name: Name] : [name: Name, props: RouteProps[Name]]
+}[RouteName]
 
 export interface Navigator {
   setRoot: (root: RootName, tab?: TabName) => void

@@ -2,6 +2,7 @@ import type { ComponentType, PropsWithChildren } from 'react'
 import type { CacheFolder } from './device'
 import type { FileDialogs, FileStore } from './files'
 import type { Host } from './host'
+import type { Log } from './log'
 import type { Navigator, ScreenName } from './navigation'
 
 export interface ShellHooks {
@@ -26,4 +27,6 @@ export interface Platform {
   files: FileStore
   dialogs: FileDialogs
   cacheFolder: CacheFolder
+  /** A browser needs none, since its console is at hand. */
+  logUncaughtErrors?: (log: Log) => void
 }

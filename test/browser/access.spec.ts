@@ -110,5 +110,6 @@ test('a lapse takes an open playlist away with one notice, and a renewal brings 
   await setForeground(page, false)
   await setForeground(page, true)
   await expect(playAll).toBeEnabled()
-  expect(await toasts.evaluate(seen => [...seen].map(toast => toast.textContent))).toEqual([expect.stringContaining('previews')])
+  const messages = await toasts.evaluate(seen => [...seen].map(toast => toast.textContent))
+  expect(messages).toEqual([expect.stringContaining('previews')])
 })

@@ -6,8 +6,8 @@ import { delay } from '@/utils/time'
 import { connect, refreshAuth } from '../auth'
 import { resumeLongJobs } from '../backup/restore'
 import type { Thunk } from '../context'
-import { takeOverWithDeck } from '../deck/play'
 import { fillDeck } from '../deck/fillDeck'
+import { takeOverWithDeck } from '../deck/play'
 import { openCache } from '../playback/cache'
 import { restoreQueue, selectResumedTab } from '../playback/savedQueue'
 import { refreshEntitlements } from '../purchases/entitlements'
@@ -37,7 +37,7 @@ const enter = (): Thunk => (dispatch, getState) => {
 }
 
 /** Answers each launch event, and the Retry of a failed boot. However often it runs, the app boots once. */
-export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, { storage, device, navigator }) => {
+export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, { storage, device, navigator, log }) => {
   const { phase } = getState().app
   if (phase === 'ready') dispatch(showRoot())
   if (phase === 'ready' || phase === 'booting') return
@@ -49,6 +49,7 @@ export const launch = (): Thunk<Promise<void>> => async (dispatch, getState, { s
     await Promise.all(SAVED_STATE.map(({ restore }) => dispatch(restore())))
     await Promise.all([dispatch(restoreQueue()), dispatch(openCache())])
   } catch (error) {
+    log.error('starting', error)
     dispatch(bootFailed(error instanceof NewerFormatError ? 'newerFormat' : 'unreadable'))
     navigator.setRoot('BootFailed')
     return

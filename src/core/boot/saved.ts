@@ -14,7 +14,11 @@ import type { RootState } from '@/store/reducer'
 import type { Thunk } from '../context'
 import { put } from '../storage'
 
-function saved<Value> (record: StoredRecord<Value>, select: (state: RootState) => Value | undefined, restored: (value: Value) => UnknownAction) {
+function saved<Value> (
+  record: StoredRecord<Value>,
+  select: (state: RootState) => Value | undefined,
+  restored: (value: Value) => UnknownAction,
+) {
   const restore = (): Thunk<Promise<void>> => async (dispatch, _, { storage }) => {
     const value = await storage.read(record)
     if (value !== undefined) dispatch(restored(value))

@@ -26,7 +26,8 @@ export const navigation = {
   bootFailed: {
     unreadable: {
       title: "Riffdeck couldn't start",
-      message: "Your saved data couldn't be read, and nothing has been changed. If this keeps happening, free some storage and restart your device.",
+      message: "Your saved data couldn't be read, and nothing has been changed. " +
+        'If this keeps happening, free some storage and restart your device.',
     },
     newerFormat: {
       title: 'Update Riffdeck to continue',

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises'
 import { createCore } from '@/core'
 import { finishOnboarding, launch, showScreen } from '@/core/boot'
 import { swipe } from '@/core/deck/swipe'
+import { createLog } from '@/core/log'
 import { readAllLikes } from '@/core/reactions/liked'
 import { selectCards } from '@/store/feeds/selectors'
 import { createDialogsDouble, createFileDouble } from '../files'
@@ -49,7 +50,7 @@ export function createWorld (overrides = {}) {
         navigator: createNavigatorDouble(screen => store.dispatch(showScreen(screen))),
         ...ports,
       }
-      const store = createCore({ ...doubles, keyValueStore: disk.connect(), logStore: logDisk.connect() })
+      const store = createCore({ ...doubles, keyValueStore: disk.connect(), log: createLog(logDisk.connect()) })
 
       const app = {
         ...doubles,
