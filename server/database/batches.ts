@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { type Expression, sql } from 'kysely'
 import type { Database } from './tables'
 
-export const BATCH_SIZE = 1000
+const BATCH_SIZE = 1000
 
 /** Reads a query of any size in bounded memory, as things stood when it began. It needs a transaction. */
 export async function * inBatches<Row> (db: Database, query: Expression<Row>): AsyncGenerator<Row[]> {
