@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify'
 import { DatabaseDownError } from './database/connect'
+import { withMigratedDatabase } from './database/migrate'
 import { openReader } from './database/reader'
 import { buildApp } from './http/app'
 import type { Settings } from './settings'
@@ -13,7 +14,8 @@ export interface RunningServer {
 
 /** Migrates, then listens. If PostgreSQL is down it listens all the same, and migrates once PostgreSQL is back. */
 export async function startServer (settings: Settings): Promise<RunningServer> {
-  const reader = openReader(settings.databaseUrl)
+  const migrate = () => withMigratedDatabase(settings.databaseUrl, async () => {})
+  const reader = openReader(settings.databaseUrl, migrate)
   const app = await buildApp(reader, settings)
   app.addHook('onClose', reader.close)
   try {

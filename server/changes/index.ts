@@ -46,7 +46,7 @@ export function changeCatalog<Counts extends ChangeCounts> (
   async function makeChange (db: Database, media: MediaBatch) {
     await sql`
       set local work_mem = '128MB';
-      set local maintenance_work_mem = '256MB';
+      set local maintenance_work_mem = '96MB';
       set local gin_pending_list_limit = '64MB';
       set local jit = off
     `.execute(db)

@@ -1,7 +1,6 @@
 import type { CompiledQuery } from 'kysely'
 import type { QueryResultRow } from 'pg'
 import { connect, rethrowAsOutage } from './connect'
-import { withMigratedDatabase } from './migrate'
 import type { Database } from './tables'
 
 /** How long a request waits for a connection, and then for an answer. */
@@ -19,7 +18,7 @@ export interface Reader {
   close: () => Promise<void>
 }
 
-export function openReader (url: string): Reader {
+export function openReader (url: string, migrate: () => Promise<void>): Reader {
   const { db, pool } = connect(url, {
     connectionTimeoutMillis: TIMEOUT_MS,
     query_timeout: TIMEOUT_MS,
@@ -35,7 +34,7 @@ export function openReader (url: string): Reader {
 
   function prepare (): Promise<void> {
     // A migration has no time limit, so a quick query goes first.
-    prepared ??= query('select').then(() => withMigratedDatabase(url, async () => {})).catch((error: unknown) => {
+    prepared ??= query('select').then(migrate).catch((error: unknown) => {
       prepared = undefined
       throw error
     })
