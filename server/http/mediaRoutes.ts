@@ -11,7 +11,13 @@ const MEDIA_ALLOWANCE = 10
 
 export const mediaRoutes: FastifyPluginAsyncZod<{ settings: Settings }> = async (app, { settings }) => {
   await mkdir(settings.mediaDir, { recursive: true })
-  await app.register(serveStatic, { root: settings.mediaDir, serve: false, index: false, maxAge: '1y', immutable: true })
+  await app.register(serveStatic, {
+    root: settings.mediaDir,
+    serve: false,
+    index: false,
+    maxAge: '1y',
+    immutable: true,
+  })
 
   app.get(`/${PATHS.media}/:name`, {
     schema: {

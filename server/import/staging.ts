@@ -40,7 +40,7 @@ export async function openStaging ({ db, version }: Change, isFirstImport: boole
   let batch: PlacedRow[] = []
   let rowCount = 0
   let added = 0
-  let written = Promise.resolve()
+  let lastWrite: Promise<Array<PromiseSettledResult<void>>> = Promise.resolve([])
   let buildIndexes: (() => Promise<void>) | undefined
 
   function prepareWrite (rows: PlacedRow[]): () => Promise<void> {
@@ -54,14 +54,18 @@ export async function openStaging ({ db, version }: Change, isFirstImport: boole
     }
   }
 
+  async function waitForWrite (): Promise<void> {
+    const [outcome] = await lastWrite
+    if (outcome?.status === 'rejected') throw outcome.reason
+  }
+
   // PostgreSQL writes one batch while the next is read and prepared.
   async function send (): Promise<void> {
     const write = prepareWrite(batch)
     batch = []
-    await written
-    written = write()
-    // A failure is thrown by the next wait. Until then it mustn't count as unhandled.
-    written.catch(() => {})
+    await waitForWrite()
+    // Settled, so that a failure doesn't count as unhandled before the next wait throws it.
+    lastWrite = Promise.allSettled([write()])
   }
 
   return {
@@ -69,12 +73,13 @@ export async function openStaging ({ db, version }: Change, isFirstImport: boole
       batch.push({ place: ++rowCount, row })
       if (batch.length === BATCH_SIZE) await send()
       if (isFirstImport && rowCount === LARGE_IMPORT) {
+        await waitForWrite()
         buildIndexes = await dropIndexes(db, ['songs', 'song_lookups', 'feed_entries'])
       }
     },
     async finish () {
       await send()
-      await written
+      await waitForWrite()
       await buildIndexes?.()
       await sql`analyze staged (id, ranks)`.execute(db)
       return added
