@@ -23,6 +23,11 @@ type Relation = 'similar' | 'own' | 'genre'
 /** Similar artists get most of the turns, since they are what a listener wouldn't find alone. */
 const TURNS: Relation[] = ['similar', 'own', 'similar', 'genre', 'similar']
 
+function sharedArtist (song: Song, seed: Song): PickReason {
+  const isOnBoth = (name: string) => [song, seed].every(each => artistKeys(each).includes(artistKey(name)))
+  return { kind: 'sameArtist', artist: [...wholeArtists(seed), ...wholeArtists(song)].find(isOnBoth) }
+}
+
 function sharedGenre (song: Song, seed: Song): PickReason | undefined {
   const ids = genresOf(song.genre ?? '').map(genre => genre.id)
   const narrowest = genresOf(seed.genre ?? '').filter(genre => ids.includes(genre.id)).at(-1)
@@ -47,10 +52,9 @@ export function pickMoreLikeThis (deal: MoreLikeThisDeal): Card[] {
     if (!isSameRecording(song, seed)) related[relationOf(song)].push(song)
   }
 
-  const sharedArtist = (song: Song) => wholeArtists(song).find(name => isOwn(artistKey(name)))
   const pools: Record<Relation, Pool> = {
     similar: { songs: related.similar, reasonFor: () => ({ kind: 'similarArtist', artist: seed.artist }) },
-    own: { songs: related.own, reasonFor: song => ({ kind: 'sameArtist', artist: sharedArtist(song) }) },
+    own: { songs: related.own, reasonFor: song => sharedArtist(song, seed) },
     genre: { songs: related.genre, reasonFor: song => sharedGenre(song, seed) },
   }
 
