@@ -11,6 +11,7 @@ export function CardWords ({ song, fit }: { song: Song, fit: CardFit }) {
   const { shape, titleLines } = fit
   const mode = useSongMode(song)
   const isRoomy = shape === 'upright'
+  // The corner buttons then leave room only for the title and the artist.
   const isTiny = clearHeightOf(fit) < sizes.touch
   const besideButton = { marginRight: isRoomy ? sizes.touch : sizes.card.dot }
   const detail = { tone: 'secondary', isTight: true, numberOfLines: 1 } as const
@@ -28,7 +29,7 @@ export function CardWords ({ song, fit }: { song: Song, fit: CardFit }) {
       </Text>
       <Text variant={isRoomy ? 'body' : 'note'} style={besideButton} {...detail}>{song.artist}</Text>
       <View style={[styles.tags, besideButton]}>
-        {mode && <Badge label={t.player.modes[mode]} />}
+        {mode && !isTiny && <Badge label={t.player.modes[mode]} />}
         {song.genre !== undefined && !isTiny && (
           <Text testID='song-genre' variant='note' style={styles.genre} {...detail}>{song.genre}</Text>
         )}
