@@ -169,3 +169,12 @@ test("Like in a card's menu likes that song, though the deck has moved on under 
   await expectStoredReactions(page, { likes: 1, skips: 0 })
   await expectCard(page, B)
 })
+
+test('a row shows the thumbnail, and a card the whole cover', async ({ page }) => {
+  await openApp(page)
+  const thumbnailUrl = new URL('/media/covers/999.jpg', page.url()).href
+  await relaunchWithCards(page, { thumbnailUrl })
+
+  await expect(page.getByTestId('mini-player').locator('img')).toHaveAttribute('src', thumbnailUrl)
+  await expect(topCard(page).locator('img')).not.toHaveAttribute('src', thumbnailUrl)
+})

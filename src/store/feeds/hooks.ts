@@ -3,7 +3,6 @@ import { useSelector } from '../useSelector'
 import {
   selectActiveFeed,
   selectCards,
-  selectCatalogFeeds,
   selectChosenFeed,
   selectDeckStatus,
   selectFeeds,
@@ -12,7 +11,6 @@ import {
   selectSeed,
 } from './selectors'
 
-export const useCatalogFeeds = () => useSelector(selectCatalogFeeds)
 export const useFeeds = () => useSelector(selectFeeds)
 export const useActiveFeed = () => useSelector(selectActiveFeed)
 export const useChosenFeed = () => useSelector(selectChosenFeed)

@@ -55,7 +55,7 @@ export const selectSources = createSelector(
   },
 )
 
-export const isExhausted = (cursor: FeedCursor) => cursor.emptyFetches >= EMPTY_FETCHES_TO_EXHAUST
+const isExhausted = (cursor: FeedCursor) => cursor.emptyFetches >= EMPTY_FETCHES_TO_EXHAUST
 
 export const selectCursor = (state: RootState, feedId: string) => state.feeds.cursors[feedId]
 
