@@ -5,7 +5,8 @@ import { selectDeckStatus } from '@/store/feeds/selectors'
 import { selectIsOffline } from '@/store/network/selectors'
 import { MusicError } from '@/types/music'
 import { delay } from '@/utils/time'
-import { createWorld, settle, songs } from '../../support/core'
+import { createWorld, settle, songs, titles } from '../../support/core'
+import { swipeToTheEnd } from '../../support/core/feeds'
 
 let world
 
@@ -109,6 +110,20 @@ describe('with no connection', () => {
     await jest.advanceTimersByTimeAsync(30_000)
     expect(app.heard()).toBe('Song 1')
   })
+})
+
+it('offers a song again that was skipped while it could not be heard', async () => {
+  world.music.songs = songs(1, 8)
+  world.sources.isBroken = () => true
+  await world.launch()
+  setReachable(false)
+  const app = await world.launch()
+  await app.swipe('skip', 8)
+  expect(selectDeckStatus(app.state())).not.toBe('exhausted')
+
+  setReachable(true)
+  await jest.advanceTimersByTimeAsync(3000)
+  expect((await swipeToTheEnd(app)).sort()).toEqual(titles(songs(1, 8)))
 })
 
 it('shows no banner when an old request fails after a newer one got through', async () => {
