@@ -78,9 +78,18 @@ function nativeValues ({ native }: Tags, ...names: string[]): unknown[] {
   return names.flatMap(name => tags.filter(tag => tag.names.includes(name)).map(({ value }) => value))
 }
 
+/** Where one tag holds the whole credit and another lists its members, the library puts them all in one list. */
+function membersOf (names: string[] = []): string[] {
+  const [first, ...rest] = new Set(names)
+  const isWholeCredit = rest.length > 1 && rest.every(name => String(first).includes(name))
+  return isWholeCredit || first === undefined ? rest : [first, ...rest]
+}
+
 /** The library's `artist` is the whole credit where the tag has one, and otherwise only the first of its `artists`. */
-const creditOf = (credit?: string, names: string[] = []): string | undefined =>
-  cleanText(names[0] === credit ? [...new Set(names)].join(', ') : credit)
+function creditOf (credit: string | undefined, names: string[] | undefined): string | undefined {
+  const members = membersOf(names)
+  return cleanText(members[0] === credit ? members.join(', ') : credit)
+}
 
 function albumArtistOf (tags: Tags): string | undefined {
   const [custom] = nativeValues(tags, 'ALBUM ARTIST', 'ALBUMARTIST')
@@ -92,7 +101,7 @@ const isCompilation = (tags: Tags): boolean =>
 
 function artistsOf (tags: Tags): string[] | undefined {
   const listed = nativeValues(tags, 'ARTISTS').length > 0
-  const names = cleanList(tags.common.artists ?? tags.common.albumartists)
+  const names = cleanList(membersOf(tags.common.artists ?? tags.common.albumartists))
   return names.length > (listed ? 0 : 1) ? names.slice(0, SONG_LIMITS.artists) : undefined
 }
 

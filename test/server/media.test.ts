@@ -36,6 +36,8 @@ describe('a folder', () => {
     ['every field', { title: '아침', artist: '하늘', album: 'Tides', genre: 'Dance', TSRC: 'AU-ABC-24-00001' },
       { title: '아침', artist: '하늘', album: 'Tides', genre: 'Dance', isrc: 'AUABC2400001' }],
     ['an album artist alone', { album_artist: 'Mira Vale' }, { artist: 'Mira Vale' }],
+    ['a credit beside its members', { album_artist: 'Ira, Jass', DISCOGS_ALBUM_ARTISTS: 'Ira/Jass' },
+      { artist: 'Ira, Jass', artists: ['Ira', 'Jass'] }],
     ['a date in two frames', { date: '2023-12-24' }, { releaseDate: '2023-12-24' }],
     ['entities', { artist: 'Ana &quot;Q&quot;', title: 'It&#39;s R&B', album: 'Cut&copy' },
       { artist: 'Ana "Q"', title: "It's R&B", album: 'Cut&copy' }],
