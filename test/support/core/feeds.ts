@@ -1,15 +1,9 @@
 import { selectDeckStatus } from '@/store/feeds/selectors'
-import { settle } from '.'
+import { untilFetched } from '.'
 
 export const DAY_MS = 24 * 3_600_000
 
 export const statusOf = app => selectDeckStatus(app.state())
-
-/** For a real server, whose answers take real time. */
-export async function untilFetched (app) {
-  do await settle()
-  while (Object.values(app.state().feeds.fetching).includes(true))
-}
 
 /** Skips every card, and resolves to their titles. */
 export async function swipeToTheEnd (app) {

@@ -1,4 +1,6 @@
-import { MusicError } from '@/types/music'
+import type { Feed } from '@/types/feed'
+import { type AuthState, type Catalog, MusicError, type MusicErrorKind, type MusicService } from '@/types/music'
+import type { Song } from '@/types/song'
 import { range } from '@/utils/lists'
 import { readArtistPage } from '../../../common/feeds/artist'
 import { STANDARD_FEEDS } from '../../../common/feeds/definitions'
@@ -8,7 +10,7 @@ import { createPager } from './pager'
 export { PAGE_SIZE } from './pager'
 export const SUBSCRIBER = { status: 'authorized', canPlayCatalog: true, librarySyncOn: true }
 
-export const song = (number, fields = {}) => ({
+export const song = (number: number, fields: Partial<Song> = {}): Song => ({
   id: `song-${number}`,
   title: `Song ${number}`,
   artist: `Artist ${number}`,
@@ -21,38 +23,60 @@ export const song = (number, fields = {}) => ({
 })
 
 /** Songs `first` to `last`, both included. */
-export const songs = (first, last, fields = {}) => range(first, last + 1).map(number => song(number, fields))
+export const songs = (first: number, last: number, fields: Partial<Song> = {}) =>
+  range(first, last + 1).map(number => song(number, fields))
 
 /** Songs from 101 up are in the catalog even if they are in no feed, so that lists can be made of them. */
-function unlisted (id) {
+function unlisted (id: string) {
   const number = Number(id.replace('song-', ''))
   return number > 100 ? [song(number)] : []
 }
 
+type Method = keyof MusicService
+type Args<Name extends Method> = Parameters<MusicService[Name]>
+type Answer<Name extends Method> = Awaited<ReturnType<MusicService[Name]>>
+
+/** The service without the listener's playlists and library. */
+interface MusicDouble extends Pick<MusicService, keyof Catalog | 'authorize' | 'readAuth' | 'play'> {
+  songs: Song[]
+  feeds: Record<string, Song[]>
+  listed: typeof STANDARD_FEEDS
+  auth: AuthState
+  /** What every request fails with. */
+  failure?: MusicErrorKind
+  beforeAnswer: (method: Method, ...args: unknown[]) => Promise<unknown>
+  calls: Array<{ method: Method, args: unknown[] }>
+  callsTo: (method: Method) => unknown[][]
+}
+
 /** A catalog whose content and failures a test scripts. Every feed holds `songs` unless `feeds` names it. */
 export function createMusicDouble () {
-  const remote = (method, answer) => async (...args) => {
-    music.calls.push({ method, args })
-    await music.beforeAnswer(method, ...args)
-    if (music.failure) throw new MusicError(music.failure)
-    return answer(...args)
+  function remote<Name extends Method> (
+    method: Name,
+    answer: (...args: Args<Name>) => Answer<Name> | Promise<Answer<Name>>,
+  ) {
+    return async (...args: Args<Name>): Promise<Answer<Name>> => {
+      music.calls.push({ method, args })
+      await music.beforeAnswer(method, ...args)
+      if (music.failure) throw new MusicError(music.failure)
+      return await answer(...args)
+    }
   }
 
   const readPage = createPager()
-  const songsIn = feed => music.feeds[feed.id] ?? music.songs
+  const songsIn = (feed: Feed) => music.feeds[feed.id] ?? music.songs
   const everySong = () => {
     const all = [...Object.values(music.feeds).flat(), ...music.songs].filter(each => each?.title)
     return [...new Map(all.map(each => [each.id, each])).values()]
   }
 
-  const music = {
+  const music: MusicDouble = {
     songs: songs(1, 60),
     feeds: {},
     listed: STANDARD_FEEDS,
     auth: { status: 'notDetermined', canPlayCatalog: false, librarySyncOn: false },
-    /** A MusicErrorKind that every request fails with. */
     failure: undefined,
-    beforeAnswer: async (_method, ..._args) => {},
+    beforeAnswer: async () => {},
     calls: [],
     callsTo: method => music.calls.filter(call => call.method === method).map(call => call.args),
 

@@ -1,3 +1,4 @@
+import type { Song } from '@/types/song'
 import { FEED_LIMITS } from '../../../common/feeds/page'
 
 /** Stands for the usual page size, to keep tests short. Other sizes are as asked. */
@@ -8,17 +9,17 @@ export const PAGE_SIZE = 10
  * An offset is the number of songs read, then `@` and which of those copies they were read from.
  */
 export function createPager () {
-  const copies = []
+  const copies: Song[][] = []
 
-  function versionOf (songs) {
-    const isSame = copy => copy.length === songs.length && copy.every((song, index) => song === songs[index])
+  function versionOf (songs: Song[]) {
+    const isSame = (copy: Song[]) => copy.length === songs.length && copy.every((song, index) => song === songs[index])
     const version = copies.findIndex(isSame)
     return version >= 0 ? version : copies.push([...songs]) - 1
   }
 
-  return function readPage (songs, offset, size = FEED_LIMITS.pageSize) {
+  return function readPage (songs: Song[], offset: string, size: number = FEED_LIMITS.pageSize) {
     const version = versionOf(songs)
-    const [count, versionRead] = offset ? offset.split('@').map(Number) : [0, version]
+    const [count = 0, versionRead = version] = offset ? offset.split('@').map(Number) : []
     const { start, ...changes } = versionRead === version
       ? { start: count, changed: [], leftIds: [] }
       : compare((copies[versionRead] ?? songs).slice(0, count), songs)
@@ -34,9 +35,10 @@ export function createPager () {
   }
 }
 
-function compare (read, songs) {
+function compare (read: Song[], songs: Song[]) {
   const readIds = read.map(song => song.id)
-  const above = songs.slice(0, songs.findLastIndex(song => readIds.includes(song.id)) + 1)
+  const lastRead = songs.map(song => readIds.includes(song.id)).lastIndexOf(true)
+  const above = songs.slice(0, lastRead + 1)
   return {
     start: above.length,
     changed: above.filter(song => !read.includes(song)),
