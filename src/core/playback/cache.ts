@@ -8,6 +8,7 @@ import {
 import { selectNamesToKeep } from '@/store/cache/wanted'
 import type { CachedFile } from '@/types/device'
 import type { Reaction } from '@/types/reaction'
+import type { Song } from '@/types/song'
 import type { Thunk } from '../context'
 import { notify } from '../notices'
 import { put } from '../storage'
@@ -82,7 +83,11 @@ export const keepLikesInCache = (change: Record<'added' | 'removed', readonly Re
   (dispatch, getState, { storage }) => {
     const likedSongs = (reactions: readonly Reaction[]) =>
       reactions.filter(({ kind }) => kind === 'like').map(({ snapshot }) => snapshot)
-    const [liked, unliked] = [likedSongs(change.added), likedSongs(change.removed)]
+    const unliked = likedSongs(change.removed)
+    // A like that takes newer details is both removed and added, and that doesn't make it a recent one.
+    const isOld = ({ id }: Song) =>
+      unliked.some(song => song.id === id) && !getState().cache.likedHashes.includes(songHash(id))
+    const liked = likedSongs(change.added).filter(song => !isOld(song))
     if (liked.length + unliked.length === 0) return
 
     dispatch(likesChanged({ liked, unliked }))

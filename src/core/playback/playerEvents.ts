@@ -29,15 +29,17 @@ const onStatus = (loadId: number, status: PlayerStatus): Thunk => (dispatch, get
   if (status === 'playing' && now.loadId === loadId && now.status !== 'playing') player.pause()
 }
 
-const onProgress = (loadId: number, { positionMs, durationMs, bufferedMs }: Progress): Thunk =>
-  (dispatch, getState) => {
-    const before = getState().player.progress
-    dispatch(playbackEvent({ type: 'progressed', loadId, progress: { positionMs, durationMs, bufferedMs } }))
+const onProgress = (loadId: number, reported: Progress): Thunk => (dispatch, getState) => {
+  const { song, progress: before } = getState().player
+  const { positionMs, bufferedMs } = reported
+  // Players believe the header of a file that was cut short. The import measured what is really there.
+  const importedMs = song?.source === 'local' ? song.durationMs : undefined
+  const durationMs = Math.min(reported.durationMs, importedMs ?? Infinity)
+  dispatch(playbackEvent({ type: 'progressed', loadId, progress: { positionMs, durationMs, bufferedMs } }))
 
-    const { song, progress } = getState().player
-    const isNewLength = progress.durationMs !== before.durationMs
-    if (song?.source === 'local' && isNewLength) dispatch(lengthMeasured({ song, durationMs }))
-  }
+  const isNewLength = getState().player.progress.durationMs !== before.durationMs
+  if (song?.source === 'local' && isNewLength) dispatch(lengthMeasured({ song, durationMs }))
+}
 
 /** Passes what the player and the lock screen say on to the state machine. */
 export const handlePlayerEvent = (event: PlayerEvent): Thunk => (dispatch, _, { log }) => {

@@ -105,7 +105,13 @@ export function createQueueStore (storage: Storage): QueueStore {
       const order = entries.map(entry => entry.key)
       storage.write([...changes, order.length > 0 ? put(records.queueOrder, order) : drop(records.queueOrder)])
       latestEntries = entries
-      await inOrder(() => savePages(queue?.id ?? '', entries))
+      try {
+        await inOrder(() => savePages(queue?.id ?? '', entries))
+      } catch (error) {
+        // The next save, which is the next song at the latest, tries the pages again.
+        if (latestEntries === entries) latestEntries = undefined
+        throw error
+      }
     },
   }
 }

@@ -57,8 +57,9 @@ export class Load {
     this.report(request.autoplay ? 'loading' : 'paused')
   }
 
+  /** A load that is over can still be silenced, in case only a command failed and the sound goes on. */
   setWantsSound (wantsSound: boolean) {
-    this.wantsSound = wantsSound
+    this.wantsSound = wantsSound && !this.isOver
     this.send(() => this.playOrPause())
     this.report(wantsSound ? 'loading' : 'paused')
   }
@@ -75,9 +76,9 @@ export class Load {
 
   /** The library's events name no song and can come late, so they only prompt this fresh reading. */
   async refresh (lastHeardAtMs?: number) {
-    if (this.isClosed || this.pending) return
+    if (this.isOver || this.pending) return
     const { commandCount } = this
-    const isOutdated = () => this.isClosed || commandCount !== this.commandCount
+    const isOutdated = () => this.isOver || commandCount !== this.commandCount
     const reading = await readPlayer().catch(error => this.report('failed', error))
     if (!reading || isOutdated()) return
     if (reading.status === 'failed') return this.report('failed')
@@ -98,6 +99,10 @@ export class Load {
   close () {
     this.isClosed = true
     clearTimeout(this.silenceTimer)
+  }
+
+  private get isOver () {
+    return this.isClosed || this.status === 'failed' || this.status === 'ended'
   }
 
   private async playOrPause () {
@@ -127,10 +132,9 @@ export class Load {
   }
 
   private report (status: Status, cause?: unknown) {
-    if (this.isClosed || status === this.status) return
+    if (this.isOver || status === this.status) return
     this.status = status
     this.mayLeavePosition ||= status === 'failed'
-    if (status === 'failed' || status === 'ended') this.close()
     const { loadId } = this
     this.emit(status === 'failed' ? { type: 'error', loadId, cause } : { type: 'status', loadId, status })
   }

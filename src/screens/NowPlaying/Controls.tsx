@@ -6,7 +6,7 @@ import { IconButton } from '@/components/common/IconButton'
 import { Text } from '@/components/common/Text'
 import { useIsSeen } from '@/components/common/useIsSeen'
 import { useLayout } from '@/components/common/useLayout'
-import { TrackAlbumLink, TrackHeart } from '@/components/localLibrary/TrackControls'
+import { TrackAlbumLink } from '@/components/localLibrary/TrackControls'
 import { useProblem } from '@/components/player/playbackWords'
 import { Heart } from '@/components/song/Heart'
 import { t } from '@/lang'
@@ -29,7 +29,7 @@ function SongHeart ({ song }: { song: Song }) {
   const isSeen = useIsSeen(song.id)
   return (
     <View style={!isSeen && styles.untouchable}>
-      {song.source === 'catalog' ? <Heart song={song} size='lg' /> : <TrackHeart song={song} />}
+      <Heart song={song} size='lg' />
     </View>
   )
 }

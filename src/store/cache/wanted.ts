@@ -5,7 +5,7 @@ import type { Song } from '@/types/song'
 import { isPresent } from '@/utils/lists'
 import { selectIsSubscriber } from '../auth/selectors'
 import { selectIsSettledIn, selectUpcomingSongs } from '../feeds/selectors'
-import { selectCurrentSong, selectWantsSound } from '../player/selectors'
+import { selectCurrentSong, selectIsStreaming, selectWantsSound } from '../player/selectors'
 import type { RootState } from '../reducer'
 import { type FileKind, fileNamesOf } from './selectors'
 
@@ -73,10 +73,8 @@ export function selectNamesToKeep (state: RootState): string[] {
 
 /** Whether the current song is starting, or is streaming with little in hand. Nothing else should use the network. */
 export function selectIsPlayerBusy (state: RootState): boolean {
-  const { status, source, isHeld, progress: { positionMs, durationMs, bufferedMs = 0 } } = state.player
-  if (isHeld || !selectWantsSound(state)) return false
+  const { status, isHeld, progress: { positionMs, durationMs, bufferedMs = 0 } } = state.player
+  if (isHeld || !(selectWantsSound(state) || status === 'expecting')) return false
   if (status !== 'playing') return true
-
-  const isStreaming = /^https?:/i.test(source?.url ?? '')
-  return isStreaming && bufferedMs + BUFFER_SLACK_MS < Math.min(durationMs, positionMs + SAFE_BUFFER_MS)
+  return selectIsStreaming(state) && bufferedMs + BUFFER_SLACK_MS < Math.min(durationMs, positionMs + SAFE_BUFFER_MS)
 }

@@ -17,6 +17,8 @@ export function selectWantsSound ({ player: { status } }: RootState): boolean {
   return status === 'opening' || status === 'buffering' || status === 'playing'
 }
 
+export const selectIsStreaming = (state: RootState) => /^https?:/i.test(state.player.source?.url ?? '')
+
 /** Whether a song would play in full, as far as is known without asking the service. */
 function selectPlaysInFull (state: RootState, song: Song): boolean {
   if (!selectIsSubscriber(state)) return false

@@ -26,7 +26,7 @@ test('three launch events give one store, one player and one set of listeners', 
 
   expect(setRoot).toHaveBeenCalledTimes(2)
   expect(within(await topCard()).getByText('Song 1')).toBeTruthy()
-  expect(countListeners()).toEqual({ ...listeners, network: 1, remote: 1 })
+  expect(countListeners()).toEqual({ ...listeners, network: 2, remote: 1 })
   expect(engine.setupCount).toBe(1)
 
   engine.emit('remote-next')

@@ -1,4 +1,5 @@
 import { CACHE_BYTES, MAX_FILE_BYTES } from '@/config/cache'
+import { FOR_YOU } from '@/config/feeds'
 import { chooseFeed } from '@/core/deck/feeds'
 import { clearCache } from '@/core/playback/cache'
 import { playList } from '@/core/playback/list'
@@ -104,6 +105,7 @@ describe('with no connection', () => {
   it.each([
     ['a listener', {}, 'fresh-all'],
     ['a subscriber', SUBSCRIBER, 'fresh-all'],
+    ['a listener in For You', {}, FOR_YOU.id],
   ])('%s hears the next 15 cards as previews, under the banner', async (_, auth, feedId) => {
     Object.assign(world.music.auth, auth)
     const app = await world.launch()
