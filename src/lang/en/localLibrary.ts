@@ -6,6 +6,12 @@ const NO_BREAK_SPACE = '\u00a0'
 
 const tracks = (count: number) => formatCount(count, 'track')
 
+function playingTime (ms: number): string {
+  if (ms < MINUTE_MS) return `${Math.ceil(ms / 1000)} sec`
+  const minutes = Math.round(ms / MINUTE_MS)
+  return minutes < 60 ? `${minutes} min` : `${formatNumber(Math.floor(minutes / 60))} hr ${minutes % 60} min`
+}
+
 export const localLibrary = {
   import: 'Import',
   pickerFailed: "Couldn't open the file picker. Try again.",
@@ -61,11 +67,7 @@ export const localLibrary = {
   columns: { title: 'Title', album: 'Album', time: 'Time', size: 'Size', format: 'Type' },
   /** Leaves out what is unknown. */
   facts: (...facts: Array<string | undefined>) => facts.filter(Boolean).join(' · '),
-  playingTime (ms: number) {
-    const minutes = Math.max(1, Math.round(ms / MINUTE_MS))
-    const hours = minutes < 60 ? '' : `${formatNumber(Math.floor(minutes / 60))} hr `
-    return `${hours}${minutes % 60} min`.replace(/ /g, NO_BREAK_SPACE)
-  },
+  playingTime: (ms: number) => playingTime(ms).replace(/ /g, NO_BREAK_SPACE),
   disc: (number: number) => `Disc ${number}`,
   untitled: 'Untitled',
   unknownArtist: 'Unknown artist',
