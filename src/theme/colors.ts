@@ -38,10 +38,10 @@ export const gradients = {
   neon: [colors.cyan, colors.pink],
   like: ['rgba(255, 46, 147, 0.45)', 'rgba(255, 46, 147, 0.88)'],
   skip: ['rgba(25, 230, 255, 0.45)', 'rgba(0, 184, 214, 0.9)'],
-  /** Under words that lie over the foot of a cover. */
-  foot: [colors.clear, 'rgba(7, 7, 15, 0.82)', 'rgba(7, 7, 15, 0.92)', 'rgba(7, 7, 15, 0.96)'],
+  /** Keeps text readable on the bottom of a cover. */
+  underText: [colors.clear, 'rgba(7, 7, 15, 0.82)', 'rgba(7, 7, 15, 0.92)', 'rgba(7, 7, 15, 0.96)'],
   /** Keeps text readable over a blurred cover, even a white one. */
-  veil: ['rgba(7, 7, 15, 0.82)', 'rgba(7, 7, 15, 0.62)', 'rgba(7, 7, 15, 0.7)', 'rgba(7, 7, 15, 0.92)'],
+  overBlur: ['rgba(7, 7, 15, 0.82)', 'rgba(7, 7, 15, 0.62)', 'rgba(7, 7, 15, 0.7)', 'rgba(7, 7, 15, 0.92)'],
 }
 
 /** Grounds for songs that have no cover. */

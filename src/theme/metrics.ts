@@ -13,7 +13,7 @@ export const sizes = {
   miniArtwork: 42,
   emblem: 76,
   /** The deck's Like and Skip buttons. */
-  verdict: 60,
+  deckButton: 60,
   play: 72,
   progress: { thin: 2, thick: 3 },
   card: {

@@ -11,7 +11,7 @@ test('in any room, the card, the cards behind it and the buttons fit', () => {
   fc.assert(fc.property(rooms, devices, (room, device) => {
     const { card, controls } = fitDeck(room, device)
     expect(card.width + (controls === 'beside' ? sizes.touch * 2 : 0)).toBeLessThanOrEqual(room.width)
-    expect(card.height + HEADROOM + (controls === 'below' ? sizes.verdict : 0)).toBeLessThanOrEqual(room.height)
+    expect(card.height + HEADROOM + (controls === 'below' ? sizes.deckButton : 0)).toBeLessThanOrEqual(room.height)
     expect(card.artwork).toBe(Math.min(card.width, card.height))
   }), { seed: 1 })
 })

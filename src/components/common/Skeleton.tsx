@@ -5,7 +5,7 @@ import { t } from '@/lang'
 import { colors, motion, opacity, radii, sizes, spacing } from '@/theme'
 import { range } from '@/utils/lists'
 
-/** A pulsing group of `Bone`s that stands for content on its way. */
+/** A pulsing group of `SkeletonBlock`s that stands for content on its way. */
 export function Skeleton ({ style, children }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
   const level = useSharedValue(1)
   useEffect(() => {
@@ -20,13 +20,13 @@ export function Skeleton ({ style, children }: PropsWithChildren<{ style?: Style
   )
 }
 
-interface BoneProps {
+interface SkeletonBlockProps {
   width: DimensionValue
   height?: DimensionValue
   radius?: number
 }
 
-export function Bone ({ width, height = spacing.md, radius = radii.pill }: BoneProps) {
+export function SkeletonBlock ({ width, height = spacing.md, radius = radii.pill }: SkeletonBlockProps) {
   return <View style={[styles.bone, { width, height, borderRadius: radius }]} />
 }
 
@@ -35,10 +35,10 @@ export function SkeletonRows ({ count = 8 }: { count?: number }) {
     <Skeleton style={styles.rows}>
       {range(0, count).map(index => (
         <View key={index} style={styles.row}>
-          <Bone width={sizes.rowArtwork} height={sizes.rowArtwork} radius={radii.thumbnail} />
+          <SkeletonBlock width={sizes.rowArtwork} height={sizes.rowArtwork} radius={radii.thumbnail} />
           <View style={styles.lines}>
-            <Bone width={index % 2 === 0 ? '62%' : '48%'} />
-            <Bone width={index % 3 === 0 ? '30%' : '38%'} height={spacing.sm} />
+            <SkeletonBlock width={index % 2 === 0 ? '62%' : '48%'} />
+            <SkeletonBlock width={index % 3 === 0 ? '30%' : '38%'} height={spacing.sm} />
           </View>
         </View>
       ))}

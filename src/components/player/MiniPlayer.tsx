@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useNavigator } from '@/components/AppProviders'
 import { Artwork } from '@/components/common/Artwork'
 import { IconButton } from '@/components/common/IconButton'
-import { Bone } from '@/components/common/Skeleton'
+import { SkeletonBlock } from '@/components/common/Skeleton'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { useDispatch } from '@/components/useDispatch'
@@ -64,8 +64,8 @@ function SongOnItsWay () {
       <View style={styles.track} />
       <View style={styles.bar}>
         <View style={styles.song}>
-          <Bone width={sizes.miniArtwork} height={sizes.miniArtwork} radius={radii.thumbnail} />
-          <Bone width={sizes.miniArtwork * 3} />
+          <SkeletonBlock width={sizes.miniArtwork} height={sizes.miniArtwork} radius={radii.thumbnail} />
+          <SkeletonBlock width={sizes.miniArtwork * 3} />
         </View>
       </View>
     </View>

@@ -14,7 +14,7 @@ export function Backdrop ({ song }: { song: Song }) {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
       {url ? <Picture url={url} blurRadius={BLUR} style={styles.cover} /> : null}
-      <Gradient colors={gradients.veil} style={StyleSheet.absoluteFill} />
+      <Gradient colors={gradients.overBlur} style={StyleSheet.absoluteFill} />
     </View>
   )
 }

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withDelay, withSpring } fro
 import { useHost } from '@/components/AppProviders'
 import { Icon } from '@/components/common/Icon'
 import { PlaceholderArt } from '@/components/common/PlaceholderArt'
-import { Bone } from '@/components/common/Skeleton'
+import { SkeletonBlock } from '@/components/common/Skeleton'
 import { colors, diagonal, gradients, motion, shadows, sizes } from '@/theme'
 
 const SIDES = {
@@ -43,8 +43,8 @@ export function DeckPicture ({ cardWidth }: { cardWidth: number }) {
           <PlaceholderArt seed='' size={cardWidth} />
         </View>
         <View style={{ gap: cardWidth * 0.04, padding: cardWidth * 0.09 }}>
-          <Bone width='70%' height={cardWidth * 0.06} />
-          <Bone width='42%' height={cardWidth * 0.04} />
+          <SkeletonBlock width='70%' height={cardWidth * 0.06} />
+          <SkeletonBlock width='42%' height={cardWidth * 0.04} />
         </View>
       </View>
     </View>

@@ -25,7 +25,7 @@ export const CardFace = memo(function CardFace ({ card, fit }: { card: Card, fit
     <View style={[styles.face, shape === 'sideways' && styles.sideways]}>
       <Artwork song={song} size={artwork} radius={0} hasOverlay />
       <View style={shape === 'poster' ? styles.overFoot : styles.panel}>
-        {shape === 'poster' && <Gradient colors={gradients.foot} style={StyleSheet.absoluteFill} />}
+        {shape === 'poster' && <Gradient colors={gradients.underText} style={StyleSheet.absoluteFill} />}
         {shape === 'upright' && <Track songId={song.id} />}
         <CardWords song={song} fit={fit} />
         {shape !== 'upright' && <View style={styles.betweenCorners}><Track songId={song.id} /></View>}

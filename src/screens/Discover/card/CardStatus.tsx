@@ -35,7 +35,7 @@ export function CardStatus ({ song, fit }: { song: Song, fit: CardFit }) {
   const icon = status === 'waiting' ? 'cloud-offline-outline' : 'play'
   const height = clearHeightOf(fit)
   // On a small cover the hint goes below the corner's tag, and where even that is too tight the Play button will do.
-  const isSmall = height < sizes.verdict + sizes.touch * 2
+  const isSmall = height < sizes.deckButton + sizes.touch * 2
   if (!problem && height < sizes.touch * 2) return null
 
   return (
@@ -62,8 +62,8 @@ const styles = StyleSheet.create({
   },
   atFoot: { minHeight: sizes.row, justifyContent: 'flex-end', paddingBottom: spacing.xs },
   hint: {
-    width: sizes.verdict,
-    height: sizes.verdict,
+    width: sizes.deckButton,
+    height: sizes.deckButton,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -59,7 +59,7 @@ function PlayButton ({ songId }: { songId: string | undefined }) {
 /** The place for the cards, with the four buttons below it or on both sides. */
 export function DeckFrame ({ fit, children, ...deck }: PropsWithChildren<DeckProps & { fit: DeckFit }>) {
   const isBeside = fit.controls === 'beside'
-  const size = isBeside ? sizes.touch : sizes.verdict
+  const size = isBeside ? sizes.touch : sizes.deckButton
   const skip = <ReactionButton kind='skip' size={size} {...deck} />
   const like = <ReactionButton kind='like' size={size} {...deck} />
   const undo = <UndoButton onPress={() => deck.actions.undo()} />

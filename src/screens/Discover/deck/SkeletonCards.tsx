@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { Bone, Skeleton } from '@/components/common/Skeleton'
+import { Skeleton, SkeletonBlock } from '@/components/common/Skeleton'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { CardFit } from './fitDeck'
 
@@ -11,11 +11,11 @@ export function SkeletonCards ({ fit: { shape, artwork } }: { fit: CardFit }) {
     <Skeleton style={styles.fill}>
       {[2, 1].map(depth => <View key={depth} style={[styles.edge, atDepth(depth)]} />)}
       <View style={[styles.card, shape === 'sideways' && styles.sideways]}>
-        {shape !== 'poster' && <Bone width={artwork} height={artwork} radius={0} />}
+        {shape !== 'poster' && <SkeletonBlock width={artwork} height={artwork} radius={0} />}
         <View style={[styles.words, shape === 'poster' && styles.atFoot]}>
-          <Bone width='64%' height={spacing.lg} />
-          <Bone width='42%' />
-          <Bone width='24%' />
+          <SkeletonBlock width='64%' height={spacing.lg} />
+          <SkeletonBlock width='42%' />
+          <SkeletonBlock width='24%' />
         </View>
       </View>
     </Skeleton>

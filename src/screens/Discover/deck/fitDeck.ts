@@ -16,7 +16,7 @@ export interface DeckFit {
 const { card: CARD } = sizes
 /** Above the top card, where the ones behind it show. */
 export const HEADROOM = CARD.peek * 2 + spacing.xs
-const CONTROLS_BELOW = sizes.verdict + spacing.lg + spacing.sm
+const CONTROLS_BELOW = sizes.deckButton + spacing.lg + spacing.sm
 const CONTROLS_BESIDE = (sizes.touch + spacing.sm * 2) * 2
 const SIDEWAYS_WORDS = { min: 170, max: 250 }
 const POSTER_WORDS = CARD.words - spacing.md
