@@ -36,8 +36,9 @@ export type PlayerStatus = 'loading' | 'playing' | 'paused' | 'ended'
 export type PlayerEvent =
   | { type: 'status', loadId: number, status: PlayerStatus }
   | { type: 'progress', loadId: number } & Progress
-  /** It has a cause if the player itself failed, and none if the source did. */
-  | { type: 'error', loadId: number, cause?: unknown }
+  | { type: 'error', loadId: number }
+  /** The player itself refused a command. A load that was waiting for it gets an `error` as well. */
+  | { type: 'fault', cause: unknown }
   | { type: 'remote', command: RemoteCommand }
   | { type: 'remoteSeek', positionMs: number }
 

@@ -44,12 +44,12 @@ const onProgress = (loadId: number, reported: Progress): Thunk => (dispatch, get
 /** Passes what the player and the lock screen say on to the state machine. */
 export const handlePlayerEvent = (event: PlayerEvent): Thunk => (dispatch, _, { log }) => {
   if (event.type !== 'status') dispatch(checkSleepTimer())
-  if (event.type === 'error' && event.cause !== undefined) log.error('controlling the player', event.cause)
 
   switch (event.type) {
     case 'status': return dispatch(onStatus(event.loadId, event.status))
     case 'progress': return dispatch(onProgress(event.loadId, event))
     case 'error': return dispatch(failSource(event.loadId))
+    case 'fault': return log.error('controlling the player', event.cause)
     case 'remoteSeek': return dispatch(seek(event.positionMs))
     case 'remote': dispatch(REMOTE_COMMANDS[event.command]())
   }

@@ -15,11 +15,14 @@ export function createPlayer (): Player {
   let latest: Load | undefined
   let isEmpty = true
 
-  /** A load that was waiting reports any failure, and the next one sets the player up afresh. */
+  /** After a failure, the next load sets the player up afresh. */
   function holdLoadsFor (work: Promise<void>) {
     busy = work
     void work
-      .catch(() => { isSetUp = false })
+      .catch(cause => {
+        isSetUp = false
+        emit({ type: 'fault', cause })
+      })
       .then(() => { if (busy === work) busy = undefined })
   }
 

@@ -79,7 +79,7 @@ export class Load {
     if (this.isOver || this.pending) return
     const { commandCount } = this
     const isOutdated = () => this.isOver || commandCount !== this.commandCount
-    const reading = await readPlayer().catch(error => this.report('failed', error))
+    const reading = await readPlayer().catch(error => this.fail(error))
     if (!reading || isOutdated()) return
     if (reading.status === 'failed') return this.report('failed')
 
@@ -107,7 +107,7 @@ export class Load {
 
   private async playOrPause () {
     // A browser answers `play` only once there is sound, and a pause can't wait for that.
-    if (this.wantsSound) TrackPlayer.play().catch(() => this.report('failed'))
+    if (this.wantsSound) TrackPlayer.play().catch(error => this.fail(error))
     else await TrackPlayer.pause()
   }
 
@@ -123,7 +123,7 @@ export class Load {
     // Counted afterwards, which voids any reading that a browser prompts from inside the command.
     const number = ++this.commandCount
     this.pending = answer
-      .catch(error => this.report('failed', error))
+      .catch(error => this.fail(error))
       .then(() => {
         if (number !== this.commandCount) return
         this.pending = undefined
@@ -131,11 +131,18 @@ export class Load {
       })
   }
 
-  private report (status: Status, cause?: unknown) {
+  private fail (cause: unknown) {
+    // This is how a browser says that the source is at fault.
+    const isBadSource = cause instanceof Error && cause.name === 'NotSupportedError'
+    if (!isBadSource) this.emit({ type: 'fault', cause })
+    this.report('failed')
+  }
+
+  private report (status: Status) {
     if (this.isOver || status === this.status) return
     this.status = status
     this.mayLeavePosition ||= status === 'failed'
     const { loadId } = this
-    this.emit(status === 'failed' ? { type: 'error', loadId, cause } : { type: 'status', loadId, status })
+    this.emit(status === 'failed' ? { type: 'error', loadId } : { type: 'status', loadId, status })
   }
 }

@@ -33,5 +33,6 @@ test('three launch events give one store, one player and one set of listeners', 
   await waitFor(() => expect(engine.heard).toBe(previewOf(2)))
   expect(within(await topCard()).getByText('Song 2')).toBeTruthy()
   expect(engine.starts.map(({ url }) => url)).toEqual([previewOf(1), previewOf(2)])
-  expect(fetch.mock.calls.map(([url]) => url.split('?')[0])).toEqual([`${CATALOG_URL}/v1/feeds/fresh/all`])
+  expect(fetch.mock.calls.map(([url]) => url.split('?')[0]))
+    .toEqual([`${CATALOG_URL}/v2/feeds`, `${CATALOG_URL}/v2/feeds/fresh/all`])
 })
