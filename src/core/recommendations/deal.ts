@@ -2,6 +2,7 @@ import { shallowEqual } from 'react-redux'
 import { CARDS_AHEAD } from '@/config/cache'
 import { isMix } from '@/config/feeds'
 import { CARDS_ON_SCREEN } from '@/config/limits'
+import { selectIsDeckOnScreen } from '@/store/app/selectors'
 import { selectIsCached } from '@/store/cache/selectors'
 import {
   selectActiveFeed,
@@ -77,8 +78,9 @@ function dealFrom (state: RootState, known: Known): Card[] {
   for (const mayPick of selectIsOffline(state) ? [playsOffline, isUnseen] : [isUnseen]) {
     cards.push(...pickAfter(cards, state, known, mayPick))
   }
-  // Cards that were passed with no reaction come round again once nothing else is left.
-  return cards.length > 0 ? cards : selectWaitingCards(state).slice(0, CARDS_ON_SCREEN)
+  // Passed cards come round again once nothing else is left, but not off screen, where that would never end.
+  const repeatsPassed = cards.length === 0 && selectIsDeckOnScreen(state)
+  return repeatsPassed ? selectWaitingCards(state).slice(0, CARDS_ON_SCREEN) : cards
 }
 
 /** Deals For You or More like this, whichever is open. It never rejects. */

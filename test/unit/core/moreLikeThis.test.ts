@@ -95,6 +95,17 @@ describe('More like this', () => {
     expect(await skipToTheEnd()).toEqual(titles(RELATED))
   })
 
+  it('plays each song once off screen, and offers them all again on return', async () => {
+    await app.run(openMoreLikeThis(SEED))
+    await app.run(showScreen('Liked'))
+
+    for (let played = 0; played < RELATED.length; played++) await app.run(playNext())
+    expect(app.heard()).toBeUndefined()
+
+    await app.run(showScreen('Discover'))
+    expect(await skipToTheEnd()).toEqual(titles(RELATED))
+  })
+
   it('goes back to the card that was on top before', async () => {
     await app.run(openMoreLikeThis(SEED))
     await app.swipe('like')
