@@ -137,11 +137,11 @@ describe('For You', () => {
 
   it('spaces out even a favourite, as far as other artists are left', () => {
     const history = { liked: several(9, { artist: 'Kai' }) }
-    const candidates = [...songs(1, 3, { artist: 'Mira & Kai' }), ...songs(4, 6)]
+    const candidates = [...songs(1, 3, { artist: 'Mira & Kai' }), ...songs(4, 7)]
 
     const cards = deal(candidates, history, { previous: history.liked, count: 9 })
 
-    expect(numbers(cards)).toEqual([4, 5, 1, 6, 2, 3])
+    expect(numbers(cards)).toEqual([4, 5, 6, 1, 7, 2, 3])
   })
 
   it('deals one card for a recording that several feeds hold', () => {
@@ -211,8 +211,16 @@ describe('For You', () => {
 
 describe('More like this', () => {
   const seed = song(0, { artist: 'Kai', genre: 'Heavy Metal', similarArtists: ['Mira'] })
-  const dealLike = (candidates, similarArtists = []) =>
-    pickMoreLikeThis({ seed, similarArtists, candidates, tallies: new Map(), previous: [], count: 9, cardsSoFar: 0 })
+  const dealLike = (candidates, options = {}) => pickMoreLikeThis({
+    seed,
+    candidates,
+    similarArtists: [],
+    tallies: new Map(),
+    previous: [],
+    count: 9,
+    cardsSoFar: 0,
+    ...options,
+  })
 
   it('mixes similar artists in both directions, its own artist and its genre, each with its reason', () => {
     const candidates = [
@@ -226,7 +234,7 @@ describe('More like this', () => {
     ]
     const similar = { kind: 'similarArtist', artist: 'Kai' }
 
-    const cards = dealLike(candidates, ['Noor'])
+    const cards = dealLike(candidates, { similarArtists: ['Noor'] })
 
     expect(numbers(cards)).toEqual([3, 2, 4, 1, 5, 6])
     expect(cards.map(card => card.reason)).toEqual([
@@ -237,6 +245,13 @@ describe('More like this', () => {
       similar,
       { kind: 'sameGenre', genre: 'Rock' },
     ])
+  })
+
+  it('names one artist of a duet only where the catalog shows that the name is whole', () => {
+    const duet = song(0, { artist: 'Ada, Bo' })
+    const candidates = ['Bo, Cy', 'Ada, Di', 'Bo'].map((artist, n) => song(n + 1, { artist }))
+
+    expect(dealLike(candidates, { seed: duet }).map(card => card.reason.artist)).toEqual(['Bo', undefined, 'Bo'])
   })
 
   it('leaves out the song that it started from, under any id', () => {

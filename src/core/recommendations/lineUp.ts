@@ -19,7 +19,7 @@ export interface Pool {
 }
 
 /** How many other cards lie between two by one artist. The gap narrows only when nobody else is left. */
-const ARTIST_GAPS = [2, 1, 0]
+const ARTIST_GAPS = [3, 2, 1, 0]
 
 function nextCard (pools: Pool[], before: readonly Song[], taken: RecordingSet): Card | undefined {
   for (const gap of ARTIST_GAPS) {

@@ -23,11 +23,6 @@ type Relation = 'similar' | 'own' | 'genre'
 /** Similar artists get most of the turns, since they are what a listener wouldn't find alone. */
 const TURNS: Relation[] = ['similar', 'own', 'similar', 'genre', 'similar']
 
-function sharedArtist (song: Song, seed: Song): PickReason {
-  const isOnBoth = (name: string) => [song, seed].every(each => artistKeys(each).includes(artistKey(name)))
-  return { kind: 'sameArtist', artist: [...wholeArtists(seed), ...wholeArtists(song)].find(isOnBoth) }
-}
-
 function sharedGenre (song: Song, seed: Song): PickReason | undefined {
   const ids = genresOf(song.genre ?? '').map(genre => genre.id)
   const narrowest = genresOf(seed.genre ?? '').filter(genre => ids.includes(genre.id)).at(-1)
@@ -52,9 +47,12 @@ export function pickMoreLikeThis (deal: MoreLikeThisDeal): Card[] {
     if (!isSameRecording(song, seed)) related[relationOf(song)].push(song)
   }
 
+  // A name that stands whole on any of these songs is no fragment of a band's name.
+  const ownNames = [seed, ...related.own].flatMap(wholeArtists).filter(name => isOwn(artistKey(name)))
+  const sharedArtist = (song: Song) => ownNames.find(name => artistKeys(song).includes(artistKey(name)))
   const pools: Record<Relation, Pool> = {
     similar: { songs: related.similar, reasonFor: () => ({ kind: 'similarArtist', artist: seed.artist }) },
-    own: { songs: related.own, reasonFor: song => sharedArtist(song, seed) },
+    own: { songs: related.own, reasonFor: song => ({ kind: 'sameArtist', artist: sharedArtist(song) }) },
     genre: { songs: related.genre, reasonFor: song => sharedGenre(song, seed) },
   }
 

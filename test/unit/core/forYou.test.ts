@@ -93,7 +93,7 @@ describe('For You', () => {
     expect(await swipeAll(app)).toEqual(POP.filter(({ title }) => title !== 'Song 2'))
   })
 
-  it('keeps an artist from coming twice running, even when swipes outrun it', async () => {
+  it('spaces out an artist, and deals again when swipes have outrun it', async () => {
     world.music.feeds['genre-jazz'] = songs(21, 32, { genre: 'Jazz', artist: OLD_JAZZ.artist })
     const app = await openForYou(app => app.run(like(OLD_JAZZ)))
     expect(genres(app)).toEqual(['Jazz', 'Pop', 'Pop'])
