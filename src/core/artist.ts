@@ -1,6 +1,8 @@
 import { selectStorefront } from '@/store/auth/selectors'
 import { remoteLists } from '@/store/remoteLists'
 import type { ArtistPage } from '@/types/music'
+import type { Song } from '@/types/song'
+import { uniqueRecordings } from '../../common/matching/recordings'
 import type { Thunk } from './context'
 import { queryOf } from './remoteLists'
 
@@ -20,3 +22,14 @@ export const artistQuery = remoteLists.injectEndpoints({
     }),
   }),
 }).endpoints.artist
+
+export const songsOfPages = (pages: readonly ArtistPage[]): Song[] =>
+  uniqueRecordings(pages.flatMap(page => page.songs))
+
+/** The songs of these pages and of all that follow them, for a queue. */
+export const fetchAllSongs = (name: string, pages: readonly ArtistPage[]): Thunk<Promise<Song[]>> => async dispatch => {
+  const offset = pages.at(-1)?.nextOffset
+  if (offset === undefined) return songsOfPages(pages)
+  const next = await dispatch(fetchPage({ queryArg: name, pageParam: offset }))
+  return await dispatch(fetchAllSongs(name, [...pages, next]))
+}

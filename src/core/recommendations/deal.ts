@@ -17,6 +17,7 @@ import {
 import { fetchSettled, picksChanged } from '@/store/feeds/slice'
 import { selectIsHidden } from '@/store/hiddenArtists/selectors'
 import { selectIsOffline } from '@/store/network/selectors'
+import { selectModeFor } from '@/store/player/selectors'
 import { selectLastSwipe } from '@/store/reactions/selectors'
 import { selectIsWaitingForSources, selectRelated, selectStartingGenres } from '@/store/recommendations/selectors'
 import { likesCounted, startingGenreToggled } from '@/store/recommendations/slice'
@@ -41,8 +42,10 @@ const selectQueuedSongs = (state: RootState): Song[] => selectSources(state).fla
 
 /** The cards that follow `cards`, from the songs that `mayPick` allows. */
 function pickAfter (cards: Card[], state: RootState, known: Known, mayPick: (song: Song) => boolean): Card[] {
-  const lastSwiped = selectLastSwipe(state)?.card
   const wanted = selectIsSettledIn(state) ? 1 + CARDS_AHEAD : CARDS_ON_SCREEN
+  if (cards.length >= wanted) return []
+
+  const lastSwiped = selectLastSwipe(state)?.card
   const pendingCards = selectPassedCards(state).length + cards.length
   const deal = {
     tallies: known.tallies,
@@ -72,10 +75,12 @@ function selectWaitingCards (state: RootState): Card[] {
 function dealFrom (state: RootState, known: Known): Card[] {
   const passed = new RecordingSet(selectPassedSongs(state))
   const isUnseen = (song: Song) => !passed.has(song)
-  const playsOffline = (song: Song) => isUnseen(song) && selectIsCached(state, song)
+  const canPlay = selectIsOffline(state) ? selectIsCached : selectModeFor
+  const isPlayable = (song: Song) => isUnseen(song) && Boolean(canPlay(state, song))
 
   const cards = withTrueReasons(selectCards(state), known)
-  for (const mayPick of selectIsOffline(state) ? [playsOffline, isUnseen] : [isUnseen]) {
+  // A hit that can't play gets no reaction, so it would otherwise head the deck every time.
+  for (const mayPick of [isPlayable, isUnseen]) {
     cards.push(...pickAfter(cards, state, known, mayPick))
   }
   // Passed cards come round again once nothing else is left, but not off screen, where that would never end.

@@ -5,6 +5,7 @@ import { Text } from '@/components/common/Text'
 import { useLayout } from '@/components/common/useLayout'
 import type { RemoteList } from '@/components/library/useRemoteList'
 import { PlayAllBar } from '@/components/song/PlayAllBar'
+import type { PlayableList } from '@/components/song/usePlayList'
 import { useDispatch } from '@/components/useDispatch'
 import { hideArtistNamed, unhideArtist } from '@/core/hiddenArtists'
 import { t } from '@/lang'
@@ -24,8 +25,13 @@ function HideButton ({ name }: { name: string }) {
     : <Chip icon='eye-off-outline' label={t.common.hideArtist} onPress={() => dispatch(hideArtistNamed(name))} />
 }
 
+interface HeadingProps extends Pick<PlayableList, 'loadAll'> {
+  origin: ListOrigin & { name: string }
+  list: RemoteList<Song>
+}
+
 /** The catalog has no portraits, so the cover of an artist's most popular song stands for them. */
-export function Heading ({ origin, list }: { origin: ListOrigin & { name: string }, list: RemoteList<Song> }) {
+export function Heading ({ origin, list, loadAll }: HeadingProps) {
   const { name } = origin
   const { items: songs, isWhole, isLoading } = list
   const { isWide, isTall, isShort } = useLayout()
@@ -48,7 +54,7 @@ export function Heading ({ origin, list }: { origin: ListOrigin & { name: string
           <HideButton name={name} />
         </View>
       </View>
-      <PlayAllBar songs={songs} origin={origin} />
+      <PlayAllBar songs={songs} origin={origin} loadAll={loadAll} />
     </View>
   )
 }

@@ -11,13 +11,13 @@ import { useScreen } from '@/components/screen/ScreenContext'
 import { SongColumns } from '@/components/song/SongColumns'
 import { SongList } from '@/components/song/SongList'
 import { SongRow, type SongRowProps } from '@/components/song/SongRow'
-import { artistQuery } from '@/core/artist'
+import { useDispatch } from '@/components/useDispatch'
+import { artistQuery, fetchAllSongs, songsOfPages } from '@/core/artist'
 import { t } from '@/lang'
 import { sizes } from '@/theme'
 import type { RouteProps } from '@/types/navigation'
 import type { Song } from '@/types/song'
 import { artistKey } from '../../../common/matching/artists'
-import { uniqueRecordings } from '../../../common/matching/recordings'
 import { Heading } from './Heading'
 import { SimilarArtists } from './SimilarArtists'
 
@@ -27,11 +27,12 @@ const TOP_SONGS = 5
 const NAME_OFFSET = 80
 
 function useArtist (name: string) {
+  const dispatch = useDispatch()
   const query = artistQuery.useInfiniteQuery(name)
   const { hasNextPage, isFetching, fetchNextPage } = query
   const pages = query.data?.pages
   const data = useMemo(
-    () => pages && { items: uniqueRecordings(pages.flatMap(page => page.songs)), isPartial: hasNextPage },
+    () => pages && { items: songsOfPages(pages), isPartial: hasNextPage },
     [pages, hasNextPage],
   )
   return {
@@ -39,6 +40,7 @@ function useArtist (name: string) {
     similar: pages?.[0]?.similar ?? [],
     list: useRemoteList({ ...query, data }),
     loadMore: () => hasNextPage && !isFetching && fetchNextPage(),
+    loadAll: pages && hasNextPage ? () => dispatch(fetchAllSongs(name, pages)) : undefined,
   }
 }
 
@@ -53,7 +55,7 @@ function NoSongs ({ list: { isLoading, failure, retry } }: { list: RemoteList<So
 }
 
 export function ArtistScreen (props: RouteProps['Artist']) {
-  const { name, similar, list, loadMore } = useArtist(props.name)
+  const { name, similar, list, loadMore, loadAll } = useArtist(props.name)
   const { hasSidebar, isWide } = useLayout()
   const { setTitle } = useScreen()
   const [isScrolled, setIsScrolled] = useState(false)
@@ -75,7 +77,7 @@ export function ArtistScreen (props: RouteProps['Artist']) {
     </>
   )
 
-  const heading = <Heading origin={origin} list={list} />
+  const heading = <Heading origin={origin} list={list} loadAll={loadAll} />
   return (
     <>
       <OfflineBanner onRetry={retry} />
@@ -84,6 +86,7 @@ export function ArtistScreen (props: RouteProps['Artist']) {
         <SongList
           songs={songs}
           origin={origin}
+          loadAll={loadAll}
           renderRow={renderRow}
           onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > NAME_OFFSET)}
           onEndReached={loadMore}

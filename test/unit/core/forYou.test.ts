@@ -56,6 +56,13 @@ describe('For You', () => {
     expect(app.heard()).toBe('Song 1')
   })
 
+  it("keeps a hit that can't play here for last", async () => {
+    const silentHit = song(50, { popularity: 100, previewUrl: undefined })
+    world.music.feeds['genre-rock'] = [silentHit]
+
+    expect((await swipeAll(await openForYou())).at(-1)).toEqual(silentHit)
+  })
+
   it('learns from a like given anywhere, also after a relaunch', async () => {
     await (await world.launch()).run(like(OLD_JAZZ))
 
