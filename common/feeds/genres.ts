@@ -96,3 +96,7 @@ export function genresOf (name: string): Genre[] {
 }
 
 export const isMainGenre = (id: string): id is GenreId => GENRE_IDS.some(main => main === id)
+
+/** Those that most catalogs have many songs in. Metal is also a style of Rock, but seldom among its hits. */
+export const isBroadGenre = (id: string): boolean =>
+  isMainGenre(id) || [...OTHER_GENRES, 'Metal'].some(label => slugOf(label) === id)

@@ -5,7 +5,7 @@ import { type Card, type FeedCursor, type FeedDefinition, feedKindSchema } from 
 import type { Song } from '@/types/song'
 import { STANDARD_FEEDS } from '../../../common/feeds/definitions'
 import { playableEdition } from '../../../common/feeds/editions'
-import { genresOf } from '../../../common/feeds/genres'
+import { genresOf, isBroadGenre } from '../../../common/feeds/genres'
 import { isSameRecording, uniqueRecordings } from '../../../common/matching/recordings'
 import { selectIsOffline } from '../network/selectors'
 import type { RootState } from '../reducer'
@@ -51,6 +51,7 @@ export const selectSources = createSelector(
       // The last is the most specific, as Metal is after Rock.
       return genresOf(seed.genre ?? '').flatMap(({ id }) => genres.filter(feed => feed.query === id)).slice(-1)
     }
+    genres.sort((a, b) => Number(isBroadGenre(b.query)) - Number(isBroadGenre(a.query)))
     return [...feeds.filter(feed => BROAD_FEED_IDS.includes(feed.id)), ...genres.slice(0, GENRES_IN_FOR_YOU)]
   },
 )
