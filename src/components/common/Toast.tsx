@@ -24,7 +24,11 @@ function Bubble ({ message, removed }: Notice) {
 /** Shows the current notice at an edge of its parent. */
 export function Toast ({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }) {
   const notice = useNotice()
-  return <View role='status' style={[styles.host, styles[edge]]}>{notice && <Bubble key={notice.id} {...notice} />}</View>
+  return (
+    <View role='status' style={[styles.host, styles[edge]]}>
+      {notice && <Bubble key={notice.id} {...notice} />}
+    </View>
+  )
 }
 
 const styles = StyleSheet.create({

@@ -14,6 +14,6 @@ export async function readPlaylistOrders (storage: Storage): Promise<Orders> {
 export async function addPlaylistOrders (storage: Storage, orders: Orders): Promise<number> {
   const own = await storage.readMany(orders.map(({ playlistId }) => records.playlistOrder.at(playlistId)))
   const missing = orders.filter((_, index) => !own[index])
-  await storage.writeOrFail(missing.map(({ playlistId, songIds }) => put(records.playlistOrder.at(playlistId), songIds)))
+  await storage.writeOrFail(missing.map(order => put(records.playlistOrder.at(order.playlistId), order.songIds)))
   return missing.length
 }

@@ -47,7 +47,7 @@ export class Database {
     return result
   }
 
-  /** Holds up no edit, and runs again if one came meanwhile. So the result includes every edit made until it is used. */
+  /** Holds up no edit, and runs again if one came meanwhile, so that its result includes every edit made so far. */
   async read<Result> (task: (collections: Collections) => Promise<Result>): Promise<Result> {
     while (true) {
       const { lastEdit } = this

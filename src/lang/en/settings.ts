@@ -47,7 +47,10 @@ export const settings = {
 
   hiddenArtists: {
     intro: 'These artists are kept out of your feeds. You can still search for them and play the songs you liked.',
-    empty: { title: 'No hidden artists', message: "To keep an artist out of your feeds, choose Hide artist in a song's menu." },
+    empty: {
+      title: 'No hidden artists',
+      message: "To keep an artist out of your feeds, choose Hide artist in a song's menu.",
+    },
     question: { title: 'Hide which artist?', subtitle: "Their songs won't appear in your feeds" },
     unhide: 'Unhide',
     unhideArtist: (artist: string) => `Unhide ${artist}`,
@@ -59,15 +62,18 @@ export const settings = {
     points: [
       {
         title: 'Kept on this device',
-        text: 'Likes, skips, history and hidden artists are used only to fill your lists, stop repeats and order For You. There is no account, and Riffdeck collects no analytics.',
+        text: 'Likes, skips, history and hidden artists are used only to fill your lists, stop repeats and order ' +
+          'For You. There is no account, and Riffdeck collects no analytics.',
       },
       {
         title: 'Seen by the music service',
-        text: 'Your region and IP address, your searches, changes to your playlists, and the feeds, songs and covers that the app loads. It is never told what you liked or skipped.',
+        text: 'Your region and IP address, your searches, changes to your playlists, and the feeds, artists, ' +
+          'songs and covers that the app loads. It is never told what you liked or skipped.',
       },
       {
         title: 'Shared with no one else',
-        text: "The app store and ads get nothing about your listening. Backups and exports go only where you save them, and aren't encrypted.",
+        text: 'The app store and ads get nothing about your listening. ' +
+          "Backups and exports go only where you save them, and aren't encrypted.",
       },
     ],
   },

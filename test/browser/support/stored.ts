@@ -6,7 +6,10 @@ export const FIRST_CURSOR = records.cursor.at(`AU:${FIRST_FEED.id}`)
 
 /** Reads, or with a value writes, one key of the app's storage. */
 const access = (page: Page, key: string, value?: string) => page.evaluate(async ([key, value]) => {
-  const settled = request => new Promise((resolve, reject) => Object.assign(request, { onsuccess: () => resolve(request.result), onerror: reject }))
+  const settled = request => new Promise((resolve, reject) => {
+    request.onsuccess = () => resolve(request.result)
+    request.onerror = reject
+  })
   const database = await settled(indexedDB.open('riffdeck'))
   const transaction = database.transaction(database.objectStoreNames, 'readwrite')
   const entries = transaction.objectStore(database.objectStoreNames[0])
@@ -22,7 +25,8 @@ export const readStored = async (page: Page, { key }) => JSON.parse(await access
 export async function relaunchWith (page: Page, record, change) {
   await expect.poll(() => readStored(page, record)).not.toBeNull()
   const url = page.url()
-  await page.route('/closed', route => route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }))
+  const blankPage = { contentType: 'text/html', body: '<link rel="icon" href="data:,">' }
+  await page.route('/closed', route => route.fulfill(blankPage))
   await page.goto('/closed')
   const stored = await readStored(page, record)
   await access(page, record.key, JSON.stringify({ ...stored, ...change(stored) }))
@@ -30,8 +34,9 @@ export async function relaunchWith (page: Page, record, change) {
 }
 
 /** Relaunches with these changes made to the first cards, in order. */
-export const relaunchWithCards = (page: Page, ...changes) =>
-  relaunchWith(page, FIRST_CURSOR, ({ queue }) => ({ queue: queue.map((song, place) => ({ ...song, ...changes[place] })) }))
+export const relaunchWithCards = (page: Page, ...changes) => relaunchWith(page, FIRST_CURSOR, ({ queue }) => ({
+  queue: queue.map((song, place) => ({ ...song, ...changes[place] })),
+}))
 
 export const expectStoredReactions = (page: Page, { likes, skips }: { likes: number, skips: number }) =>
   expect.poll(() => readStored(page, records.reactions), 'the stored reactions')

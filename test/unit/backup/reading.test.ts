@@ -9,6 +9,7 @@ import { restore } from '../../support/core/transfer'
 const TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8')
 const BACKUP = JSON.parse(TEXT)
 const { app: _app, backupVersion: _version, createdAt: _createdAt, ...LISTS } = BACKUP
+const OVERSIZED = { size: MAX_BACKUP_BYTES + 1 }
 
 const edited = fields => JSON.stringify({ ...BACKUP, ...fields })
 const endingWith = last => edited({ reactions: [...likesOf(songs(1, 999)), last] })
@@ -92,8 +93,8 @@ describe('a file is refused with its cause, and changes nothing,', () => {
     ['when two are joined', TEXT + TEXT, /isn't valid JSON/],
     ['when it has no reactions', edited({ reactions: undefined }), /list of reactions is missing/],
     ['when its hidden artists could not be read back', edited({ hiddenArtists: manyNames }), /more artists/],
-    ['when oversized', TEXT, /over 256 MB/, { size: MAX_BACKUP_BYTES + 1 }],
-    ['when oversized and of unreported size', TEXT, /over 256 MB/, { size: MAX_BACKUP_BYTES + 1, reported: { size: null } }],
+    ['when oversized', TEXT, /over 256 MB/, OVERSIZED],
+    ['when oversized and of unreported size', TEXT, /over 256 MB/, { ...OVERSIZED, reported: { size: null } }],
   ])('%s', async (...[, content, cause, options]) => {
     const world = createWorld()
     const app = await world.launch()
@@ -130,7 +131,7 @@ describe('the reader', () => {
     const app = await world.launch()
     world.files.beforeWrite = jest.fn()
 
-    await restore(app, TEXT, { size: MAX_BACKUP_BYTES + 1 })
+    await restore(app, TEXT, OVERSIZED)
 
     expect(world.files.beforeWrite).not.toHaveBeenCalled()
   })

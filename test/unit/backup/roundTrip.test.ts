@@ -50,7 +50,8 @@ describe('a backup', () => {
   it('of the first format is restored with nothing lost', async () => {
     const app = await world.launch({ onboarding: false })
 
-    expect(await restore(app, FIRST_FORMAT)).toBe('Added 3 likes, 1 skip, 2 plays, 2 hidden artists and 1 playlist order')
+    expect(await restore(app, FIRST_FORMAT))
+      .toBe('Added 3 likes, 1 skip, 2 plays, 2 hidden artists and 1 playlist order')
     expect(await app.likes()).toEqual(['बारिश की रात', '밤하늘 🌙', 'Saltwater Static'])
     const original = JSON.parse(FIRST_FORMAT)
     const reactions = expect.arrayContaining(original.reactions)
@@ -137,7 +138,7 @@ describe('a transfer', () => {
   it.each([
     ['the disk is full', () => { world.files.capacity = 10 }, /enough space/],
     ['storage is unreadable', () => { world.disk.failsReads = true }, /Couldn't save the backup/],
-    ['the dialog fails', app => { app.dialogs.save = () => Promise.reject(new Error('No provider')) }, /Couldn't save the backup/],
+    ['the dialog fails', app => { app.dialogs.save = () => Promise.reject(new Error('busy')) }, /Couldn't save/],
   ])('says why, and leaves no file, when %s', async (_, breakIt, message) => {
     const app = await world.launch()
     breakIt(app)

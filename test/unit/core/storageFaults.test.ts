@@ -182,7 +182,9 @@ describe('a damaged value', () => {
     world.disk.values.set('hiddenArtists', '["Mara", "Ot')
     await world.launch()
 
-    for (const key of ['hiddenArtists', 'damaged:hiddenArtists']) expect(world.disk.values.get(key)).toBe('["Mara", "Ot')
+    for (const key of ['hiddenArtists', 'damaged:hiddenArtists']) {
+      expect(world.disk.values.get(key)).toBe('["Mara", "Ot')
+    }
   })
 })
 

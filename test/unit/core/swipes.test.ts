@@ -53,7 +53,8 @@ describe('a swipe', () => {
     const app = await world.launch()
 
     for (let number = 1; number <= 50; number++) {
-      expect([app.cards()[0].title, app.heard(), app.state().player.song.title]).toEqual(Array(3).fill(`Song ${number}`))
+      const shownAndHeard = [app.cards()[0].title, app.heard(), app.state().player.song.title]
+      expect(shownAndHeard).toEqual(Array(3).fill(`Song ${number}`))
       await app.swipe('like')
       await jest.advanceTimersByTimeAsync(100)
     }
