@@ -39,17 +39,35 @@ async function handleAt (path: string, options?: FileSystemGetFileOptions): Prom
   return (await folderAt(parentOf(path), options)).getFileHandle(nameOf(path), options)
 }
 
+/** Opening a stream copies the whole file. Text comes in many pieces, so its stream stays open until it is read. */
+const openStreams = new Map<string, FileSystemWritableFileStream>()
+
+async function openStream (path: string): Promise<FileSystemWritableFileStream> {
+  const handle = await handleAt(path, { create: true })
+  const stream = await handle.createWritable({ keepExistingData: true })
+  await stream.seek((await handle.getFile()).size)
+  return stream
+}
+
+function takeStream (path: string): FileSystemWritableFileStream | undefined {
+  const stream = openStreams.get(path)
+  openStreams.delete(path)
+  return stream
+}
+
 /** A `File` only refers to the bytes on disk. */
-export const fileAt = async (path: string): Promise<File> => (await handleAt(path)).getFile()
+export async function fileAt (path: string): Promise<File> {
+  await takeStream(path)?.close()
+  return (await handleAt(path)).getFile()
+}
 
 async function appendTo (path: string, data: BlobPart): Promise<void> {
   forgetAddress(path)
   try {
-    const handle = await handleAt(path, { create: true })
-    const { size } = await handle.getFile()
-    const stream = await handle.createWritable({ keepExistingData: true })
-    await stream.write({ type: 'write', position: size, data })
-    await stream.close()
+    const stream = takeStream(path) ?? await openStream(path)
+    await stream.write(data)
+    if (typeof data === 'string') openStreams.set(path, stream)
+    else await stream.close()
   } catch (error) {
     throw isNamed(error, 'QuotaExceededError') ? new DiskFullError({ cause: error }) : error
   }
@@ -97,6 +115,7 @@ export const files: FileStore = {
 
   async remove (path) {
     forgetAddress(path)
+    await takeStream(path)?.abort()
     await unlessMissing(folderAt(parentOf(path)).then(folder => folder.removeEntry(nameOf(path))))
   },
 }

@@ -8,7 +8,7 @@ import { loadHistory } from '../history'
 import { readMixes } from '../localLibrary/load'
 import type { ReactionStore } from '../reactionStore'
 import { put } from '../storage'
-import { createOutgoingFile, type OutgoingFile } from '../transfer/outgoingFile'
+import { createOutgoingFile, type OutgoingFile } from '../transfer/folder'
 import { type ReportProgress, runTransfer, TransferError } from '../transfer/run'
 import { APP_MARK, type Backup, BACKUP_VERSION, isPortable, MAX_BACKUP_BYTES } from './format'
 import { readPlaylistOrders } from './playlistOrders'
@@ -52,7 +52,7 @@ export const backUp = () => runTransfer('backUp', report => async (dispatch, _, 
   await file.write(`{\n${fields.join('')}  "reactions": [`)
   const tally = await writeReactions(reactions, file, report)
   await file.write('\n  ]\n}\n')
-  if (await file.close() > MAX_BACKUP_BYTES) throw new TransferError(t.backup.tooLargeToWrite(MAX_BACKUP_BYTES))
+  if (await file.readSize() > MAX_BACKUP_BYTES) throw new TransferError(t.backup.tooLargeToWrite(MAX_BACKUP_BYTES))
   if (!await dialogs.save(file.path, 'application/json')) return undefined
 
   storage.write([put(records.lastBackupAt, createdAt)])

@@ -33,10 +33,24 @@ export async function planMerge (collections: Collections, wanted: Plan): Promis
     stored.filter(other => !isNamed(other) && isSameRecording(other.snapshot, snapshot))
 
   const beats = (reaction: NewReaction, rival: Reaction) => reaction.kind === 'like' && rival.kind === 'skip'
+  const replaced = new Set(stored.filter(isNamed).map(identityOf))
   const added = wanted.added.filter(reaction =>
-    isNamed(reaction) || rivalsOf(reaction).every(rival => beats(reaction, rival)))
+    replaced.has(identityOf(reaction)) || rivalsOf(reaction).every(rival => beats(reaction, rival)))
   const beaten = added.flatMap(reaction => rivalsOf(reaction).filter(rival => beats(reaction, rival)))
   return { removed: stored.filter(reaction => isNamed(reaction) || beaten.includes(reaction)), added }
+}
+
+/** One change with the effect of these in turn. */
+export function combineChanges (changes: ReactionChange[]): ReactionChange {
+  const added = new Map<string, Reaction>()
+  for (const change of changes) {
+    change.removed.forEach(reaction => added.delete(identityOf(reaction)))
+    change.added.forEach(reaction => added.set(identityOf(reaction), reaction))
+  }
+  return {
+    removed: changes.flatMap(change => change.removed),
+    added: [...added.values()].sort((a, b) => a.order - b.order),
+  }
 }
 
 /** Plans to replace the reactions whose song the update changes. */

@@ -4,7 +4,7 @@ import { msSince } from '@/utils/time'
 import type { Change } from '../storage'
 import { type Collection, type Collections, prefixesOf } from './collection'
 import type { Database } from './database'
-import { applyPlan, planMerge } from './edits'
+import { applyPlan, combineChanges, planMerge } from './edits'
 import { emptyHead } from './head'
 import { type ForEachInSteps, mergeLists, type ReactionLists } from './merge'
 
@@ -15,7 +15,7 @@ import { type ForEachInSteps, mergeLists, type ReactionLists } from './merge'
 // 4. Switch to it with one write. Until then, a kill or a full disk leaves the current generation whole.
 
 /** A step computes for about a frame, or writes about as much as a few swipes do. */
-const STEP = { ms: 16, values: 100, characters: 200_000 }
+const STEP = { ms: 16, values: 100, characters: 200_000, edits: 20 }
 
 const oldestFirst = (a: Reaction, b: Reaction) => a.order - b.order
 
@@ -87,8 +87,10 @@ async function writeNext (database: Database, current: Collections, lists: React
   return next
 }
 
+/** A step takes many edits at once, so that it gains on a listener who never stops swiping. */
 async function catchUp ({ storage }: Database, next: Collections, journal: ReactionChange[]): Promise<void> {
-  for (let change = journal.shift(); change; change = journal.shift()) {
+  while (journal.length > 0) {
+    const change = combineChanges(journal.splice(0, STEP.edits))
     const { writes } = await applyPlan(next, await planMerge(next, change))
     await storage.writeOrFail(writes)
   }

@@ -3,7 +3,7 @@ import { t } from '@/lang'
 import type { Song } from '@/types/song'
 import { chunk } from '@/utils/lists'
 import { readAllLikes } from '../reactions/liked'
-import { createOutgoingFile } from './outgoingFile'
+import { createOutgoingFile } from './folder'
 import { runTransfer } from './run'
 
 /** Without it, Excel reads the file in the system's own code page. */
@@ -24,6 +24,5 @@ export const exportLikes = () => runTransfer('exportLikes', () => async (dispatc
   const file = createOutgoingFile(files, 'likes', 'csv')
   await file.write(BYTE_ORDER_MARK + HEADER + NEWLINE)
   for (const step of chunk(songs, ROWS_PER_STEP)) await file.write(unparse(step.map(toRow), AS_TEXT) + NEWLINE)
-  await file.close()
   return await dialogs.save(file.path, 'text/csv') ? t.liked.exported(songs.length) : undefined
 })

@@ -105,6 +105,22 @@ it('keeps what the listener does at any moment of a restore, and every like of t
   }), { seed: Number(process.env.SEED ?? 2027), numRuns: Number(process.env.RUNS ?? 40) })
 })
 
+it('ends a restore though the listener never stops swiping, with their likes in order', async () => {
+  const world = createWorld()
+  world.music.songs = songs(1, 300)
+  const app = await world.launch()
+  slowDown(world)
+  restore(app, backupText({ reactions: pastReactions(1000) }))
+
+  let swipes = 0
+  for (; selectIsTransferring(app.state()) && swipes < 100; await wait(6 * CALL_MS)) {
+    app.dispatch(swipe(`song-${++swipes}`, 'like'))
+  }
+
+  expect(swipes).toBeLessThan(30)
+  expect(storedTitles(world, 'like').slice(250)).toEqual(titles(songs(1, swipes)))
+})
+
 it('gives back the room that a restore took when the disk filled up, so that likes are saved again', async () => {
   const world = createWorld()
   const app = await world.launch()
