@@ -1,6 +1,7 @@
 import { records } from '@/config/records'
 import { t } from '@/lang'
 import { selectHiddenArtists } from '@/store/hiddenArtists/selectors'
+import { undoEnded } from '@/store/reactions/slice'
 import type { Thunk } from '../context'
 import { hideArtists } from '../hiddenArtists'
 import { mergeHistory } from '../history'
@@ -25,7 +26,8 @@ const merge = (backup: Backup): Thunk<Promise<string>> => async (dispatch, getSt
   if (!fitsOneValue([...artists])) throw new TransferError(t.backup.refusals.tooManyArtists)
 
   return t.backup.restored({
-    ...await reactions.merge(backup.reactions),
+    // A swipe's like may stand for the backup's from here on, so undoing it would drop both.
+    ...await reactions.merge(backup.reactions, () => dispatch(undoEnded())),
     hiddenArtists: dispatch(hideArtists(backup.hiddenArtists)).length,
     history: await dispatch(mergeHistory(backup.history)),
     playlistOrders: await addPlaylistOrders(storage, backup.playlistOrders),

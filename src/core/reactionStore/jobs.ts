@@ -2,19 +2,19 @@ import type { Log } from '@/types/log'
 import type { Reaction, Tally } from '@/types/reaction'
 import { createSerial } from '@/utils/serial'
 import type { Database } from './database'
-import { rebuild, scanAll } from './rebuild'
+import { rebuild, type RebuildObserver, scanAll } from './rebuild'
 import { tidy } from './tidy'
 
 /** Work that visits every reaction. Jobs run one at a time, in short steps that give way to swipes. */
 export interface Jobs {
   scan: (visit: (reactions: Reaction[]) => Promise<void>) => Promise<void>
   /** Adds all of these that are new, or none. It removes no like, and resolves to how many it added. */
-  merge: (reactions: readonly Reaction[]) => Promise<Tally>
+  merge: (reactions: readonly Reaction[], onStarted?: RebuildObserver['onStarted']) => Promise<Tally>
   /** Takes up a migration, a repair or the tidying after one. If that fails, the next launch tries again. */
   resume: () => Promise<{ hasRebuilt: boolean }>
 }
 
-export function createJobs (database: Database, log: Log, onRebuilt: () => void) {
+export function createJobs (database: Database, log: Log, onSwitched: () => void) {
   const inOrder = createSerial()
   let rebuilding: Promise<void> | undefined
 
@@ -22,9 +22,9 @@ export function createJobs (database: Database, log: Log, onRebuilt: () => void)
     if (database.needs.needsTidying) await tidy(database)
   }).catch(error => log.error('tidying the reactions', error))
 
-  async function rebuildWith (arriving: readonly Reaction[]): Promise<Tally> {
+  async function rebuildWith (arriving: readonly Reaction[], onStarted = () => {}): Promise<Tally> {
     try {
-      return await rebuild(database, arriving, onRebuilt)
+      return await rebuild(database, arriving, { onStarted, onSwitched })
     } finally {
       void tidyIfNeeded()
     }
@@ -41,7 +41,7 @@ export function createJobs (database: Database, log: Log, onRebuilt: () => void)
 
   const jobs: Jobs = {
     scan: visit => inOrder(async () => scanAll(database, await database.read(async current => current), visit)),
-    merge: reactions => inOrder(() => rebuildWith(reactions)),
+    merge: (reactions, onStarted) => inOrder(() => rebuildWith(reactions, onStarted)),
     async resume () {
       await database.open()
       const { needsRebuild } = database.needs

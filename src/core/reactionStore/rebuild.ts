@@ -17,6 +17,13 @@ import { type ForEachInSteps, mergeLists, type ReactionLists } from './merge'
 /** A step computes for about a frame, or writes about as much as a few swipes do. */
 const STEP = { ms: 16, values: 100, characters: 200_000, edits: 20 }
 
+export interface RebuildObserver {
+  /** The reactions made so far are merged with those that arrive. Later ones are edits to be repeated. */
+  onStarted: () => void
+  /** Every order has changed, and any reaction may have. */
+  onSwitched: () => void
+}
+
 const oldestFirst = (a: Reaction, b: Reaction) => a.order - b.order
 
 const toLists = (reactions: readonly Reaction[]): ReactionLists => ({
@@ -97,12 +104,11 @@ async function catchUp ({ storage }: Database, next: Collections, journal: React
 }
 
 /** Resolves to nothing if what it read is no longer in use, as after Clear skips. */
-async function attempt (database: Database, arriving: ReactionLists, onSwitched: () => void) {
+async function attempt (database: Database, arriving: ReactionLists, observer: RebuildObserver) {
+  const current = await database.read(async collections => collections)
   const journal: ReactionChange[] = []
-  const current = await database.edit(() => {
-    database.journal = journal
-    return database.open()
-  })
+  database.journal = journal
+  observer.onStarted()
 
   const own: Reaction[] = []
   await scanAll(database, current, reactions => own.push(...reactions))
@@ -117,7 +123,7 @@ async function attempt (database: Database, arriving: ReactionLists, onSwitched:
     if (await database.open() !== current) return undefined
     await catchUp(database, next, journal)
     await database.commit(next, { needsRebuild: false })
-    onSwitched()
+    observer.onSwitched()
     return added
   })
 }
@@ -126,10 +132,10 @@ async function attempt (database: Database, arriving: ReactionLists, onSwitched:
 export async function rebuild (
   database: Database,
   arriving: readonly Reaction[],
-  onSwitched: () => void,
+  observer: RebuildObserver,
 ): Promise<Tally> {
   try {
-    return await attempt(database, toLists(arriving), onSwitched) ?? await rebuild(database, arriving, onSwitched)
+    return await attempt(database, toLists(arriving), observer) ?? await rebuild(database, arriving, observer)
   } finally {
     database.journal = undefined
   }

@@ -66,6 +66,7 @@ export const reactionsSlice = createSlice({
     likesOutdated (state) {
       state.likedPages = undefined
       state.hasAllLikes = false
+      state.lastSwipe = undefined
       state.generation++
       state.revision++
     },
