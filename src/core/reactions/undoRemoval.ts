@@ -1,6 +1,6 @@
 import { noticeDismissed } from '@/store/notices/slice'
 import type { Thunk } from '../context'
-import { undoHiding } from '../hiddenArtists'
+import { undoHiding } from './hiddenArtists'
 import { putBackPlays } from '../history'
 import { putBackLikes } from './react'
 

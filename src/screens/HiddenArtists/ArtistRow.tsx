@@ -3,7 +3,7 @@ import { Cover } from '@/components/common/Artwork'
 import { Button } from '@/components/common/Button'
 import { Text } from '@/components/common/Text'
 import { useDispatch } from '@/components/useDispatch'
-import { unhideArtist } from '@/core/hiddenArtists'
+import { unhideArtist } from '@/core/reactions/hiddenArtists'
 import { t } from '@/lang'
 import { radii, sizes, spacing } from '@/theme'
 

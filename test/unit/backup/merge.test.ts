@@ -1,4 +1,4 @@
-import { hideArtists } from '@/core/hiddenArtists'
+import { hideArtists } from '@/core/reactions/hiddenArtists'
 import { loadHistory } from '@/core/history'
 import { backupText, likesOf, minute, play, reaction } from '../../support/backups'
 import { createWorld, settle, song, songs } from '../../support/core'

@@ -1,6 +1,6 @@
 import { chooseFeed } from '@/core/deck/feeds'
 import { tapCard } from '@/core/deck/play'
-import { hideArtist } from '@/core/hiddenArtists'
+import { hideArtist } from '@/core/reactions/hiddenArtists'
 import { playList } from '@/core/playback/list'
 import { pause, resume, seek } from '@/core/playback/transport'
 import { clearSkips } from '@/core/reactions/bulk'

@@ -1,5 +1,5 @@
 import { chooseFeed } from '@/core/deck/feeds'
-import { hideArtist, hideArtistNamed, unhideArtist } from '@/core/hiddenArtists'
+import { hideArtist, hideArtistNamed, unhideArtist } from '@/core/reactions/hiddenArtists'
 import { undoRemoval } from '@/core/reactions/undoRemoval'
 import { createWorld, song } from '../../support/core'
 
