@@ -1,5 +1,4 @@
 import { type NewReaction, type Reaction, REACTION_KINDS, type ReactionChange } from '@/types/reaction'
-import type { Song } from '@/types/song'
 import type { SongUpdate } from '@/utils/songUpdates'
 import { isSameRecording } from '../../../common/matching/recordings'
 import type { Change } from '../storage'
@@ -17,16 +16,13 @@ const identityOf = ({ kind, at, songId }: NewReaction): string => `${kind} ${at}
 /** The orders that removed reactions had, so that one that is added again takes its old place. */
 const formerOrders = new WeakMap<Collection, Map<string, number>>()
 
-export async function findReactions ({ like, skip }: Collections, songs: readonly Song[]): Promise<Reaction[]> {
-  return (await Promise.all([like.find(songs), skip.find(songs)])).flat()
-}
-
 /**
- * Plans a change that was decided earlier, such as an Undo, for what is stored by now. It removes only the very
- * reactions named. It adds one unless its recording has a reaction, except that a like replaces a skip.
+ * Fits a wanted change to what is stored by now. It removes only the very reactions named. It adds one unless its
+ * recording has a reaction, except that a like replaces a skip.
  */
-export async function planMerge (collections: Collections, wanted: Plan): Promise<Plan> {
-  const stored = await findReactions(collections, [...wanted.removed, ...wanted.added].map(({ snapshot }) => snapshot))
+export async function planMerge ({ like, skip }: Collections, wanted: Plan): Promise<Plan> {
+  const songs = [...wanted.removed, ...wanted.added].map(({ snapshot }) => snapshot)
+  const stored = (await Promise.all([like.find(songs), skip.find(songs)])).flat()
   const named = new Set(wanted.removed.map(identityOf))
   const isNamed = (reaction: NewReaction) => named.has(identityOf(reaction))
   const rivalsOf = ({ snapshot }: NewReaction) =>

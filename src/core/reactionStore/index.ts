@@ -7,7 +7,7 @@ import type { Storage } from '../storage'
 import { retryStorageErrors } from '../storage/errors'
 import type { Collections } from './collection'
 import { Database } from './database'
-import { applyPlan, findReactions, type Plan, planMerge, planUpdate } from './edits'
+import { applyPlan, type Plan, planMerge, planUpdate } from './edits'
 import { emptyHead } from './head'
 import { createJobs, type Jobs } from './jobs'
 import { createQueries, type Queries, totalsOf } from './queries'
@@ -19,7 +19,10 @@ const NO_CHANGE: ReactionChange = { removed: [], added: [] }
 
 /** Every like and skip. Edits take effect in the order made, and one that the disk refuses is tried again. */
 export interface ReactionStore extends Queries, Jobs {
-  /** Replaces any reaction to the same recording. */
+  /**
+   * A like replaces a skip of the same recording. A skip never replaces a like: a liked song is not offered as a card,
+   * so the like can only have come from a restore as the listener swiped.
+   */
   record: (reaction: NewReaction) => Promise<void>
   /** Takes back the latest `record`, and puts back what it replaced. */
   undoRecord: () => Promise<void>
@@ -42,7 +45,6 @@ interface Observers {
 
 export function createReactionStore (storage: Storage, log: Log, observers: Observers): ReactionStore {
   let lastRecorded = NO_CHANGE
-  let rebuilds = 0
   let repair: Promise<void> | undefined
 
   const database = new Database(storage, () => {
@@ -50,7 +52,6 @@ export function createReactionStore (storage: Storage, log: Log, observers: Obse
     repair = rebuildOnce()
   })
   const { jobs, rebuildOnce, tidyIfNeeded } = createJobs(database, log, () => {
-    rebuilds++
     forgetAllTallies()
     observers.onRebuilt()
   })
@@ -99,16 +100,10 @@ export function createReactionStore (storage: Storage, log: Log, observers: Obse
     ...queries,
     ...jobs,
 
-    record (reaction) {
-      const rebuildsBefore = rebuilds
-      return edit(async () => {
-        lastRecorded = NO_CHANGE
-        lastRecorded = await save(async collections => rebuilds === rebuildsBefore
-          ? { removed: await findReactions(collections, [reaction.snapshot]), added: [reaction] }
-          // It was made before a restore ended, so it can't replace a like that the restore brought.
-          : await planMerge(collections, { removed: [], added: [reaction] }))
-      })
-    },
+    record: reaction => edit(async () => {
+      lastRecorded = NO_CHANGE
+      lastRecorded = await save(collections => planMerge(collections, { removed: [], added: [reaction] }))
+    }),
 
     undoRecord: () => edit(async () => {
       await save(collections => planMerge(collections, { removed: lastRecorded.added, added: lastRecorded.removed }))

@@ -102,15 +102,14 @@ describe('undo', () => {
 
   it('puts back an earlier reaction, in its place', async () => {
     const app = await world.launch()
-    await app.swipe('like', 3)
-    const before = storedReactions(world.disk, 'like')
+    await app.swipe('skip', 3)
+    const before = storedReactions(world.disk, 'skip')
     await app.run(returnCard({ song: song(2) }))
-    await app.swipe('skip')
-    expect(await app.likes()).toEqual(['Song 3', 'Song 1'])
+    await app.swipe('like')
+    expect(app.state().reactions.totals).toEqual({ likes: 1, skips: 2 })
 
     await app.run(undoSwipe())
-    expect(await app.likes()).toEqual(['Song 3', 'Song 2', 'Song 1'])
-    expect([storedReactions(world.disk, 'like'), storedReactions(world.disk, 'skip')]).toEqual([before, []])
+    expect([await app.likes(), storedReactions(world.disk, 'skip')]).toEqual([[], before])
   })
 
   it('takes back only the last swipe', async () => {

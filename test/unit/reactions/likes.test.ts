@@ -38,7 +38,7 @@ describe('a recording under two ids', () => {
 
     await app.run(like(namesake))
     await app.run(like(reissue))
-    expect(await likedSongs()).toEqual([reissue, namesake])
+    expect(await likedSongs()).toEqual([namesake, original])
 
     await app.run(unlike(original))
     expect(await kindsOf(original, reissue, namesake)).toEqual([undefined, undefined, 'like'])
