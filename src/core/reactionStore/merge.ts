@@ -21,38 +21,40 @@ function interleave (own: Reaction[], arriving: Reaction[]): Reaction[] {
   return [...rest, ...newestFirst.reverse()]
 }
 
-/** Adds the arriving reactions to recordings that have none. Where a like meets a skip, the like wins. */
+/**
+ * Adds the arriving reactions to recordings that have none here. Where a like meets a skip, the like wins.
+ * Arriving likes aren't matched with each other: an earlier release let a recording have two, and none may be dropped.
+ */
 export async function mergeLists (
   own: ReactionLists,
   arriving: ReactionLists,
   forEach: ForEachInSteps,
 ): Promise<{ merged: ReactionLists, added: Tally }> {
-  const reacted = new RecordingSet()
+  const known = new RecordingSet()
   const newlyLiked = new RecordingSet()
-  const likes: Reaction[] = []
+  const addedIds = new Set<string>()
+  const added: ReactionLists = { like: [], skip: [] }
   const keptSkips: Reaction[] = []
-  const skips: Reaction[] = []
 
-  await forEach(own.like, like => reacted.add(like.snapshot))
-  await forEach(arriving.like, like => {
-    if (reacted.has(like.snapshot)) return
-    reacted.add(like.snapshot)
-    newlyLiked.add(like.snapshot)
-    likes.push(like)
-  })
+  function addIfNew (reaction: Reaction) {
+    const { kind, songId, snapshot } = reaction
+    if (addedIds.has(songId) || known.has(snapshot) || (kind === 'skip' && newlyLiked.has(snapshot))) return
+    addedIds.add(songId)
+    added[kind].push(reaction)
+    if (kind === 'like') newlyLiked.add(snapshot)
+  }
+
+  await forEach(own.like, like => known.add(like.snapshot))
+  await forEach(arriving.like, addIfNew)
   await forEach(own.skip, skip => {
     if (newlyLiked.has(skip.snapshot)) return
-    reacted.add(skip.snapshot)
+    known.add(skip.snapshot)
     keptSkips.push(skip)
   })
-  await forEach(arriving.skip, skip => {
-    if (reacted.has(skip.snapshot)) return
-    reacted.add(skip.snapshot)
-    skips.push(skip)
-  })
+  await forEach(arriving.skip, addIfNew)
 
   return {
-    merged: { like: interleave(own.like, likes), skip: [...keptSkips, ...skips] },
-    added: { likes: likes.length, skips: skips.length },
+    merged: { like: interleave(own.like, added.like), skip: [...keptSkips, ...added.skip] },
+    added: { likes: added.like.length, skips: added.skip.length },
   }
 }

@@ -47,6 +47,14 @@ describe('a restore', () => {
     expect([(await app.likes()).length, app.state().reactions.totals]).toEqual([1, { likes: 1, skips: 0 }])
   })
 
+  it('keeps both likes that an earlier release gave one recording, and a repeated line once', async () => {
+    const app = await launch(createWorld())
+    const single = { ...song(101), id: 'single', title: 'Song 101 - Single Version' }
+    const reactions = likesOf([song(101), song(101), single])
+
+    expect(await restore(app, backupText({ reactions }))).toBe('Added 2 likes')
+  })
+
   it('erases no play, hidden artist or playlist order', async () => {
     const world = createWorld()
     world.disk.values.set('playlistOrder:mine', '["a","b"]')
