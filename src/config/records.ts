@@ -97,5 +97,3 @@ export const format1Records = {
   /** Newest first, by page number. */
   likedPage: family('likedPage', z.array(z.object({ order: count, song: songSchema }))),
 }
-
-export type ValueOf<Record> = Record extends StoredRecord<infer Value> | RecordFamily<infer Value> ? Value : never
