@@ -1,7 +1,9 @@
 import { parse } from 'csv-parse/sync'
+import { records } from '@/config/records'
 import { drag, expect, expectAccessible, expectSong, openApp, openTab, screen, swipe, test, topTitle } from './support'
 import { button, screenButton } from './support/deck'
 import { answerDialog, chooseFromMenu, rowOf, rowTitles } from './support/rows'
+import { readStored } from './support/stored'
 import { downloadFrom, restoreLikes } from './support/transfer'
 
 /** Hears and likes three cards, and opens Liked. Resolves to their titles, newest first, and that of the next card. */
@@ -125,6 +127,20 @@ test('a double tap in Recent plays the row that was tapped, and one row shows as
   await expectSong(page, liked[1])
   await expect(rowTitles(page)).toHaveCount(5)
   await expect(screen(page).getByRole('button', { pressed: true }).getByTestId('song-title')).toHaveText([liked[1]])
+})
+
+test('a relaunch while Recent is playing opens on Recent', async ({ page }) => {
+  const { liked } = await likeThree(page)
+  await screenButton(page, 'Recent').click()
+  await rowOf(page, liked[1]).click()
+  await expectSong(page, liked[1])
+  await button(page.getByTestId('mini-player'), 'Pause').click()
+  await expect.poll(() => readStored(page, records.queue)).toMatchObject({ origin: { kind: 'recent' } })
+
+  await page.reload()
+
+  await expect(screen(page).getByRole('button', { name: 'Recent', pressed: true })).toBeVisible()
+  await expect(page.getByTestId('mini-player')).toContainText(liked[1])
 })
 
 test('a song skipped by mistake is found in Recent and liked', async ({ page }) => {
