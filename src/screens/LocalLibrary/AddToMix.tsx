@@ -4,12 +4,13 @@ import { Button } from '@/components/common/Button'
 import { Icon } from '@/components/common/Icon'
 import { Sheet } from '@/components/common/Sheet'
 import { useDismissSheet } from '@/components/common/SheetBase'
+import { SkeletonRows } from '@/components/common/Skeleton'
 import { TextField } from '@/components/common/TextField'
 import { useDispatch } from '@/components/useDispatch'
 import { addToMix, createMix } from '@/core/localLibrary/mixes'
 import { t } from '@/lang'
 import type { TrackGroup } from '@/store/localLibrary/groups'
-import { useAreInMix, useGroups } from '@/store/localLibrary/hooks'
+import { useAreInMix, useGroups, useLocalLibraryStatus } from '@/store/localLibrary/hooks'
 import { spacing } from '@/theme'
 import type { RouteProps } from '@/types/navigation'
 import { GroupRow } from './GroupItems'
@@ -69,12 +70,13 @@ function Chooser ({ songs, name, onChangeName }: Songs & { name: string, onChang
 }
 
 export function AddToMixScreen ({ songs }: Songs) {
+  const isReady = useLocalLibraryStatus() === 'ready'
   const [name, setName] = useState('')
   const song = songs.length === 1 ? songs[0] : undefined
   const subtitle = song ? t.common.songBy(song.title, song.artist) : t.localLibrary.tracks.count(songs.length)
   return (
     <Sheet title={words.add} subtitle={subtitle} song={song} hasDraft={name !== ''}>
-      <Chooser songs={songs} name={name} onChangeName={setName} />
+      {isReady ? <Chooser songs={songs} name={name} onChangeName={setName} /> : <SkeletonRows count={2} />}
     </Sheet>
   )
 }

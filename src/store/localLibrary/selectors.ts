@@ -36,7 +36,9 @@ const NO_FAVOURITES: Mix = {
 export const selectMixes = createSelector([(state: RootState) => state.localLibrary.mixes], mixes =>
   Object.values({ [FAVOURITES_ID]: NO_FAVOURITES, ...mixes }).sort((a, b) => compareText(a.createdAt, b.createdAt)))
 
-export const selectMix = (state: RootState, id: string) => selectMixes(state).find(mix => mix.id === id)
+/** There is none until the library has been read, so that no edit can save an empty Favourites over the stored one. */
+export const selectMix = (state: RootState, id: string) =>
+  selectLocalLibraryStatus(state) === 'ready' ? selectMixes(state).find(mix => mix.id === id) : undefined
 
 const fileKeysIn = oncePerItem((mix: Mix) => new Set(mix.fileKeys))
 
