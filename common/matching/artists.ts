@@ -1,4 +1,4 @@
-import { type Credited, readCredit, splitAtSeparators, splitNames } from './credits'
+import { type Credited, readCredit, splitAtSeparators, splitGuests, splitNames } from './credits'
 import { oncePerItem } from './oncePerItem'
 import { foldWords } from './text'
 
@@ -28,13 +28,15 @@ export const memberKeys = (name: string): string[] => splitNames(name).map(artis
 function namesOf (song: Credited): { listed: readonly string[], unlisted: string[] } {
   const { credit, guests } = readCredit(song)
   if (!song.artists) return { listed: [], unlisted: [credit, ...guests] }
-  const members = new Set(guests.length > 0 ? song.artists.flatMap(memberKeys) : [])
-  return { listed: song.artists, unlisted: guests.filter(name => !memberKeys(name).every(key => members.has(key))) }
+  const keysIn = (name: string) => splitGuests(name).map(artistKey)
+  const members = new Set(guests.length > 0 ? song.artists.flatMap(keysIn) : [])
+  return { listed: song.artists, unlisted: guests.filter(name => !keysIn(name).every(key => members.has(key))) }
 }
 
 const choicesOf = oncePerItem((song: Credited) => {
   const { listed, unlisted } = namesOf(song)
-  const choices = byKey([...listed, ...unlisted.flatMap(name => [name, ...splitNames(name)])])
+  const partsOf = (name: string) => name === readCredit(song).credit ? splitNames(name) : splitGuests(name)
+  const choices = byKey([...listed, ...unlisted.flatMap(name => [name, ...partsOf(name)])])
   return { keys: [...choices.keys()], names: [...choices.values()] }
 })
 

@@ -76,9 +76,8 @@ const BAND_NAME = /^[^\s,]+(?:, [^\s,]+){1,2},? (?:&|and) [^\s,]+(?=$|, | & )/i
 export const splitAtSeparators = (credit: string): string[] =>
   credit.split(SEPARATOR).filter((_, index) => index % 2 === 0)
 
-/** The names in a credit such as "A B, C & D". Without the catalog's list, any of them may be part of a band's name. */
-export function splitNames (credit: string): string[] {
-  const band = BAND_NAME.exec(credit)?.[0] ?? ''
+/** `band` is the start of the credit, which stays whole. */
+function splitAfter (band: string, credit: string): string[] {
   const [first = '', ...pieces] = credit.slice(band.length).split(SEPARATOR)
   const names = [band + first]
   for (let index = 0; index < pieces.length; index += 2) {
@@ -87,3 +86,9 @@ export function splitNames (credit: string): string[] {
   }
   return names.filter(Boolean)
 }
+
+/** The names in a credit such as "A B, C & D". Without the catalog's list, any of them may be part of a band's name. */
+export const splitNames = (credit: string): string[] => splitAfter(BAND_NAME.exec(credit)?.[0] ?? '', credit)
+
+/** Among guests, "A, B & C" is nearly always three artists. */
+export const splitGuests = (guests: string): string[] => splitAfter('', guests)
