@@ -18,7 +18,7 @@ import type { Thunk } from './context'
 import { reopenFeeds } from './deck/feeds'
 import { fillDeck } from './deck/fillDeck'
 import { followTopCard, supplySong, touchCard } from './deck/play'
-import { correctQueuedSongs, dropRemovedSongs } from './feeds/queues'
+import { dropRemovedSongs } from './feeds/queues'
 import { createListeners } from './listeners'
 import { rememberLength, stopLockedTrack } from './localLibrary/playing'
 import { checkConnection, checkConnectionLater } from './network'
@@ -31,7 +31,7 @@ import { dropToPreviews, playWaitingSong } from './playback/transport'
 import { renameQueue, selectQueuedPlaylist } from './playlists/list'
 import { refreshEntitlements } from './purchases/entitlements'
 import { dropReactedCards } from './reactions/bulk'
-import { correctLikedAndRecent, markRemovedInLikedAndRecent } from './reactions/storedSongs'
+import { correctStoredSongs, markRemovedInLikedAndRecent } from './reactions/storedSongs'
 import { dealIfShort } from './recommendations/deal'
 import { forgetRemoteLists } from './remoteLists'
 
@@ -58,7 +58,7 @@ export function createEffects (log: Log) {
   onAction(reactionsChanged, keepLikesInCache)
 
   // Stored songs
-  onAction(songsReceived, correctQueuedSongs, updateQueuedSongs, correctLikedAndRecent)
+  onAction(songsReceived, correctStoredSongs, updateQueuedSongs)
   onAction(songsRemoved, dropRemovedSongs, markQueuedSongsRemoved, removeFromCache, markRemovedInLikedAndRecent)
   onAction(likesOutdated, dropReactedCards)
 

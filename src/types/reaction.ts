@@ -12,7 +12,7 @@ export const newReactionSchema = z.object({
   songId: z.string(),
   kind: z.enum(REACTION_KINDS),
   at: z.iso.datetime(),
-  feedId: z.string().max(100),
+  feedId: z.string().max(100).catch(''),
   snapshot: songSchema,
 })
 

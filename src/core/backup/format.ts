@@ -41,7 +41,6 @@ const snapshot = songSchema.extend({
 const reaction = reactionSchema.extend({
   kind: word(reactionSchema.shape.kind),
   at: time,
-  feedId: reactionSchema.shape.feedId.catch(''),
   snapshot,
   order: z.coerce.number().catch(0).default(0),
 })

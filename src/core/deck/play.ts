@@ -5,6 +5,7 @@ import { selectCards, selectPassedCards, selectTopCard } from '@/store/feeds/sel
 import { selectModeFor, selectStatus, selectWantsSound } from '@/store/player/selectors'
 import { type MoveCause, playbackEvent } from '@/store/player/slice'
 import { selectCurrentEntry, selectIsTopCardCurrent } from '@/store/queue/selectors'
+import { undoEnded } from '@/store/reactions/slice'
 import type { RootState } from '@/store/reducer'
 import type { Thunk } from '../context'
 import { passTopCard, returnCard } from '../feeds/queues'
@@ -54,6 +55,7 @@ export const touchCard = (): Thunk => (_dispatch, _getState, { timers }) => time
 
 /** For a skip of a song that couldn't be heard. It records no reaction, so the song is offered again. */
 export const postponeTopCard = (): Thunk => dispatch => {
+  dispatch(undoEnded())
   dispatch(passTopCard())
   dispatch(takeOverWithDeck())
   dispatch(notify(t.player.postponed))

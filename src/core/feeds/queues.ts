@@ -10,7 +10,7 @@ import { hasSameDetails } from '@/utils/songUpdates'
 import { isSameRecording } from '../../../common/matching/recordings'
 import type { Thunk } from '../context'
 import { withPassed, withSongOnTop } from './cursor'
-import { offerable } from './filter'
+import { queueable } from './filter'
 import { updateCursor } from './storedCursors'
 
 /** Returns the song as it should be queued, or nothing to take it out. */
@@ -66,12 +66,12 @@ export const saveQueues = (): Thunk => (dispatch, getState) => {
 /** After many reactions have arrived at once, as from a backup. */
 export const withdrawReacted = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   const { cursors, picks, passed } = getState().feeds
-  const gone = new Set([
+  const queued = [
     ...Object.values(cursors).flatMap(cursor => [...cursor.queue, ...cursor.passed]),
     ...[...picks, ...passed].map(card => card.song),
-  ])
-  for (const song of await dispatch(offerable([...gone]))) gone.delete(song)
-  const goneIds = new Set(Array.from(gone, song => song.id))
+  ]
+  const mayStay = await dispatch(queueable(queued))
+  const goneIds = new Set(queued.filter(song => !mayStay(song)).map(song => song.id))
   dispatch(withdrawSongs(song => goneIds.has(song.id)))
 }
 

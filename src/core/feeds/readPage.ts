@@ -8,7 +8,6 @@ import type { Thunk } from '../context'
 import { withPassedQueued } from './cursor'
 import { queueable } from './filter'
 import { mergePage } from './mergePage'
-import { withdrawSongs } from './queues'
 import { updateCursor } from './storedCursors'
 import type { IsOutdated } from './trackFetch'
 
@@ -43,16 +42,14 @@ export const readPage = (request: PageRequest, isOutdated: IsOutdated): Thunk<Pr
     const mayQueue = await dispatch(queueable([...page.changed, ...page.songs]))
     if (isOutdated()) return
 
-    // A correction can show a queued song to be one that has a reaction, or a hidden artist.
-    const refusedIds = new Set(page.changed.filter(song => !mayQueue(song)).map(song => song.id))
-    if (refusedIds.size > 0) dispatch(withdrawSongs(song => refusedIds.has(song.id)))
-
     const cursor = selectCursor(getState(), feed.id)
     if (cursor?.offset !== offset) return
+    // Only what leaves from above the offset is reported. Songs often leave a chart, so its pages are taken whole.
+    const maxAdded = feed.kind === 'chart' ? Infinity : shortfall + FEED_LIMITS.pageSize
     const merged = mergePage(
       cursor,
       { ...page, changed: page.changed.filter(mayQueue), songs: page.songs.filter(mayQueue) },
-      { onScreen: selectSongsOnScreen(getState(), feed.id), maxAdded: shortfall + FEED_LIMITS.pageSize },
+      { onScreen: selectSongsOnScreen(getState(), feed.id), maxAdded },
     )
     dispatch(updateCursor(isRefresh ? withPassedQueued({ ...merged, lastFetchedAt: nowIso() }) : merged))
   }

@@ -30,7 +30,8 @@ export interface ReactionStore extends Queries, Jobs {
   removeLikes: (songs: readonly Song[]) => Promise<Reaction[]>
   /** Returns removed likes to their places. */
   putBack: (likes: readonly Reaction[]) => Promise<void>
-  updateLikes: (update: SongUpdate) => Promise<void>
+  /** Resolves to whether any like changed. */
+  updateLikes: (update: SongUpdate) => Promise<boolean>
   /** Takes one write, and rejects if that fails. The skips' records are removed afterwards. */
   clearSkips: () => Promise<void>
 }
@@ -124,6 +125,7 @@ export function createReactionStore (storage: Storage, log: Log, observers: Obse
       const { added } = await database.read(({ like }) => planUpdate(like, update))
       const outdated = added.map(({ songId }) => songId)
       await editInSteps(outdated, ({ like }, ids) => planUpdate(like, { ...update, ids }))
+      return outdated.length > 0
     },
 
     clearSkips: () => database.edit(async () => {

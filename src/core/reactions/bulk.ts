@@ -13,7 +13,7 @@ export const clearSkips = (): Thunk<Promise<void>> => async (dispatch, _, { reac
   await cleared
 }
 
-/** After reactions have arrived other than through a swipe or a heart. */
+/** After cards have come to have reactions other than through a swipe or a heart. */
 export const dropReactedCards = (): Thunk<Promise<void>> => async (dispatch, _, { log }) => {
   await dispatch(withdrawReacted()).catch(error => log.error('filtering the open feeds', error))
   await dispatch(fillDeck())
