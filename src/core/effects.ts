@@ -8,7 +8,7 @@ import { selectIsLockedTrackCurrent } from '@/store/localLibrary/selectors'
 import { selectIsOffline } from '@/store/network/selectors'
 import { selectCurrentSong, selectProgress, selectStatus } from '@/store/player/selectors'
 import { lengthMeasured, playbackEvent, songNeeded } from '@/store/player/slice'
-import { likesOutdated, reactionsChanged } from '@/store/reactions/slice'
+import { likesOutdated, reactionsChanged, swiped } from '@/store/reactions/slice'
 import { selectIsWaitingForSources } from '@/store/recommendations/selectors'
 import type { Log } from '@/types/log'
 import { resumeAfterAd, selectIsAdOver } from './ads'
@@ -22,7 +22,7 @@ import { dropRemovedSongs } from './feeds/queues'
 import { createListeners } from './listeners'
 import { rememberLength, stopLockedTrack } from './localLibrary/playing'
 import { checkConnection, checkConnectionLater } from './network'
-import { keepLikesInCache, removeFromCache } from './playback/cache'
+import { downloadSwiped, keepLikesInCache, removeFromCache } from './playback/cache'
 import { drivePlayer } from './playback/driver'
 import { fetchAhead, giveWayToPlayer, selectFetchAheadInputs } from './playback/fetchAhead'
 import { markQueuedSongsRemoved, updateQueuedSongs } from './playback/queue'
@@ -55,6 +55,7 @@ export function createEffects (log: Log) {
   onChange(selectIsPlayerBusy, giveWayToPlayer)
   when((now, before) => now.cache.isCleared && selectCurrentSong(now) !== selectCurrentSong(before), cachingResumed)
   onEnd(selectIsOffline, cacheFailuresForgotten)
+  onAction(swiped, ({ card }) => downloadSwiped(card.song))
   onAction(reactionsChanged, keepLikesInCache)
 
   // Stored songs

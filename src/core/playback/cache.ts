@@ -1,9 +1,9 @@
 import { CACHE_BYTES, SPARE_BYTES } from '@/config/cache'
 import { records } from '@/config/records'
 import { t } from '@/lang'
-import { describeFile, selectRemovableFiles, sizeOf } from '@/store/cache/selectors'
+import { describeFile, selectCachedFile, selectIsCached, selectRemovableFiles, sizeOf } from '@/store/cache/selectors'
 import {
-  cacheCleared, fileGivenUp, filesAdded, filesRemoved, likedHashesRead, likesChanged, songHash,
+  cacheCleared, fileGivenUp, filesAdded, filesRemoved, likedHashesRead, likesChanged, songHash, swipedSongsChanged,
 } from '@/store/cache/slice'
 import { selectNamesToKeep } from '@/store/cache/wanted'
 import type { CachedFile } from '@/types/device'
@@ -72,13 +72,19 @@ export const clearCache = (): Thunk<Promise<void>> => async (dispatch, getState)
 
 /** For songs that the catalog has dropped. */
 export const removeFromCache = (songIds: readonly string[]): Thunk<Promise<void>> => async (dispatch, getState) => {
-  const { files, newLikes } = getState().cache
+  const { files, swiped } = getState().cache
   const hashes = new Set(songIds.map(songHash))
-  dispatch(likesChanged({ liked: [], unliked: newLikes.filter(song => hashes.has(songHash(song.id))) }))
+  dispatch(swipedSongsChanged(swiped.filter(song => !hashes.has(songHash(song.id)))))
   await dispatch(removeFiles(Object.values(files).filter(file => hashes.has(describeFile(file).hash))))
 }
 
-/** A liked song's preview and cover are downloaded, and outlast those of other songs. */
+export const downloadSwiped = (swiped: Song): Thunk => (dispatch, getState) => {
+  const state = getState()
+  const lacksFiles = (song: Song) => !selectIsCached(state, song) || !selectCachedFile(state, song, 'cover')
+  dispatch(swipedSongsChanged([swiped, ...state.cache.swiped].filter(lacksFiles)))
+}
+
+/** A liked song's preview and cover outlast those of other songs. */
 export const keepLikesInCache = (change: Record<'added' | 'removed', readonly Reaction[]>): Thunk =>
   (dispatch, getState, { storage }) => {
     const likedSongs = (reactions: readonly Reaction[]) =>

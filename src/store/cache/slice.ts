@@ -5,7 +5,7 @@ import type { Song } from '@/types/song'
 import { hashText } from '@/utils/hash'
 
 const LIKES_KEPT = 300
-const LIKES_TO_DOWNLOAD = 20
+const SWIPES_TO_DOWNLOAD = 20
 
 /** A full stream that was asked for ahead of time, and what came of it. */
 type Stream = AudioSource | 'asked' | 'none'
@@ -19,8 +19,8 @@ interface CacheState {
   streams: Record<string, Stream>
   /** The `songHash` of the latest likes, newest first. */
   likedHashes: string[]
-  /** The latest likes since launch, whose files may still have to be downloaded. */
-  newLikes: Song[]
+  /** The latest swiped songs whose files may still have to be downloaded, newest first. */
+  swiped: Song[]
   /** The listener has cleared the cache, and no song has started since. */
   isCleared: boolean
 }
@@ -33,7 +33,7 @@ const initialState: CacheState = {
   givenUp: {},
   streams: {},
   likedHashes: [],
-  newLikes: [],
+  swiped: [],
   isCleared: false,
 }
 
@@ -63,12 +63,13 @@ export const cacheSlice = createSlice({
     likesChanged (state, { payload: { liked, unliked } }: PayloadAction<{ liked: Song[], unliked: Song[] }>) {
       const changed = new Set([...liked, ...unliked].map(song => songHash(song.id)))
       const olderHashes = state.likedHashes.filter(hash => !changed.has(hash))
-      const olderLikes = state.newLikes.filter(song => !changed.has(songHash(song.id)))
       state.likedHashes = [...liked.map(song => songHash(song.id)), ...olderHashes].slice(0, LIKES_KEPT)
-      state.newLikes = [...liked, ...olderLikes].slice(0, LIKES_TO_DOWNLOAD)
+    },
+    swipedSongsChanged (state, { payload }: PayloadAction<Song[]>) {
+      state.swiped = payload.slice(0, SWIPES_TO_DOWNLOAD)
     },
     cacheCleared (state) {
-      state.newLikes = []
+      state.swiped = []
       state.isCleared = true
     },
     cachingResumed (state) {
@@ -79,5 +80,5 @@ export const cacheSlice = createSlice({
 
 export const {
   filesAdded, filesRemoved, fileGivenUp, cacheFailuresForgotten, streamsChanged, likedHashesRead, likesChanged,
-  cacheCleared, cachingResumed,
+  swipedSongsChanged, cacheCleared, cachingResumed,
 } = cacheSlice.actions

@@ -6,6 +6,7 @@ import { isPresent } from '@/utils/lists'
 import { selectIsSubscriber } from '../auth/selectors'
 import { selectIsSettledIn, selectUpcomingSongs } from '../feeds/selectors'
 import { selectCurrentSong, selectIsStreaming, selectWantsSound } from '../player/selectors'
+import { selectCurrentEntry } from '../queue/selectors'
 import type { RootState } from '../reducer'
 import { type FileKind, fileNamesOf } from './selectors'
 
@@ -55,13 +56,19 @@ const selectNextAudio = createSelector(
   })),
 )
 
+/** These are fetched so that likes play offline. Fetching only the liked ones would tell the server which they are. */
+const selectHeardSongs = createSelector(
+  [selectCurrentEntry, (state: RootState) => state.cache.swiped],
+  (entry, swiped) => entry ? [entry.song, ...swiped] : swiped,
+)
+
 /** The files that should be on the device, the most urgent first. A file may be listed twice. */
 export const selectWantedFiles = createSelector(
-  [selectNextAudio, selectQueuedNext, selectCardsAhead, selectIsSettledIn, (state: RootState) => state.cache.newLikes],
-  (nextAudio, queued, cards, isSettledIn, likes) => [
+  [selectNextAudio, selectQueuedNext, selectCardsAhead, selectIsSettledIn, selectHeardSongs],
+  (nextAudio, queued, cards, isSettledIn, heard) => [
     ...nextAudio,
     ...queued.map(coverOf),
-    ...[...isSettledIn ? cards : [], ...likes].filter(isInCatalog).flatMap(song => [previewOf(song), coverOf(song)]),
+    ...[...isSettledIn ? cards : [], ...heard].filter(isInCatalog).flatMap(song => [previewOf(song), coverOf(song)]),
   ].filter(isPresent),
 )
 

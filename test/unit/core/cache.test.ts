@@ -3,6 +3,7 @@ import { FOR_YOU } from '@/config/feeds'
 import { chooseFeed } from '@/core/deck/feeds'
 import { clearCache } from '@/core/playback/cache'
 import { playList } from '@/core/playback/list'
+import { queueNext } from '@/core/playback/queue'
 import { playNext } from '@/core/playback/transport'
 import { like } from '@/core/reactions/react'
 import { selectIsOffline } from '@/store/network/selectors'
@@ -51,7 +52,7 @@ describe('fetching ahead', () => {
     const app = await world.launch()
     await app.swipe('skip', 3)
 
-    expect(requestedPreviews()).toEqual(previewsOf(songs(2, 19)))
+    expect(requestedPreviews()).toEqual(previewsOf([...songs(2, 4), song(1), ...songs(5, 19)]))
     expect(folder.addresses()).toEqual(expect.arrayContaining(songs(4, 19).map(each => each.artworkUrl)))
   })
 
@@ -171,7 +172,10 @@ describe('the cache', () => {
     await app.run(playList({ kind: 'search' }, songs(101, 102)))
     await app.run(playNext())
     folder.sizeOf = () => MAX_FILE_BYTES.preview
-    for (const each of songs(201, 240)) await app.run(like(each))
+    for (const each of songs(201, 240)) {
+      await app.run(like(each))
+      await app.run(queueNext([each]))
+    }
 
     expect(app.player.sounding.source.url).toBe(`cached:${song(102).previewUrl}`)
     expect(folder.addresses()).toContain(song(102).previewUrl)
