@@ -200,6 +200,8 @@ test('a wide window lists the latest likes beside the deck, and they play', asyn
   await rowTitles(page).last().click()
   await expectSong(page, A)
   await expect(screen(page).getByTestId('card-paused')).toBeVisible()
+  // The buttons take taps from the same moment as a new card does.
+  await deckButton(page, 'Like').hover()
   await topCard(page).click()
   await expectCard(page, D)
 })

@@ -2,6 +2,7 @@ import { memo, useCallback, useEffect, useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { useNavigator } from '@/components/AppProviders'
+import { useIsSeen } from '@/components/common/useIsSeen'
 import { useDispatch } from '@/components/useDispatch'
 import { tapCard, touchCard } from '@/core/deck/play'
 import { colors, radii, shadows } from '@/theme'
@@ -28,6 +29,8 @@ export const SwipeCard = memo(function SwipeCard (props: SwipeCardProps) {
   const dispatch = useDispatch()
   const navigator = useNavigator()
   const isTop = depth === 0 && !leavesAs
+  // Only a tap has to wait. A drag is deliberate, and quick swipes must all count.
+  const isSeen = useIsSeen(depth === 0)
 
   const motion = useCardMotion(returnsFrom, useCallback(() => actions.forget(card), [actions, card]))
   const { position, shade } = useCardStyles(motion, depth, fit)
@@ -38,11 +41,11 @@ export const SwipeCard = memo(function SwipeCard (props: SwipeCardProps) {
 
   const handlers = useMemo<CardHandlers>(() => ({
     onTouch: () => dispatch(touchCard()),
-    onTap: () => dispatch(tapCard()),
+    onTap: () => isSeen && dispatch(tapCard()),
     onHold: () => navigator.open('AddToPlaylist', { songs: [card.song] }),
     onSwipe: kind => actions.swipe(card, kind),
     onUndo: actions.undo,
-  }), [dispatch, navigator, actions, card])
+  }), [dispatch, navigator, actions, card, isSeen])
 
   const iconSize = Math.round(fit.artwork * VERDICT_ICON_SHARE)
   return (
