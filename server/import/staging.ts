@@ -6,7 +6,7 @@ import { applyRow } from './details'
 import type { ImportRow } from './source'
 
 /** Few enough to fit in the socket's buffer, so that PostgreSQL can start on a batch at once. */
-const BATCH_SIZE = 200
+const BATCH_SIZE = 100
 
 /** A first import of this many rows builds the indexes at its end. The catalog has nothing to serve meanwhile. */
 const LARGE_IMPORT = 20_000
