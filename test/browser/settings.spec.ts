@@ -34,6 +34,8 @@ test('Clear skips asks first, then brings skipped songs back and keeps likes out
   await swipe(page, 'like')
   const skipped = await swipe(page, 'skip')
   const third = await topTitle(page)
+  // A card that is playing would stay on top.
+  await page.getByTestId('mini-player').getByRole('button', { name: 'Pause' }).click()
 
   for (const [answer, top] of [['Cancel', third], ['Clear', skipped]]) {
     await openSettings(page)

@@ -1,5 +1,6 @@
 import { records } from '@/config/records'
 import { selectStorefront } from '@/store/auth/selectors'
+import { selectFeeds } from '@/store/feeds/selectors'
 import { cursorChanged } from '@/store/feeds/slice'
 import type { RootState } from '@/store/reducer'
 import type { FeedCursor } from '@/types/feed'
@@ -25,8 +26,19 @@ export const rereadFeeds = (): Thunk<Promise<void>> => async (dispatch, getState
   for (const cursor of Object.values(getState().feeds.cursors)) dispatch(updateCursor(restarted(cursor)))
 }
 
-/** Drops every stored cursor. The open feeds must be reopened next. */
-export const forgetFeeds = (): Thunk<Promise<void>> => async (_dispatch, _getState, { storage }) => {
-  const ids = await storage.listIds(records.cursor)
-  storage.write(ids.map(id => drop(records.cursor.at(id))))
+function recordsInUse (state: RootState) {
+  const ids = new Set([...selectFeeds(state).map(feed => feed.id), ...Object.keys(state.feeds.cursors)])
+  return Array.from(ids, id => recordOf(state, id))
+}
+
+/** Drops the stored cursors of the feeds on offer here. The open feeds must be reopened next. */
+export const forgetFeeds = (): Thunk => (_, getState, { storage }) => {
+  storage.write(recordsInUse(getState()).map(drop))
+}
+
+/** Drops those of other regions and of feeds that have gone. Finding them means listing every stored key. */
+export const forgetOtherFeeds = (): Thunk<Promise<void>> => async (_, getState, { storage }) => {
+  const stored = (await storage.listIds(records.cursor)).map(records.cursor.at)
+  const inUse = new Set(recordsInUse(getState()).map(({ key }) => key))
+  storage.write(stored.filter(({ key }) => !inUse.has(key)).map(drop))
 }

@@ -87,12 +87,11 @@ describe('on a full disk', () => {
   })
 })
 
-it('Clear skips takes effect before anything is tidied, and the next launch removes their details', async () => {
+it('Clear skips takes effect before any key is listed, and the next launch removes their details', async () => {
   world.disk = createDisk(await storedPast(400))
   const app = await world.launch()
   await app.swipe('skip')
-  const isCleared = () => JSON.parse(world.disk.values.get('reactions')).skip.count === 0
-  world.disk.latency = async method => method === 'getAllKeys' && isCleared() && await new Promise(() => {})
+  world.disk.latency = async method => method === 'getAllKeys' && await new Promise(() => {})
 
   await app.run(clearSkips())
   expect(titles(app.cards())).toContain('Song 1')
@@ -101,6 +100,15 @@ it('Clear skips takes effect before anything is tidied, and the next launch remo
   world.disk.latency = async () => {}
   await world.launch()
   expect([...keysHolding('"skip","at"'), ...keysHolding(':skip:')]).toEqual([])
+})
+
+it('Clear skips also starts the feeds of another region again', async () => {
+  await (await world.launch()).swipe('skip', 30)
+  world.region = 'IN'
+  await (await world.launch()).run(clearSkips())
+
+  world.region = 'AU'
+  expect((await world.launch()).heard()).toBe('Song 1')
 })
 
 it('Clear skips leaves nothing of a damaged skip, and keeps what else was set aside', async () => {
