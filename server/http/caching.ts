@@ -9,7 +9,7 @@ const ENTRY_BYTES = 1024
 /** An answer depends on its URL alone, so any cache may share it. */
 export const ANY_CACHE = 'public, max-age=60'
 
-/** For an answer by which the app tells whether it is online, and which its own cache therefore mustn't give. */
+/** For answers that tell the app whether it is online or has heard everything, which its own cache mustn't give. */
 export const SHARED_CACHES = 'public, max-age=0, s-maxage=60'
 
 type Read = () => Promise<object>

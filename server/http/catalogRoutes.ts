@@ -46,7 +46,7 @@ export const catalogRoutes: FastifyPluginAsyncZod<Options> = async (app, { reade
       response: { 200: ANSWERS.feedPage, ...FAILURES },
     },
   }, ({ params, query: { storefront, offset, size } }, reply) =>
-    cached(reply, ANY_CACHE, () => readFeed(reader, { ...params, storefront }, offset, size)))
+    cached(reply, SHARED_CACHES, () => readFeed(reader, { ...params, storefront }, offset, size)))
 
   app.get(`/${PATHS.feedsByCount}/:kind/:query`, {
     schema: {

@@ -18,7 +18,7 @@ describe('caching', () => {
   test.each(LISTS)('%s has one ETag on every instance, until its songs change', async path => {
     await catalog.load([row('a')])
     const { headers } = await catalog.get(path)
-    expect(headers.get('cache-control')).toBe('public, max-age=60')
+    expect(headers.get('cache-control')).toBe(path === PAGE ? 'public, max-age=0, s-maxage=60' : 'public, max-age=60')
     expect([...headers.keys()].filter(name => /cookie|ratelimit/.test(name))).toEqual([])
 
     const other = await catalog.serve()
@@ -48,8 +48,8 @@ describe('caching', () => {
     await until(async () => expect(await readIds(server, 'AU')).toEqual(['a']))
   })
 
-  test("the list of feeds may come from a shared cache, but not from the phone's own", async () => {
-    const { headers } = await catalog.get('/v2/feeds?storefront=AU')
+  test.each(['/v2/feeds?storefront=AU', PAGE])("%s may come from a shared cache, but not the phone's", async path => {
+    const { headers } = await catalog.get(path)
     expect(headers.get('cache-control')).toBe('public, max-age=0, s-maxage=60')
   })
 })
