@@ -45,14 +45,21 @@ export async function importRowFiles (
   const rows: TableRow[] = []
   for await (const batch of table) rows.push(...batch.filter(namesFile))
 
-  const files: Array<SongFile & { line: number }> = []
+  // Rows that ask for the same preview share the work of making it.
+  const files = new Map<string, SongFile & { namedBy: TableRow[] }>()
+  const refuseIn = (namedBy: TableRow[]) => (cause: string) => namedBy.forEach(row => report(row, 'preview', cause))
   for (const row of rows.filter(row => pathIn(row, 'preview'))) {
-    const refuse = (cause: string) => report(row, 'preview', cause)
+    const namedBy = [row]
+    const refuse = refuseIn(namedBy)
     const path = await fileInside(folder, pathIn(row, 'preview')).catch(reportFileFault(refuse))
     const previewStartMs = readCell(row, 'preview_start', time, report)
-    if (path) files.push({ line: row.line, name: `line ${row.line}`, path, refuse, previewStartMs })
+    if (!path) continue
+    const key = `${previewStartMs} ${path}`
+    const known = files.get(key)
+    if (known) known.namedBy.push(row)
+    else files.set(key, { name: `line ${row.line}`, path, refuse, previewStartMs, namedBy })
   }
-  const songs = await importSongFiles(files, tools, options)
+  const songs = await importSongFiles([...files.values()], tools, options)
 
   const covers = await mapOnEveryCore(rows.filter(row => pathIn(row, 'artwork')), 'Scaling covers', tools, row =>
     fileInside(folder, pathIn(row, 'artwork'))
@@ -60,7 +67,7 @@ export async function importRowFiles (
       .catch(reportFileFault(cause => report(row, 'artwork', cause))))
 
   return {
-    songs: new Map(Array.from(songs, ([{ line }, song]) => [line, song])),
+    songs: new Map([...songs].flatMap(([{ namedBy }, song]) => namedBy.map(({ line }) => [line, song] as const))),
     covers: new Map(Array.from(covers, ([{ line }, cover]) => [line, cover])),
   }
 }
