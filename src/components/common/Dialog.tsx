@@ -43,11 +43,11 @@ export function Dialog ({ title, action, hasDraft, onCancel, children }: DialogP
           >
             <Text role='heading' variant='card'>{title}</Text>
             {children}
-            <View style={styles.buttons}>
-              <Button variant='secondary' label={t.common.cancel} onPress={onCancel} style={styles.button} />
-              <Button {...action} style={styles.button} />
-            </View>
           </ScrollView>
+          <View style={styles.buttons}>
+            <Button variant='secondary' label={t.common.cancel} onPress={onCancel} style={styles.button} />
+            <Button {...action} style={styles.button} />
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Appear>
@@ -74,7 +74,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
     boxShadow: shadows.lifted,
   },
-  content: { gap: spacing.md, padding: spacing.xl },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm, marginTop: spacing.sm },
+  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: spacing.sm,
+    margin: spacing.xl,
+    marginTop: spacing.sm,
+  },
   button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 })
