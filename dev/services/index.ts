@@ -21,7 +21,8 @@ export function createStandIns ({ switches, origin, usesCatalog, cover }: StandI
   // The same as index.js, which a test holds it to.
   if (switches().release) return { music: createCatalogClient(origin) }
 
-  const music = createSampleMusic({ switches, store, origin, sizes: switches() })
+  const fetchOtherSongs = usesCatalog ? createCatalogClient(origin).fetchSongs : undefined
+  const music = createSampleMusic({ switches, store, origin, sizes: switches(), fetchOtherSongs })
   return {
     music: usesCatalog ? withCatalog(music, { origin, switches }) : music,
     billing: createLocalBilling({ switches, store }),

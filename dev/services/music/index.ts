@@ -19,10 +19,12 @@ interface Options {
   /** The dev server's address. */
   origin: string
   sizes?: Sizes
+  /** Lets playlists hold a real catalog's songs beside the samples. */
+  fetchOtherSongs?: MusicService['fetchSongs']
 }
 
 /** A streaming service over the sample catalog. */
-export function createSampleMusic ({ switches, store, origin, sizes = {} }: Options): MusicService {
+export function createSampleMusic ({ switches, store, origin, sizes = {}, fetchOtherSongs }: Options): MusicService {
   const { catalog: entries, library, byId, playlists: starters } = buildCollection(sizes)
   const account = createAccount(store, switches)
   const playlists = createPlaylists(store, starters)
@@ -39,6 +41,11 @@ export function createSampleMusic ({ switches, store, origin, sizes = {} }: Opti
     const entry = byId.get(id)
     if (!entry) throw new MusicError('failed')
     return entry
+  }
+
+  async function findOthers (ids: string[]): Promise<Map<string, Song>> {
+    const songs = await fetchOtherSongs?.(ids.filter(id => !byId.has(id)), ACCOUNT_STOREFRONT)
+    return new Map(songs?.map(song => [song.id, song]))
   }
 
   function toRef ({ songIds, ...playlist }: Playlist): PlaylistRef {
@@ -85,7 +92,11 @@ export function createSampleMusic ({ switches, store, origin, sizes = {} }: Opti
       await request('fetchPlaylistTracks', { playlist, offset })
       await account.requireSubscription()
       const { songIds } = await playlists.find(playlist)
-      return toSongs(lookUp(songIds.slice(offset, offset + LIBRARY_PAGE)))
+      const others = await findOthers(songIds)
+      return songIds
+        .filter(id => byId.has(id) || others.has(id))
+        .slice(offset, offset + LIBRARY_PAGE)
+        .map(id => others.get(id) ?? toSong(requireEntry(id), ACCOUNT_STOREFRONT, locate))
     },
     async fetchLibrarySongs (offset) {
       await request('fetchLibrarySongs', { offset })
@@ -105,7 +116,8 @@ export function createSampleMusic ({ switches, store, origin, sizes = {} }: Opti
     async addToPlaylist (playlist, song) {
       await request('addToPlaylist', { playlist, song })
       await account.requireSync()
-      await playlists.edit({ id: playlist, songId: requireEntry(song).id })
+      const found = (await findOthers([song])).get(song) ?? requireEntry(song)
+      await playlists.edit({ id: playlist, songId: found.id })
     },
   }
 }
