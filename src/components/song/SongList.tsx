@@ -1,7 +1,8 @@
-import type { ListRenderItem } from '@shopify/flash-list'
-import { type ReactElement, useCallback } from 'react'
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list'
+import { type ReactElement, type RefObject, useCallback, useEffect, useRef } from 'react'
 import { Keyboard } from 'react-native'
 import { List, type ListProps } from '@/components/common/List'
+import { useLayout } from '@/components/common/useLayout'
 import { t } from '@/lang'
 import type { MenuItem } from '@/types/navigation'
 import type { Song } from '@/types/song'
@@ -10,7 +11,10 @@ import { type PlayableList, usePlayList } from './usePlayList'
 import type { Selection } from './useSelection'
 import { useSongMenu } from './useSongMenu'
 
+type ListRef = RefObject<FlashListRef<Song> | null>
+
 interface SongListProps extends PlayableList, Omit<ListProps<Song>, 'data' | 'renderItem'> {
+  ref?: ListRef
   /** Lets rows be selected, starting from a long press or from a row's menu. */
   selection?: Selection
   /** What this list adds to a song's menu. */
@@ -32,8 +36,23 @@ function selectionProps (selection: Selection, song: Song): Partial<SongRowProps
   return { checkbox: { isChecked: selection.has(song), onToggle: () => selection.toggle(song) } }
 }
 
+/** In a small window, a list's header and the selection's bar would leave no room for rows. */
+function useRoomToSelect (listRef: ListRef, selection?: Selection) {
+  const { isTall } = useLayout()
+  const needsRoom = selection?.isActive && !isTall
+  useEffect(() => {
+    const list = listRef.current
+    if (!needsRoom || !list) return
+    const offset = list.getFirstItemOffset()
+    if (list.getAbsoluteLastScrollOffset() < offset) list.scrollToOffset({ offset })
+  }, [listRef, needsRoom])
+}
+
 export function SongList (props: SongListProps) {
-  const { songs, origin, loadAll, selection, menuItems, renderRow = plainRow, ...rest } = props
+  const { ref, songs, origin, loadAll, selection, menuItems, renderRow = plainRow, ...rest } = props
+  const ownRef: ListRef = useRef(null)
+  const listRef = ref ?? ownRef
+  useRoomToSelect(listRef, selection)
   const play = usePlayList({ songs, origin, loadAll })
   const openMenu = useSongMenu()
 
@@ -48,6 +67,7 @@ export function SongList (props: SongListProps) {
 
   return (
     <List
+      ref={listRef}
       data={songs}
       renderItem={renderItem}
       keyExtractor={keyByPlace}
