@@ -9,9 +9,12 @@ import { selectNamesToKeep } from '@/store/cache/wanted'
 import type { CachedFile } from '@/types/device'
 import type { Reaction } from '@/types/reaction'
 import type { Song } from '@/types/song'
+import { msSince } from '@/utils/time'
 import type { Thunk } from '../context'
 import { notify } from '../notices'
 import { put } from '../storage'
+
+const NEW_LIKE_MS = 60_000
 
 /** Finds what earlier launches left in the cache. The app works without it, so it never rejects. */
 export const openCache = (): Thunk<Promise<void>> => async (dispatch, _, { cacheFolder, storage, log }) => {
@@ -90,10 +93,12 @@ export const keepLikesInCache = (change: Record<'added' | 'removed', readonly Re
     const likedSongs = (reactions: readonly Reaction[]) =>
       reactions.filter(({ kind }) => kind === 'like').map(({ snapshot }) => snapshot)
     const unliked = likedSongs(change.removed)
-    // A like that takes newer details is both removed and added, and that doesn't make it a recent one.
-    const isOld = ({ id }: Song) =>
-      unliked.some(song => song.id === id) && !getState().cache.likedHashes.includes(songHash(id))
-    const liked = likedSongs(change.added).filter(song => !isOld(song))
+    // Undo and corrections add old likes again, which must not push the recent ones out.
+    const isRecent = ({ at, snapshot }: Reaction) =>
+      msSince(at) < NEW_LIKE_MS ||
+      selectIsCached(getState(), snapshot) ||
+      getState().cache.likedHashes.includes(songHash(snapshot.id))
+    const liked = likedSongs(change.added.filter(isRecent))
     if (liked.length + unliked.length === 0) return
 
     dispatch(likesChanged({ liked, unliked }))
