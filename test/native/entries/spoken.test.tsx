@@ -1,7 +1,7 @@
 // What only a phone's screen reader can reach: a browser has no custom actions or announcements.
 import '@testing-library/react-native/dont-cleanup-after-each'
 import NetInfo from '@react-native-community/netinfo'
-import { fireEvent, within } from '@testing-library/react-native'
+import { fireEvent, waitFor, within } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import { front, perform, press, pressNative, see, sendLaunchEvent, topCard } from './phone'
 import { launchReleaseToDiscover } from './release'
@@ -31,16 +31,25 @@ test('Like, Skip and Undo are actions of the card, and each swipe is announced',
   expect(await cardButton()).toHaveAccessibleName(/^Song 2 /)
 })
 
-test('a toast is announced', async () => {
+test("a heart in Now Playing moves on to the next card's song, which a second tap doesn't reach", async () => {
   await press(/^Now Playing/)
   await press('Like')
-  await press('Unlike')
-  await see('Removed from Liked')
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Removed from Liked')
+  await waitFor(() => front().getByRole('heading', { name: 'Song 3' }))
+  await press('Like')
+  await perform(() => jest.advanceTimersByTime(1000))
+
+  expect(front().getByRole('heading', { name: 'Song 3' })).toBeTruthy()
+})
+
+test('a toast is announced', async () => {
+  await press('More options for Song 3')
+  await press('Add to queue')
+  await see('Added to queue')
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Added to queue')
 })
 
 test('the offline banner is announced once, however many tabs hold it', async () => {
-  const [[onConnectionChange]] = NetInfo.addEventListener.mock.calls
+  const [onConnectionChange] = NetInfo.addEventListener.mock.lastCall
   await sendLaunchEvent()
   await pressNative('tab-Liked')
   AccessibilityInfo.announceForAccessibility.mockClear()
