@@ -12,7 +12,7 @@ import type { Platform } from '@/types/platform'
 import type { TagReader } from '@/types/tags'
 
 /** The tag reader is large and only imports need it, so it stays off the launch path. */
-const readTags: TagReader = async source => (await import('@/plugins/tags')).readTags(source)
+const readTags: TagReader = async (source, log) => (await import('@/plugins/tags')).readTags(source, log)
 
 /** Runs Riffdeck on what an entry hands in. It is synchronous, because the launch event doesn't wait. */
 export function start (services: Services, { shell, Gradient, logUncaughtErrors, ...platform }: Platform): void {

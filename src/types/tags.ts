@@ -1,5 +1,6 @@
 import type { Cover, TagFields } from '../../common/tags/fields'
 import type { AudioFormat } from './localTrack'
+import type { Log } from './log'
 
 /** A file that can be read in ranges. A read that runs past the end comes back short. */
 export interface ByteSource {
@@ -24,4 +25,4 @@ export interface AudioTags extends TagFields {
  * Resolves to `undefined` if the file holds no sound, and rejects if it can't be read.
  * A bad tag only leaves fields out.
  */
-export type TagReader = (source: ByteSource) => Promise<AudioTags | undefined>
+export type TagReader = (source: ByteSource, log: Log) => Promise<AudioTags | undefined>

@@ -45,7 +45,7 @@ async function discardUnsettled (context: Context, ids: string[]): Promise<void>
 async function recoverTrack (context: Context, name: string): Promise<LocalTrack | undefined> {
   const fileUri = `${TRACKS_FOLDER}/${name}`
   const source = await context.files.open(fileUri)
-  const tags = await context.readTags(source)
+  const tags = await context.readTags(source, context.log)
   const format = tags?.format ?? formatOf(name)
   if (!tags || !format) return undefined
 

@@ -18,7 +18,8 @@ export const trackPath = (id: string, extension: string): string => `${TRACKS_FO
 export const coverPath = (id: string, { cover }: AudioTags): string | undefined =>
   cover && `${COVERS_FOLDER}/${id}.${cover.extension}`
 
-export const readTagsAt = async ({ files, readTags }: Context, path: string) => readTags(await files.open(path))
+export const readTagsAt = async ({ files, readTags, log }: Context, path: string) =>
+  readTags(await files.open(path), log)
 
 export async function saveCover ({ files }: Context, id: string, tags: AudioTags): Promise<void> {
   const path = coverPath(id, tags)

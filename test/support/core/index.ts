@@ -6,7 +6,7 @@ import { swipe } from '@/core/deck/swipe'
 import { createLog } from '@/core/log'
 import { readAllLikes } from '@/core/reactions/liked'
 import { selectCards } from '@/store/feeds/selectors'
-import type { LogEntry } from '@/types/log'
+import type { Log, LogEntry } from '@/types/log'
 import type { MusicService } from '@/types/music'
 import type { ReactionKind } from '@/types/reaction'
 import type { ByteSource } from '@/types/tags'
@@ -53,7 +53,7 @@ export function createWorld (overrides = {}) {
     music: createMusicDouble(),
     region: 'AU',
     sources,
-    readTags: async (source: ByteSource) => (await import('@/plugins/tags')).readTags(source),
+    readTags: async (source: ByteSource, log: Log) => (await import('@/plugins/tags')).readTags(source, log),
     ...overrides,
 
     async launch ({ onboarding = 'allow' }: LaunchOptions = {}) {

@@ -129,9 +129,9 @@ describe('tracks that the first release imported', () => {
     const { readTags } = world
     let release
     const held = new Promise(resolve => { release = resolve })
-    world.readTags = jest.fn(async source => {
+    world.readTags = jest.fn(async (source, log) => {
       if (world.readTags.mock.calls.length > allowed) await held
-      return readTags(source)
+      return readTags(source, log)
     })
     return release
   }

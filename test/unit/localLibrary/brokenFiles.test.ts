@@ -56,14 +56,14 @@ beforeAll(() => {
 beforeEach(async () => {
   jest.useFakeTimers()
   world = createUnlockedWorld()
-  world.readTags = ({ size, read }) => readTags({
+  world.readTags = ({ size, read }, log) => readTags({
     size,
     async read (position, length) {
       const range = await read(position, length)
       bytesRead += range.length
       return range
     },
-  })
+  }, log)
   app = await openLibrary(world)
 })
 
@@ -83,6 +83,11 @@ test.each([
 ])('%s, named .%s, is unsupported', async (_, extension, content) => {
   expect(await app.import(pickable(`song.${extension}`, content()))).toEqual(['unsupported'])
   expectNothingLeftOver(world, app)
+})
+
+test('what the parser threw at a broken file is logged', async () => {
+  await app.import(pickable('song.mp3', mp3({ cover: COVER }).subarray(0, 60)))
+  expect(await app.logged()).toContain('reading tags')
 })
 
 test.each([

@@ -17,7 +17,7 @@ async function tagsOf (...parts) {
       bytesRead += range.length
       return range
     },
-  })
+  }, { error: jest.fn() })
   expect(bytesRead).toBeLessThan(4_000_000)
   return tags
 }
