@@ -23,3 +23,14 @@ test('a list survives typing that interrupts its drawing', async ({ page, contex
   await field.fill('sunday 50')
   await expect(rowTitles(page)).toHaveText(['Sunday 50'])
 })
+
+test('a phone on its side shows a whole like beside the offline banner, above an ad', async ({ page, context }) => {
+  await openApp(page)
+  await restoreLikes(page, [{ title: 'Nullarbor', genre: 'Indie' }, { title: 'Night Tram', genre: 'Pop' }])
+  await openTab(page, 'Liked & Recent')
+  await page.setViewportSize({ width: 667, height: 375 })
+  await context.setOffline(true)
+
+  await expect(screen(page).getByText("You're offline")).toBeVisible()
+  await expect(screen(page).getByTestId('song-row').first()).toBeInViewport({ ratio: 1 })
+})

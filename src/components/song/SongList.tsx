@@ -61,9 +61,10 @@ export function SongList (props: SongListProps) {
       const ownItems = menuItems?.(song, index) ?? []
       openMenu(song, selection ? [selectItem(selection, song), ...ownItems] : ownItems)
     }
-    const row = { song, onMore, onPress: () => play(index) }
+    const isDuplicate = () => songs.findIndex(({ id }) => id === song.id) < index
+    const row = { song, isDuplicate, onMore, onPress: () => play(index) }
     return renderRow(selection ? { ...row, ...selectionProps(selection, song) } : row, index)
-  }, [play, openMenu, selection, menuItems, renderRow])
+  }, [songs, play, openMenu, selection, menuItems, renderRow])
 
   return (
     <List

@@ -14,8 +14,8 @@ export interface SongRowProps extends Omit<RowProps, 'title'> {
   /** A word ahead of the artist, such as "Skipped". */
   status?: string
   hasHeart?: boolean
-  /** In a list that holds a song more than once, this keeps all but one of its rows from showing as playing. */
-  isDuplicate?: boolean
+  /** Asked only of the current song's rows, so that a list that holds it twice shows one row as playing. */
+  isDuplicate?: () => boolean
   /** Adds the "more" button, and answers a long press. */
   onMore?: () => void
   /** While rows are being selected, the whole row is a checkbox and does nothing else. */
@@ -33,7 +33,7 @@ function CheckMark ({ isChecked }: { isChecked: boolean }) {
 export function SongRow (props: SongRowProps) {
   const { song, status, hasHeart, isDuplicate, onMore, checkbox, accessory, trailing, ...rest } = props
   const shownStatus = song.isRemoved ? t.songs.removed : status
-  const isCurrent = useIsCurrent(song.id) && !isDuplicate
+  const isCurrent = useIsCurrent(song.id) && !isDuplicate?.()
   const more = { icon: 'ellipsis-horizontal', label: t.common.moreFor(song.title), onPress: onMore } as const
 
   const asCheckbox: Partial<RowProps> | undefined = checkbox && {

@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useNavigator } from '@/components/AppProviders'
 import { IconButton } from '@/components/common/IconButton'
 import { SearchField } from '@/components/common/SearchField'
@@ -11,9 +11,8 @@ import { useDispatch } from '@/components/useDispatch'
 import { SONG_ORDERS, type SongOrder } from '@/core/arrangeSongs'
 import { unlike } from '@/core/reactions/react'
 import { t } from '@/lang'
-import { spacing } from '@/theme'
 import type { IconName } from '@/types/icon'
-import { DateHeading, FilterChips, NothingYet } from './parts'
+import { DateHeading, ListTools, NothingYet } from './parts'
 import { SwipeRow } from './SwipeRow'
 import type { Likes } from './useLikes'
 
@@ -67,11 +66,10 @@ export function LikesList ({ likes, header }: { likes: Likes, header: ReactEleme
       renderRow={renderRow}
       ListHeaderComponent={
         <>
-          <View style={styles.tools}>
+          <ListTools filter={{ ...likes.genreFilter, label: t.liked.genreFilter }}>
             <SearchField {...likes.search} placeholder={t.liked.search(likes.total)} style={styles.search} />
             <SortButton {...sort} />
-          </View>
-          <FilterChips {...likes.genreFilter} label={t.liked.genreFilter} />
+          </ListTools>
           {entries.length > 0 && header}
           {retry && <StateMessage {...UNREADABLE} action={retry} />}
         </>
@@ -83,12 +81,5 @@ export function LikesList ({ likes, header }: { likes: Likes, header: ReactEleme
 }
 
 const styles = StyleSheet.create({
-  tools: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.sm,
-  },
   search: { flex: 1 },
 })

@@ -14,7 +14,7 @@ import { removePlay } from '@/core/history'
 import { t } from '@/lang'
 import { colors, radii, sizes, spacing } from '@/theme'
 import type { Song } from '@/types/song'
-import { DateHeading, FilterChips, NothingYet } from './parts'
+import { DateHeading, ListTools, NothingYet } from './parts'
 import { SwipeRow } from './SwipeRow'
 import type { Recent } from './useRecent'
 
@@ -58,7 +58,6 @@ function Plays ({ recent, header }: { recent: Recent, header: ReactElement | nul
         {...reactions.get(row.song.id) === 'skip' && skippedRow(row.song)}
         {...haveRowsJustMoved && { onPress: undefined, style: styles.untouchable }}
         hasHeart
-        isDuplicate={plays.findIndex(play => play.songId === row.song.id) < index}
         entryKey={String(plays[index]?.order)}
         removal={REMOVE}
         onRemove={() => removeAt(index)}
@@ -74,8 +73,9 @@ function Plays ({ recent, header }: { recent: Recent, header: ReactElement | nul
       renderRow={renderRow}
       ListHeaderComponent={
         <>
-          <SearchField {...recent.search} placeholder={placeholder} style={styles.search} />
-          <FilterChips {...recent.reactionFilter} label={t.liked.reactionFilter} options={REACTION_FILTERS} />
+          <ListTools filter={{ ...recent.reactionFilter, label: t.liked.reactionFilter, options: REACTION_FILTERS }}>
+            <SearchField {...recent.search} placeholder={placeholder} style={styles.search} />
+          </ListTools>
           {plays.length > 0 && header}
         </>
       }
@@ -97,7 +97,7 @@ export function RecentOverview ({ recent: { list, history, isFiltered } }: { rec
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  search: { flex: 1 },
   untouchable: { pointerEvents: 'none' },
   skipMark: {
     position: 'absolute',

@@ -1,8 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native'
+import type { PropsWithChildren } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useNavigator } from '@/components/AppProviders'
 import { Chip } from '@/components/common/Chip'
 import { SectionTitle } from '@/components/common/SectionTitle'
 import { StateView } from '@/components/common/StateView'
+import { useLayout } from '@/components/common/useLayout'
 import { t } from '@/lang'
 import { spacing } from '@/theme'
 import type { IconName } from '@/types/icon'
@@ -20,9 +22,8 @@ interface FilterChipsProps {
   onChange: (id: string | undefined) => void
 }
 
-/** Narrows a list to one of the options. With nothing to choose between, it draws nothing. */
-export function FilterChips ({ label, options, value, onChange }: FilterChipsProps) {
-  if (options.length < 2) return null
+/** Narrows a list to one of the options. */
+function FilterChips ({ label, options, value, onChange }: FilterChipsProps) {
   return (
     <ScrollView
       horizontal
@@ -46,6 +47,18 @@ export function FilterChips ({ label, options, value, onChange }: FilterChipsPro
   )
 }
 
+/** A list's search above its filter. In a short window they share a line, to leave room for rows. */
+export function ListTools ({ filter, children }: PropsWithChildren<{ filter: FilterChipsProps }>) {
+  const hasFilter = filter.options.length > 1
+  const areSideBySide = useLayout().isShort && hasFilter
+  return (
+    <View style={areSideBySide && styles.line}>
+      <View style={[styles.search, areSideBySide && styles.searchBeside]}>{children}</View>
+      {hasFilter && <View style={areSideBySide && styles.filterBeside}><FilterChips {...filter} /></View>}
+    </View>
+  )
+}
+
 /** Heads a row with its day or month, unless the row above it has the same. */
 export function DateHeading ({ at, above }: { at: string | undefined, above: string | undefined }) {
   const period = at && t.liked.period(at)
@@ -59,5 +72,15 @@ export function NothingYet (props: { icon: IconName, title: string, message: str
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  search: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+  },
+  searchBeside: { flex: 4, marginRight: 0 },
+  filterBeside: { flex: 3 },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 })

@@ -27,7 +27,7 @@ function CardRows ({ cards, areUpcoming }: { cards: readonly Card[], areUpcoming
     <SongRow
       key={song.id}
       song={song}
-      isDuplicate={areUpcoming}
+      isDuplicate={() => areUpcoming}
       onPress={() => dispatch(playCard(song.id))}
       style={styles.cardRow}
     />
@@ -62,7 +62,7 @@ export function Queue () {
 
   const renderItem = useCallback<ListRenderItem<Song>>(({ item: song, index }) => renderRow({
     song,
-    isDuplicate: index !== current,
+    isDuplicate: () => index !== current,
     onPress: () => dispatch(playEntry(index)),
     trailing: index !== current && <RemoveButton song={song} onPress={() => remove(index)} />,
   }, index), [dispatch, renderRow, remove, current])
