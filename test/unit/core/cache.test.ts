@@ -176,6 +176,7 @@ describe('the cache', () => {
       await app.run(like(each))
       await app.run(queueNext([each]))
     }
+    for (const each of songs(301, 310)) await app.run(queueNext([each]))
 
     expect(app.player.sounding.source.url).toBe(`cached:${song(102).previewUrl}`)
     expect(folder.addresses()).toContain(song(102).previewUrl)
