@@ -19,9 +19,6 @@ export function selectWantsSound ({ player: { status } }: RootState): boolean {
 
 export const selectIsStreaming = (state: RootState) => /^https?:/i.test(state.player.source?.url ?? '')
 
-export const selectIsStartingFromFile = (state: RootState) =>
-  selectStatus(state) === 'buffering' && !state.player.hasSounded && !state.player.isHeld && !selectIsStreaming(state)
-
 /** Whether a song would play in full, as far as is known without asking the service. */
 function selectPlaysInFull (state: RootState, song: Song): boolean {
   if (!selectIsSubscriber(state)) return false

@@ -6,7 +6,6 @@ import { swipe } from '@/core/deck/swipe'
 import { undoSwipe } from '@/core/deck/undo'
 import { t } from '@/lang'
 import { useCards } from '@/store/feeds/hooks'
-import { useWithNextUpdate } from '@/store/useWithNextUpdate'
 import type { Card } from '@/types/feed'
 import type { ReactionKind } from '@/types/reaction'
 
@@ -32,7 +31,6 @@ const holds = (card: Card) => (placed: PlacedCard) => placed.card.song.id === ca
 /** The cards to draw, back to front. A swiped card leaves the store at once, and is kept here while it flies off. */
 export function useDeck () {
   const dispatch = useDispatch()
-  const withNextUpdate = useWithNextUpdate()
   const cards = useCards()
   const [flying, setFlying] = useState<PlacedCard[]>([])
   const [lastSwiped, setLastSwiped] = useState<PlacedCard>()
@@ -40,11 +38,9 @@ export function useDeck () {
   const actions = useMemo<DeckActions>(() => ({
     swipe (card, kind) {
       dispatch(swipe(card.song.id, kind))
-      withNextUpdate(() => {
-        const swiped = { card, depth: 0, leavesAs: kind }
-        setFlying(others => others.some(holds(card)) ? others : [swiped, ...others])
-        setLastSwiped(swiped)
-      })
+      const swiped = { card, depth: 0, leavesAs: kind }
+      setFlying(others => others.some(holds(card)) ? others : [swiped, ...others])
+      setLastSwiped(swiped)
       AccessibilityInfo.announceForAccessibility(t.discover.swiped[kind](card.song.title))
     },
     undo () {
@@ -52,7 +48,7 @@ export function useDeck () {
       setFlying([])
     },
     forget: card => setFlying(others => others.filter(other => !holds(card)(other))),
-  }), [dispatch, withNextUpdate])
+  }), [dispatch])
 
   // The new last card waits for the flight to end, so that drawing it doesn't hold up the next song.
   const count = flying.length > 0 ? CARDS_ON_SCREEN - 1 : CARDS_ON_SCREEN
