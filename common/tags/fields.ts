@@ -37,6 +37,7 @@ const BLANKS = /[\s\p{Cc}]+/gu
 const HALF_A_CHARACTER = /[\ud800-\udbff]$/
 const ENTITY = /&#?\w+;/g
 const DATE = /^[12]\d{3}(?:-(?:0[1-9]|1[0-2])(?:-(?:0[1-9]|[12]\d|3[01]))?)?/
+const UNHYPHENATED_DATE = /^(\d{4})[/.]?(\d\d)[/.]?(\d\d)/
 const COVER_EXTENSIONS = ['jpg', 'png', 'webp', 'gif', 'bmp']
 
 /** The song's own page, then any page, then the artist's. */
@@ -110,7 +111,7 @@ function releaseDateOf (tags: Tags): string | undefined {
   // Before ID3v2.4 the day and month have a frame of their own, as DDMM.
   const [dayAndMonth] = nativeValues(tags, 'TDAT', 'TDA')
   const fromFrames = `${year}-${String(dayAndMonth).replace(/^(\d\d)(\d\d)$/, '$2-$1')}`
-  return DATE.exec(String(releasedate ?? date ?? fromFrames))?.[0]
+  return DATE.exec(String(releasedate ?? date ?? fromFrames).replace(UNHYPHENATED_DATE, '$1-$2-$3'))?.[0]
 }
 
 function linkOf (tags: Tags): string | undefined {

@@ -11,6 +11,7 @@ type Reading = { date: string, fault?: undefined } | { date?: undefined, fault: 
 
 const TIME_OF_DAY = /(T|,? )\d{1,2}:\d\d(:\d\d([.,]\d+)?)?( ?[ap]m)?( ?(Z|UTC|GMT|[+-]\d\d(:?\d\d)?))?$/i
 const YEAR_FIRST = /^(\d{4})(?:[-/.] ?(\d{1,2})(?:[-/.] ?(\d{1,2})\.?)?)?$/
+const UNKNOWN_PARTS = /^(\d{4}(?:-\d\d)??)(?:-00){1,2}$/
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)$/
 const MONTH_AND_YEAR = /^(\d{1,2})[-/.](\d{4})$/
 const YEAR_LAST = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4})$/
@@ -52,8 +53,8 @@ export function dateOrderOf (text: string): DateOrder | undefined {
 
 /** Never guesses: without an order, a date that reads two ways is a fault. */
 export function readReleaseDate (cell: string, order?: DateOrder): Reading {
-  // A program that takes a year for a number may write 2024.0.
-  const text = cell.replace(TIME_OF_DAY, '').replace(/^(\d{4})\.0+$/, '$1')
+  // A program that takes a year for a number may write 2024.0, and some write 00 for an unknown month or day.
+  const text = cell.replace(TIME_OF_DAY, '').replace(/^(\d{4})\.0+$/, '$1').replace(UNKNOWN_PARTS, '$1')
   const parts = numbersIn(text, YEAR_FIRST) ?? numbersIn(text, COMPACT) ?? numbersIn(text, MONTH_AND_YEAR)?.reverse()
   if (parts) return dateOf(...parts)
 

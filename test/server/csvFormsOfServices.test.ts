@@ -27,8 +27,8 @@ test.each([
   ], { artist: 'Sun, Moon & Stars', album: '=1', isrc: 'AUABC2400001' }],
   ["a store's search", [
     'artistName,collectionName,primaryGenreName,releaseDate,trackId,trackName,trackTimeMillis,trackViewUrl,previewUrl',
-    'Kai,Tides,Pop,2001-08-27T12:00:00Z,298,Harbour,223133,https://m.example/298,null',
-  ], { id: '298', artist: 'Kai', genre: 'Pop', releaseDate: '2001-08-27', link: 'https://m.example/298' }],
+    'Kai,Tides,Pop,2001-08-27T12:00:00Z,29800001,Harbour,223133,https://m.example/298,null',
+  ], { id: '29800001', artist: 'Kai', genre: 'Pop', releaseDate: '2001-08-27', link: 'https://m.example/298' }],
   ['a scraper', [
     'song_name,singer,duration,album_name',
     'Harbour,Ira|Ana &quot;Q&quot;,03:54,Salt &amp; Tides',

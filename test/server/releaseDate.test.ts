@@ -19,7 +19,7 @@ test.each([
   ['Sep-24', 'no four-digit year'],
   ['45538', "spreadsheet's day count"],
   ['2024-13', 'not a date'],
-  ['2024-00-00', 'not a date'],
+  ['2024-00-15', 'not a date'],
   ['31/31/2024', 'not a date'],
   ['31 Sep 2024', 'not a date'],
   ['0000', 'not a date'],

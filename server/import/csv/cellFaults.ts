@@ -3,7 +3,7 @@ import { AMBIGUOUS_DATE } from '../releaseDate'
 import type { SourceTools } from '../source'
 import { listSome } from '../text'
 import { type Column, isChartColumn } from './columns'
-import { type Header, isServiceExport } from './header'
+import { type Header, hasOwnHeading, isServiceExport } from './header'
 import type { TableRow } from './table'
 
 export type ReportCell = (row: TableRow, column: Column, cause: string) => void
@@ -12,7 +12,7 @@ const MOST_QUOTED = 60
 const MOST_NAMED = 50
 
 /** These say which song it is, how it sounds and where it is offered. The other columns only describe it. */
-const ESSENTIAL = new Set<Column>(['id', 'title', 'artist', 'storefronts', 'preview', 'preview_start', 'chart_rank'])
+const ESSENTIAL = new Set<Column>(['title', 'artist', 'storefronts', 'preview', 'preview_start', 'chart_rank'])
 
 function describe ({ cells }: TableRow, column: Column, cause: string): string {
   const cell = cells.get(column)
@@ -24,11 +24,13 @@ function describe ({ cells }: TableRow, column: Column, cause: string): string {
 export function collectCellFaults (header: Header, { refuse, note }: SourceTools) {
   // Services leave the names blank for a song that they have dropped, and for what isn't a song.
   const skipsUnnamedRows = isServiceExport(header)
+  // Without a service's id, a row is still known by its details.
+  const isEssential = (column: Column) => column === 'id' ? hasOwnHeading(header, 'id') : ESSENTIAL.has(column)
   const skippedLines = new Set<number>()
   let ignoredCells = 0
 
   const report: ReportCell = (row, column, cause) => {
-    const isFatal = ESSENTIAL.has(column) || isChartColumn(column) || cause === AMBIGUOUS_DATE
+    const isFatal = isEssential(column) || isChartColumn(column) || cause === AMBIGUOUS_DATE
     if (skipsUnnamedRows && !row.cells.has(column)) skippedLines.add(row.line)
     else if (isFatal) refuse(`line ${row.line}`, describe(row, column, cause))
     else if (++ignoredCells <= MOST_NAMED) note(`Ignored a cell on line ${row.line}: ${describe(row, column, cause)}`)

@@ -61,6 +61,9 @@ export function id (cell: string): string {
   return upTo(SONG_LIMITS.id, cell).replace(/^(\d+)\.0+$/, '$1')
 }
 
+/** Under a heading such as "Song ID", a small number only counts rows, and another file gives it to another song. */
+export const serviceId = (cell: string): string | undefined => /^\d{1,6}$/.test(id(cell)) ? undefined : id(cell)
+
 export const isrc = (cell: string): string => readIsrc(cell) ?? fail("doesn't have 12 letters and digits")
 
 export const hash = (cell: string): string => /^[\da-f]{64}$/.test(cell) ? cell : fail('is not as an export wrote it')
@@ -90,7 +93,8 @@ function wholeNumber (cell: string, max: number): number {
   return fail(`is not a whole number from 1 to ${max.toLocaleString('en')}, written in full`)
 }
 
-export const rank = (cell: string): number => wholeNumber(cell, MAX_RANK)
+/** Charts also write "#2" and "2.", and a tie as "=2" or "2=". */
+export const rank = (cell: string): number => wholeNumber(cell.replace(/^[#=]|[.=]$/g, ''), MAX_RANK)
 
 const plainDigits = (cell: string): string => cell.normalize('NFKC').replace(',', '.')
 
@@ -111,6 +115,6 @@ export const milliseconds = (cell: string): number =>
   (CLOCK.test(cell) && time(cell)) || wholeNumber(cell.replace(/ ?ms$/, ''), MAX_DURATION_MS)
 
 export function length (cell: string): number {
-  const value = milliseconds(cell)
+  const value = milliseconds(cell.replace(/(?<=\d) ?s$/, ''))
   return CLOCK.test(cell) || value > MAX_SONG_SECONDS ? value : 1000 * value
 }

@@ -59,7 +59,7 @@ export function createRowReader ({ header, charts, readDate, readAddress, report
       if (rank) ranks = { ...ranks, [chart.id]: rank }
     }
 
-    const id = read('id', cells.id)
+    const id = read('id', hasOwnIds ? cells.id : cells.serviceId)
     const isrc = read('isrc', cells.isrc)
     const song = files?.songs.get(row.line)
     const songLength = song && !isClip(song) ? song.durationMs : undefined
