@@ -10,7 +10,9 @@ const BYTE_ORDER_MARK = '\ufeff'
 /** Such a cell gets an apostrophe, so that a spreadsheet shows it as text. The import takes one off again. */
 const FORMULA = /^'*\s*[=+\-@＝＋－＠]/
 
-const COLUMNS: Record<string, (song: StoredSong) => string | number | null> = {
+type Columns = Record<string, (song: StoredSong) => string | number | null | undefined>
+
+const SONG_COLUMNS: Columns = {
   id: song => song.id,
   title: song => song.title,
   artist: song => song.artist,
@@ -35,18 +37,28 @@ const COLUMNS: Record<string, (song: StoredSong) => string | number | null> = {
 
 const toCsv = (rows: unknown[][]): string => `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`
 
-/** The text of a CSV file with every song that hasn't been removed, and a column of ranks for each chart. */
-export async function * exportCatalog (db: Database): AsyncGenerator<string> {
-  const { rows: charts } = await sql<{ id: string }>`
-    select distinct jsonb_object_keys(charts) as id from songs order by 1
+/** Each chart's ranks, and its order where songs share a rank. */
+async function readChartColumns (db: Database): Promise<Columns> {
+  const { rows: charts } = await sql<{ id: string, has_ties: boolean }>`
+    select chart.id, count(distinct standing -> 'rank') < count(*) as has_ties
+    from songs, jsonb_each(charts) as chart (id, standing)
+    group by 1 order by 1
   `.execute(db)
-  yield BYTE_ORDER_MARK + toCsv([[...Object.keys(COLUMNS), ...charts.map(({ id }) => `chart:${id}`)]])
+  const columns: Columns = {}
+  for (const chart of charts) {
+    columns[`chart:${chart.id}`] = song => song.charts[chart.id]?.rank
+    if (chart.has_ties) columns[`tiebreak:${chart.id}`] = song => song.charts[chart.id]?.place
+  }
+  return columns
+}
+
+/** The text of a CSV file with every song that hasn't been removed, and its places in the charts. */
+export async function * exportCatalog (db: Database): AsyncGenerator<string> {
+  const columns = { ...SONG_COLUMNS, ...await readChartColumns(db) }
+  yield BYTE_ORDER_MARK + toCsv([Object.keys(columns)])
 
   const everySong = db.selectFrom('songs').select(STORED_COLUMNS).where('removed_in', 'is', null).orderBy('key')
   for await (const songs of inBatches(db, everySong)) {
-    yield toCsv(songs.map(song => [
-      ...Object.values(COLUMNS).map(cellOf => cellOf(song)),
-      ...charts.map(({ id }) => song.charts[id]?.rank),
-    ]))
+    yield toCsv(songs.map(song => Object.values(columns).map(cellOf => cellOf(song))))
   }
 }

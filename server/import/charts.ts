@@ -6,9 +6,9 @@ import type { Database } from '../database/tables'
 export const STAGED_CHARTS = sql`
   select id, jsonb_object_agg(chart, jsonb_build_object('rank', rank, 'place', place)) as charts
   from (
-    select chart, id, rank, row_number() over (partition by chart order by rank, place) as place
+    select chart, id, rank, row_number() over (partition by chart order by rank, tiebreak, place) as place
     from (
-      select distinct on (chart, id) chart, id, rank, place
+      select distinct on (chart, id) chart, id, rank, place, (given -> 'tiebreaks' ->> chart)::integer as tiebreak
       from staged, jsonb_each(ranks) as ranking (chart, rank)
       order by chart, id, rank, place
     ) best

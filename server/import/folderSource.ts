@@ -3,10 +3,8 @@ import { listFolder } from './folderFiles'
 import { type ImportedFile, importImageFile, importSongFiles, type PreviewOptions } from './mediaFiles'
 import { mapOnEveryCore, reportFileFault } from './mediaJobs'
 import { readReleaseDate } from './releaseDate'
-import type { ImportRow, Source } from './source'
+import { type ImportRow, type Source, UNKNOWN_ARTIST } from './source'
 import { cleanText, listSome, readIsrc, splitList } from './text'
-
-const UNKNOWN_ARTIST = 'Unknown artist'
 
 function toRow (path: string, { id, tags, durationMs, sound, cover }: ImportedFile): ImportRow {
   const { name, base } = parse(path)

@@ -28,15 +28,22 @@ const isOtherEdition = (row: ImportRow, song: StoredSong): boolean =>
   differ(row.preview, song.preview) ||
   differ(regionsOf(row.storefronts), regionsOf(song.storefronts))
 
+const isListed = (song: StoredSong): boolean => song.removed_in === null
+const onlyOne = (songs: Candidate[]): Candidate | undefined => songs.length === 1 ? songs[0] : undefined
+
 /** Audio that several songs share doesn't say by itself which of them is meant. */
 function songByAudio (row: ImportRow, songs: Candidate[]): Candidate | undefined {
-  const unclaimed = songs.filter(song => !song.is_claimed)
-  return unclaimed.length === 1 ? unclaimed[0] : unclaimed.find(song => song.title === row.title)
+  const unclaimed = songs.filter(song => !song.is_claimed).sort((a, b) => likeness(row, b) - likeness(row, a))
+  const namesakes = unclaimed.filter(song => song.title === row.title)
+  const namesake = namesakes.find(song => song.album === row.album) ?? namesakes[0]
+  const match = namesake ?? onlyOne(unclaimed.filter(isListed)) ?? onlyOne(unclaimed)
+  // Audio that was taken down stays down, however many copies of its file there are.
+  return songs.some(isListed) ? match : match ?? unclaimed[0] ?? songs[0]
 }
 
 /** Each sign outweighs all those after it. */
 function likeness (row: ImportRow, song: StoredSong): number {
-  const signs = [song.removed_in === null, song.preview !== null, row.isrc === song.isrc, row.title === song.title]
+  const signs = [isListed(song), song.preview !== null, row.isrc === song.isrc, row.title === song.title]
   return signs.reduce((score, sign) => 2 * score + Number(sign), 0)
 }
 

@@ -1,5 +1,6 @@
 import { readdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
+import { sql } from 'kysely'
 import { mediaAddress, mediaNameOf } from '../media/batch'
 import { isClip } from '../media/preview'
 import { importImageFile, importSongFiles, type PreviewOptions } from './mediaFiles'
@@ -24,9 +25,14 @@ async function unprocessedFiles (tools: SourceTools, column: 'preview' | 'artwor
 }
 
 /** The first release kept a whole song after its row had been given another, and after a killed import. */
-async function releaseStrayAudio ({ media }: SourceTools): Promise<void> {
+async function releaseStrayAudio ({ db, media }: SourceTools): Promise<void> {
   const names = await readdir(media.folder)
-  media.release(names.filter(name => STORED_AUDIO.test(name)).map(mediaAddress))
+  const addresses = names.filter(name => STORED_AUDIO.test(name)).map(mediaAddress)
+  // A folder that holds none of this catalog's songs may be another's.
+  const { rows } = await sql`select from songs where preview = any (${addresses}) limit 1`.execute(db)
+  if (rows.length === 0) return
+
+  media.release(addresses)
   for (const name of names) {
     if (name.startsWith('.import-')) await rm(join(media.folder, name), { recursive: true })
   }
@@ -40,8 +46,7 @@ export const storedMediaSource = (options: PreviewOptions = {}): Source => async
     importImageFile(path, tools.media)
       .catch(reportFileFault(cause => tools.note(`${name}: kept its cover as it is, since it ${cause}`))))
 
-  // Finding its songs here shows that the folder is this catalog's.
-  if (songs.size > 0) await releaseStrayAudio(tools)
+  await releaseStrayAudio(tools)
 
   for (const [{ song }, cover] of covers) yield { ...song, ...cover }
   for (const [{ song, hasLength }, file] of songs) {

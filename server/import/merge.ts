@@ -3,10 +3,11 @@ import { sql } from 'kysely'
 import { type Change, saveSongs, type SongEdit } from '../changes/saveSongs'
 import { inBatches } from '../database/batches'
 import { STORED_COLUMN_LIST, type StoredSong } from '../database/tables'
+import type { MediaBatch } from '../media/batch'
 import { STAGED_CHARTS, stageReplacedCharts } from './charts'
 import { applyRow, joined } from './details'
 import { isChartLine } from './matching'
-import type { ImportRow } from './source'
+import { type ImportRow, UNKNOWN_ARTIST } from './source'
 
 /** All that an import says about one id, beside what the catalog has. A song that only leaves a chart has no rows. */
 interface StagedSong {
@@ -44,11 +45,25 @@ const STAGED_SONGS = sql<StagedSong>`
   order by place
 `
 
-function corrected (song: StoredSong, rows: ImportRow[]): StoredSong {
+/** A chart's line only says which song is meant, and a file with no artist tag knows less than the catalog does. */
+function keptNames (row: ImportRow, { title, artist, artists, album }: StoredSong): Partial<ImportRow> {
+  const keepsNames = isChartLine(row) || (row.artist === UNKNOWN_ARTIST && artist !== UNKNOWN_ARTIST)
+  return keepsNames ? { title, artist, artists, album: album ?? row.album } : {}
+}
+
+/** An older export may name files that have since been replaced and deleted. */
+function keptMedia (row: ImportRow, song: StoredSong, media: MediaBatch): Partial<ImportRow> {
+  const keepsPreview = song.preview !== null && media.lacks(row.preview)
+  const keepsCover = song.artwork !== null && media.lacks(row.artwork)
+  return {
+    ...keepsPreview && { preview: undefined, audioHash: undefined, previewStartMs: undefined },
+    ...keepsCover && { artwork: undefined, thumbnail: undefined },
+  }
+}
+
+function corrected (song: StoredSong, rows: ImportRow[], media: MediaBatch): StoredSong {
   if (rows.length === 0) return song
-  const { id, title, artist, artists } = song
-  const given = rows.map(row =>
-    isChartLine(row) ? { ...row, id, title, artist, artists, album: song.album ?? row.album } : { ...row, id })
+  const given = rows.map(row => ({ ...row, ...keptNames(row, song), ...keptMedia(row, song, media), id: song.id }))
   return applyRow(given.reduce(joined), song.key, song)
 }
 
@@ -60,7 +75,8 @@ export async function mergeStagedRows (change: Change, options: MergeOptions): P
 
   function withRows ({ rows, stored }: StagedSong): StoredSong {
     if (!stored) return applyRow(rows.reduce(joined), options.lastKey + counts.added + 1)
-    return isFirstImport ? rows.map(row => applyRow(row, stored.key)).reduce(joined, stored) : corrected(stored, rows)
+    if (isFirstImport) return rows.map(row => applyRow(row, stored.key)).reduce(joined, stored)
+    return corrected(stored, rows, change.media)
   }
 
   function withCharts (song: StoredSong, { charts }: StagedSong): StoredSong {

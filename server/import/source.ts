@@ -2,6 +2,7 @@ import type { Database } from '../database/tables'
 import type { MediaBatch } from '../media/batch'
 
 export const MAX_DURATION_MS = 24 * 60 * 60 * 1000
+export const UNKNOWN_ARTIST = 'Unknown artist'
 
 /** One song as a source gives it. A field that is left out keeps what the catalog has. */
 export interface ImportRow {
@@ -38,6 +39,8 @@ export interface ImportRow {
   previewStartMs?: number
   /** By chart id. An import replaces every chart that it names. */
   ranks?: Record<string, number>
+  /** By chart id. It orders the songs that share a rank, which otherwise keep the order of their rows. */
+  tiebreaks?: Record<string, number>
 }
 
 export interface SourceTools {

@@ -10,6 +10,8 @@ export interface MediaBatch {
   folder: string
   /** A file is named by its recipe, which is all that decides its content. `make` runs only if there is none yet. */
   add: (recipe: unknown[], extension: 'mp3' | 'jpg', make: () => Promise<Uint8Array>) => Promise<string>
+  /** Whether the address is that of a file in the folder, and there is no such file. */
+  lacks: (address?: string) => boolean
   /** Takes addresses that songs no longer have. Each file is deleted after the commit, unless a song still has it. */
   release: (addresses: Iterable<string | null | undefined>) => void
 }
@@ -32,6 +34,7 @@ export async function openMediaBatch (folder: string) {
   const spooled = new Map<string, { position: number, length: number }>()
   const started = new Map<string, Promise<void>>()
   const released = new Set<string>()
+  const has = (name: string) => started.has(name) || existsSync(join(folder, name))
 
   async function addToSpool (name: string, bytes: Uint8Array): Promise<void> {
     if (bytes.length === 0) throw new Error('is damaged')
@@ -46,10 +49,13 @@ export async function openMediaBatch (folder: string) {
     folder,
     async add (recipe, extension, make) {
       const name = `${hash('sha256', JSON.stringify(recipe))}.${extension}`
-      const isNew = !started.has(name) && !existsSync(join(folder, name))
-      if (isNew) started.set(name, make().then(bytes => addToSpool(name, bytes)))
+      if (!has(name)) started.set(name, make().then(bytes => addToSpool(name, bytes)))
       await started.get(name)
       return mediaAddress(name)
+    },
+    lacks (address = '') {
+      const name = mediaNameOf(address)
+      return name !== undefined && !has(name)
     },
     release (addresses) {
       for (const address of addresses) {

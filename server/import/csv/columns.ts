@@ -37,7 +37,7 @@ const OTHER_HEADINGS = {
 
 /** A column such as `chart:au` holds the ranks of that chart. */
 export type ChartColumn = `chart:${string}`
-export type Column = keyof typeof OTHER_HEADINGS | ChartColumn
+export type Column = keyof typeof OTHER_HEADINGS | ChartColumn | `tiebreak:${string}`
 
 /** "Release Date", "releaseDate" and "release_date" are one heading. */
 export const headingKey = (heading: string): string => foldWords(heading).join('')
@@ -49,8 +49,9 @@ const PREFERENCE = [...COLUMN_OF_HEADING.keys()]
 export const isChartColumn = (column: Column | undefined): column is ChartColumn => /^chart:/.test(column ?? '')
 
 function columnOf (heading: string): Column | undefined {
-  const [, chart] = /^chart: ?(.+)/.exec(heading.toLowerCase()) ?? []
-  return chart && nameSchema.safeParse(chart).success ? `chart:${chart}` : COLUMN_OF_HEADING.get(headingKey(heading))
+  const [, kind, chart] = /^(chart|tiebreak): ?(.+)/.exec(heading.toLowerCase()) ?? []
+  if (!chart || !nameSchema.safeParse(chart).success) return COLUMN_OF_HEADING.get(headingKey(heading))
+  return kind === 'chart' ? `chart:${chart}` : `tiebreak:${chart}`
 }
 
 /** The column that each heading is read as. An unknown heading has none, and nor has one that a better one beats. */

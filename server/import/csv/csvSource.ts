@@ -1,5 +1,4 @@
-import { existsSync } from 'node:fs'
-import { dirname, join } from 'node:path'
+import { dirname } from 'node:path'
 import { mediaNameOf } from '../../media/batch'
 import type { PreviewOptions } from '../mediaFiles'
 import type { DateOrder } from '../releaseDate'
@@ -53,9 +52,8 @@ export const csvSource = (path: string, options: CsvOptions = {}): Source => asy
 
   /** An export names files in the media folder, which may be copied here later. */
   function readAddress (cell: string): string {
-    const name = mediaNameOf(cell)
-    if (name && !existsSync(join(tools.media.folder, name))) missingFiles++
-    return name ? cell : webAddress(cell)
+    if (tools.media.lacks(cell)) missingFiles++
+    return mediaNameOf(cell) ? cell : webAddress(cell)
   }
 
   const charts = chartsOf(header, options)
@@ -76,6 +74,9 @@ export const csvSource = (path: string, options: CsvOptions = {}): Source => asy
 
   finish()
   for (const message of dates.notes()) tools.note(message)
-  if (missingFiles > 0) tools.note(`The media folder lacks ${missingFiles} of the files named. Copy them into it.`)
+  if (missingFiles > 0) {
+    const advice = 'Songs that have other files keep those. Copy the rest into it.'
+    tools.note(`The media folder lacks ${missingFiles} of the files named. ${advice}`)
+  }
   if (options.chart && !hasRanks) tools.refuse('--chart', 'no row has a chart_rank')
 }

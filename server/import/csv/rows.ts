@@ -54,9 +54,12 @@ export function createRowReader ({ header, charts, readDate, readAddress, report
     if (!title || !credit) return undefined
 
     let ranks: ImportRow['ranks']
+    let tiebreaks: ImportRow['tiebreaks']
     for (const chart of charts) {
       const rank = read(chart.column, cells.rank)
+      const tiebreak = rank && read(`tiebreak:${chart.id}`, cells.rank)
       if (rank) ranks = { ...ranks, [chart.id]: rank }
+      if (tiebreak) tiebreaks = { ...tiebreaks, [chart.id]: tiebreak }
     }
 
     const id = read('id', hasOwnIds ? cells.id : cells.serviceId)
@@ -92,6 +95,7 @@ export function createRowReader ({ header, charts, readDate, readAddress, report
       artwork: cover?.artwork,
       thumbnail: cover?.thumbnail,
       ranks,
+      tiebreaks,
     }
   }
 }
