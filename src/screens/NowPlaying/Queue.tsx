@@ -21,7 +21,7 @@ import type { Card } from '@/types/feed'
 import type { Song } from '@/types/song'
 
 /** The deck decides the order of its cards, so these rows can't be moved. */
-function CardRows ({ cards, areUpcoming }: { cards: readonly Card[], areUpcoming?: boolean }) {
+function CardRows ({ cards, areUpcoming = false }: { cards: readonly Card[], areUpcoming?: boolean }) {
   const dispatch = useDispatch()
   return cards.map(({ song }) => (
     <SongRow

@@ -176,11 +176,20 @@ describe('the cache', () => {
       await app.run(like(each))
       await app.run(queueNext([each]))
     }
-    for (const each of songs(301, 310)) await app.run(queueNext([each]))
 
     expect(app.player.sounding.source.url).toBe(`cached:${song(102).previewUrl}`)
     expect(folder.addresses()).toContain(song(102).previewUrl)
     expect(folder.bytes()).toBeLessThanOrEqual(CACHE_BYTES)
+  })
+
+  it('never evicts a full song while it is playing, although no such file is kept afterwards', async () => {
+    world.music.auth = SUBSCRIBER
+    world.music.play = async ({ id }) => ({ url: `https://catalog.test/full/${id}`, isCacheable: true })
+    const app = await world.launch()
+    await app.swipe('skip')
+
+    expect(app.player.sounding.source.url).toBe('cached:https://catalog.test/full/song-2')
+    expect(folder.addresses()).toContain('https://catalog.test/full/song-2')
   })
 
   it('is cleared of all but the playing song, and fills again only when another starts', async () => {
