@@ -80,10 +80,14 @@ export class Collection {
   /** Visits the reactions that were made before the call, some at a time. */
   async scan (visit: (reactions: Reaction[]) => Promise<void>): Promise<void> {
     const { nextOrder } = this.head
-    for (const numbers of chunk(range(0, this.pageCount), PAGES_PER_STEP)) {
-      const pages = await this.readStoredPages(numbers)
-      await visit(pages.flat().filter(({ order }) => order < nextOrder))
-    }
+    const read = async (numbers: number[]) =>
+      (await this.readStoredPages(numbers)).flat().filter(({ order }) => order < nextOrder)
+
+    const [first = [], ...later] = chunk(range(0, this.pageCount), PAGES_PER_STEP)
+    let reactions = await read(first)
+    // The disk reads the next pages while these are visited.
+    for (const numbers of later) [reactions] = await Promise.all([read(numbers), visit(reactions)])
+    await visit(reactions)
   }
 
   /** Reads all that adding or removing these needs, so that a failed read can't leave an edit half done. */
