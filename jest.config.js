@@ -13,7 +13,7 @@ const shared = {
     '^music-metadata$': '<rootDir>/node_modules/music-metadata/lib/core.js',
     '^file-type$': '<rootDir>/node_modules/file-type/core.js',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
-    '^react-native-gesture-handler/ReanimatedSwipeable$': '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^react-native-gesture-handler/ReanimatedSwipeable$': `${gestures}/components/ReanimatedSwipeable`,
     '^react-native-gesture-handler/jest-utils$': `${gestures}/jestUtils`,
     '^react-native-gesture-handler$': gestures,
   },

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import { launchOptions } from './test/browser/support/chromium'
 
@@ -6,8 +7,8 @@ export default defineConfig({
   outputDir: 'out/playwright',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A shared CI machine can stall a real drag. A test that needs its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
+  // Tests spend much of their time listening, so more can run than the default of one for two cores.
+  workers: Math.max(2, availableParallelism() - 1),
   reporter: 'list',
   // Tests wait on conditions, so long limits cost nothing and spare a loaded machine.
   timeout: 180_000,

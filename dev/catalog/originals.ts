@@ -41,7 +41,8 @@ function popularityOf (genre: GenreId, artistLuck: number, songLuck: number): nu
 /** Returns a function that writes the genre's `nth` song, counting from its newest. */
 function createLabel (genre: GenreId, random: Random): (nth: number, serial: number) => Entry {
   const { artists, australians, neighbour, titles, openings, endings } = SCENES[genre]
-  const names = [...titles, ...random.shuffle(openings.flatMap(opening => endings.map(ending => `${opening} ${ending}`)))]
+  const combined = openings.flatMap(opening => endings.map(ending => `${opening} ${ending}`))
+  const names = [...titles, ...random.shuffle(combined)]
   const roster = artists.map((name, place) => ({
     name,
     fame: random.next(),

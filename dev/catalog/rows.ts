@@ -7,7 +7,7 @@ import { listingsOf } from './feeds'
 /** A link must be a whole address, so the sample's lead to where the dev server listens by default. */
 const USUAL_ADDRESS = 'http://localhost:8080'
 
-/** The sample catalog as the catalog server imports it. Media paths are relative, since the dev server's address varies. */
+/** The sample catalog as the server imports it. Media paths are relative, since the dev server's address varies. */
 export function catalogRows (): ImportRow[] {
   return listingsOf(buildCatalog()).map(({ entry, facts }) => {
     const { id, title, artist, album, isrc, tags, storefronts, similarArtists } = entry

@@ -21,7 +21,7 @@ const GENRES_IN_FOR_YOU = 30
 export const selectListedFeeds = (state: RootState) => state.feeds.listed
 
 /** Until the catalog has said which feeds it has, the standard ones are assumed. */
-export const selectCatalogFeeds = (state: RootState) => selectListedFeeds(state) ?? STANDARD_FEEDS
+const selectCatalogFeeds = (state: RootState) => selectListedFeeds(state) ?? STANDARD_FEEDS
 
 /** Every feed that has a chip, in the chips' order. */
 export const selectFeeds = createSelector([selectCatalogFeeds], feeds =>

@@ -12,7 +12,8 @@ beforeEach(async () => {
   await topCard()
 })
 
-const act = (element, actionName) => perform(() => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }))
+const act = (element, actionName) =>
+  perform(() => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }))
 
 test("Liked lists a like, which a screen reader's action removes, and Recent keeps the play", async () => {
   const title = front().getByTestId('song-title').props.children
