@@ -1,6 +1,9 @@
 import { MISSES_TO_STOP, REQUEST_TIMEOUT_MS } from '@/config/limits'
 import { t } from '@/lang'
+import { selectCachedFile } from '@/store/cache/selectors'
 import type { PlayerState } from '@/store/player/machine'
+import { selectModeFor } from '@/store/player/selectors'
+import { playbackEvent } from '@/store/player/slice'
 import { selectCurrentEntry, selectIndexAt, selectRepeat } from '@/store/queue/selectors'
 import type { Player } from '@/types/player'
 import type { Song } from '@/types/song'
@@ -14,6 +17,7 @@ import { move } from './transport'
 
 /** A preview that takes this long to start may have moved. */
 const SLOW_START_MS = 2000
+const SLOW_STREAM_MS = 5000
 
 /** During a call the player is left as it was, so that it can resume by itself. */
 const maySound = ({ status, isHeld }: PlayerState) =>
@@ -43,6 +47,16 @@ const watchBuffering = (song: Song, isNewSource: boolean): Thunk => (dispatch, g
 
   if (selectCurrentEntry(getState())) void dispatch(lookUpSong(song))
   else timers.set('slowStart', SLOW_START_MS, () => { void dispatch(lookUpSong(song)) })
+}
+
+/** In a tunnel, requests hang before they fail. A subscriber then hears the preview, if it is on the device. */
+const watchStream = (song: Song): Thunk => (dispatch, getState, { timers }) => {
+  const state = getState()
+  const { loadId, hasSounded, isStreamGivenUp, progress } = state.player
+  const isStarting = !hasSounded && !isStreamGivenUp && progress.positionMs === 0
+  if (!isStarting || selectModeFor(state, song) !== 'full' || !selectCachedFile(state, song, 'preview')) return
+
+  timers.set('slowStart', SLOW_STREAM_MS, () => dispatch(playbackEvent({ type: 'streamTooSlow', loadId })))
 }
 
 const playOn = (): Thunk => (dispatch, getState) => {
@@ -76,6 +90,7 @@ export const drivePlayer = (before: PlayerState): Thunk => (dispatch, getState, 
   timers.clear('stall')
   timers.clear('slowStart')
   if (song && status === 'buffering' && !now.isHeld) dispatch(watchBuffering(song, now.source !== before.source))
+  if (song && (status === 'opening' || status === 'buffering') && !now.isHeld) dispatch(watchStream(song))
   command(player, before, now)
 
   if (song && mode && status === 'playing' && !before.hasSounded) {

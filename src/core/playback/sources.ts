@@ -85,8 +85,8 @@ const findSource = (song: Song): Thunk<Promise<Report>> => async (dispatch, _, {
 
 /** A source that is at hand reaches the player before this returns. For any other, the old song is silenced first. */
 export const openSource = (song: Song): Thunk<Promise<void>> => async (dispatch, getState, { player }) => {
-  const { loadId, isRetry } = getState().player
-  const mode = selectModeFor(getState(), song)
+  const { loadId, isRetry, isStreamGivenUp } = getState().player
+  const mode = isStreamGivenUp ? 'preview' : selectModeFor(getState(), song)
   const atHand = isRetry || !mode || mode === 'offline' ? undefined : selectAtHand(getState(), song, mode)
   if (!atHand) player.pause()
 

@@ -42,6 +42,8 @@ export interface PlayerState {
   /** An ad keeps the player silent. Everything else goes on as usual behind it. */
   isHeld: boolean
   isRetry: boolean
+  /** The full stream took too long to start, so the preview plays in its place. */
+  isStreamGivenUp: boolean
   hasSounded: boolean
   /** Songs in a row that were unavailable or failed. */
   misses: number
@@ -65,7 +67,8 @@ export type Report =
   | { type: 'sourceFound', source: Source, mode: PlayMode }
   | { type: 'sourceFailed', failure?: string }
   | { type: 'progressed', progress: Progress }
-  | { type: 'noSource' | 'noConnection' | 'soundStarted' | 'soundStalled' | 'soundStopped' | 'songEnded' }
+  | { type: 'noSource' | 'noConnection' | 'streamTooSlow' }
+  | { type: 'soundStarted' | 'soundStalled' | 'soundStopped' | 'songEnded' }
 
 export type PlaybackEvent = Request | (Report & { loadId: number })
 
@@ -102,8 +105,9 @@ const TRANSITIONS: Record<Status, Row> = {
     sourceFailed: 'opening',
     noSource: 'unavailable',
     noConnection: 'waiting',
+    streamTooSlow: 'opening',
   },
-  buffering: { ...WHILE_SOUNDING, soundStarted: 'playing' },
+  buffering: { ...WHILE_SOUNDING, soundStarted: 'playing', streamTooSlow: 'opening' },
   playing: { ...WHILE_SOUNDING, soundStalled: 'buffering' },
   paused: WHILE_SILENT,
   interrupted: { ...WHILE_SILENT, pause: 'paused', hold: 'paused', soundStarted: 'playing' },
@@ -122,6 +126,7 @@ export const INITIAL_STATE: PlayerState = {
   loadId: 0,
   isHeld: false,
   isRetry: false,
+  isStreamGivenUp: false,
   hasSounded: false,
   misses: 0,
 }
@@ -174,6 +179,8 @@ function record (state: PlayerState, event: PlaybackEvent): PlayerState {
     }
     case 'sourceFailed':
       return { ...state, isRetry: true, failure: event.failure }
+    case 'streamTooSlow':
+      return { ...state, isStreamGivenUp: true, isRetry: false }
     case 'progressed': {
       const durationMs = event.progress.durationMs || state.progress.durationMs
       return { ...state, progress: { ...event.progress, durationMs } }

@@ -120,6 +120,21 @@ describe('with no connection', () => {
     expect([selectIsOffline(app.state()), app.state().player.mode]).toEqual([true, 'preview'])
   })
 
+  it('a subscriber whose requests hang waits only 5 s for each preview on the device', async () => {
+    Object.assign(world.music.auth, SUBSCRIBER)
+    const app = await world.launch()
+    await app.swipe('skip', 3)
+    await jest.advanceTimersByTimeAsync(1000)
+    world.music.beforeAnswer = () => new Promise(() => {})
+    world.sources.stalls = url => !url.startsWith('cached:')
+
+    for (const { title } of songs(5, 10)) {
+      await app.swipe('skip')
+      await jest.advanceTimersByTimeAsync(5000)
+      expect([app.heard(), app.state().player.mode]).toEqual([title, 'preview'])
+    }
+  })
+
   it('the cards and the likes still play after a relaunch', async () => {
     await (await world.launch()).swipe('like', 3)
     await jest.advanceTimersByTimeAsync(3000)
