@@ -1,4 +1,4 @@
-import { selectActiveFeed, selectCards, selectCursor, selectSources } from '@/store/feeds/selectors'
+import { selectActiveFeed, selectCards, selectCursor, selectSources, selectTopCard } from '@/store/feeds/selectors'
 import { cursorChanged, failuresForgotten, feedChosen, feedListOutdated, feedsReset } from '@/store/feeds/slice'
 import { selectIsOffline } from '@/store/network/selectors'
 import { selectWantsSound } from '@/store/player/selectors'
@@ -63,4 +63,4 @@ export const reopenFeeds = (): Thunk => (dispatch, getState) => {
 
 /** For a card's menu, which may stay open while the deck moves on. */
 export const readIsTopCard = (song: Song): Thunk<boolean> => (_, getState) =>
-  selectCards(getState())[0]?.song.id === song.id
+  selectTopCard(getState())?.song.id === song.id

@@ -1,6 +1,6 @@
 import { MISSES_TO_STOP, REQUEST_TIMEOUT_MS } from '@/config/limits'
 import { t } from '@/lang'
-import { selectCachedFile } from '@/store/cache/selectors'
+import { selectIsCached } from '@/store/cache/selectors'
 import type { PlayerState } from '@/store/player/machine'
 import { selectModeFor } from '@/store/player/selectors'
 import { playbackEvent } from '@/store/player/slice'
@@ -54,7 +54,7 @@ const watchStream = (song: Song): Thunk => (dispatch, getState, { timers }) => {
   const state = getState()
   const { loadId, hasSounded, isStreamGivenUp, progress } = state.player
   const isStarting = !hasSounded && !isStreamGivenUp && progress.positionMs === 0
-  if (!isStarting || selectModeFor(state, song) !== 'full' || !selectCachedFile(state, song, 'preview')) return
+  if (!isStarting || selectModeFor(state, song) !== 'full' || !selectIsCached(state, song)) return
 
   timers.set('slowStart', SLOW_STREAM_MS, () => dispatch(playbackEvent({ type: 'streamTooSlow', loadId })))
 }

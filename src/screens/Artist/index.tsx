@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useMemo } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { OfflineBanner } from '@/components/common/OfflineBanner'
 import { SectionTitle } from '@/components/common/SectionTitle'
@@ -7,7 +7,7 @@ import { StateMessage } from '@/components/common/StateView'
 import { useLayout } from '@/components/common/useLayout'
 import { ReadProblem } from '@/components/library/ListState'
 import { type RemoteList, useRemoteList } from '@/components/library/useRemoteList'
-import { useScreen } from '@/components/screen/ScreenContext'
+import { useScrolledTitle } from '@/components/screen/useScrolledTitle'
 import { SongColumns } from '@/components/song/SongColumns'
 import { SongList } from '@/components/song/SongList'
 import { SongRow, type SongRowProps } from '@/components/song/SongRow'
@@ -23,8 +23,6 @@ import { SimilarArtists } from './SimilarArtists'
 
 /** Similar artists come after this many songs, so that a long list doesn't bury them. */
 const TOP_SONGS = 5
-/** Scrolled this far, the name is leaving the page, and the header takes it over. */
-const NAME_OFFSET = 80
 
 function useArtist (name: string) {
   const dispatch = useDispatch()
@@ -57,14 +55,11 @@ function NoSongs ({ list: { isLoading, failure, retry } }: { list: RemoteList<So
 export function ArtistScreen (props: RouteProps['Artist']) {
   const { name, similar, list, loadMore, loadAll } = useArtist(props.name)
   const { hasSidebar, isWide } = useLayout()
-  const { setTitle } = useScreen()
-  const [isScrolled, setIsScrolled] = useState(false)
   const origin = useMemo(() => ({ kind: 'artist', id: artistKey(name), name }) as const, [name])
   const { items: songs, retry } = list
   const hasMoreToCome = list.isLoading && songs.length > 0
 
-  const title = isScrolled && !hasSidebar ? name : t.navigation.titles.Artist
-  useEffect(() => { setTitle(title) }, [setTitle, title])
+  const onScroll = useScrolledTitle(t.navigation.titles.Artist, hasSidebar ? undefined : name)
 
   // The page already names the artist, and a wide one has a column for the album.
   const albumLine = ({ artist, album }: Song) => !isWide && artist === name && album ? { subtitle: album } : {}
@@ -88,7 +83,7 @@ export function ArtistScreen (props: RouteProps['Artist']) {
           origin={origin}
           loadAll={loadAll}
           renderRow={renderRow}
-          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > NAME_OFFSET)}
+          onScroll={onScroll}
           onEndReached={loadMore}
           ListHeaderComponent={
             <>
